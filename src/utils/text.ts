@@ -1,0 +1,35 @@
+import type { Part } from '../types';
+
+const MAX_FILE_STEM_LENGTH = 50;
+const DEFAULT_FILE_STEM = 'Ripwise';
+
+/** `1,200` */
+export function formatInteger(value: number): string {
+  return value < 1000 ? String(value) : String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** `1 sheet`, `1,200 parts` */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** `#3 Rail`, or `#3` for a part without a name. */
+export function formatPartLabel({ partNumber, name }: Pick<Part, 'partNumber' | 'name'>): string {
+  return name === '' ? `#${partNumber}` : `#${partNumber} ${name}`;
+}
+
+/** Replaces each run of white space and control characters with one space, and trims the ends. */
+export function collapseWhitespace(text: string): string {
+  // eslint-disable-next-line no-control-regex
+  return text.replace(/[\s\u0000-\u001f\u007f]+/g, ' ').trim();
+}
+
+/** `Kitchen - parts.csv`. Drops characters that are special in a path or a file URL. */
+export function createFileName(name: string, suffix: string, extension: string): string {
+  const safeName = collapseWhitespace(name.replace(/[/\\:*?"<>|#%\u202a-\u202e]/g, ' '));
+  const stem = Array.from(safeName.replace(/^[. ]+/, ''))
+    .slice(0, MAX_FILE_STEM_LENGTH)
+    .join('')
+    .replace(/[. ]+$/, '');
+  return `${stem || DEFAULT_FILE_STEM}${suffix && ` - ${suffix}`}.${extension}`;
+}
