@@ -1,0 +1,2 @@
+export { createTestConnection } from './createTestConnection';
+export { createTestServices, type TestServices } from './createTestServices';
