@@ -1,0 +1,9 @@
+export {
+  buildCutSteps,
+  listFreedParts,
+  listOffcuts,
+  listPartsInCuttingOrder,
+} from './buildCutSteps';
+export { describeCutStep, describeEdge, formatPieceSize } from './describeCutStep';
+export type { CutStep, CutStepText, FreedPart, LayoutSource, Workpiece } from './types';
+export { getStockNoun } from './workpieceNames';
