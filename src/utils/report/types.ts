@@ -10,12 +10,15 @@ import type {
   Project,
   Recut,
   StockGrain,
-  UnplacedPart,
 } from '../../types';
+import type { PartProblem, SawSize } from '../jobs';
 
-export interface ReportPart extends Part {
-  sawLengthMm: number;
-  sawWidthMm: number | null;
+export type ReportPart = Part & SawSize;
+
+export interface ReportUnplacedPart {
+  partId: string;
+  quantity: number;
+  reason: PartProblem;
 }
 
 export interface ReportLayout {
@@ -34,7 +37,7 @@ export interface ReportLayout {
   recut: Recut | null;
 }
 
-/** A physical offcut that is left after all cutting. */
+/** A physical offcut that is left after all cutting. `lengthMm` is its longer side. */
 export interface ReportOffcut extends LayoutCopy {
   remainderIndex: number;
   lengthMm: number;
@@ -75,6 +78,7 @@ export interface MaterialReport {
   rackOffcutsUsed: StockUsage[];
   newStockCount: number;
   stockArea: number;
+  /** A spoiled piece counts as waste. */
   partArea: number;
   offcutArea: number;
   wasteArea: number;
@@ -86,7 +90,7 @@ export interface MaterialReport {
   banding: BandingTotal[];
   /** Null when nothing can be claimed, as when stock ran out. */
   badge: Badge | null;
-  unplacedParts: UnplacedPart[];
+  unplacedParts: ReportUnplacedPart[];
 }
 
 /** A result joined with its input: the one source of the result screens and the exports. */

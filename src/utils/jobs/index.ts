@@ -1,0 +1,5 @@
+export { buildJobs, toJobStock } from './buildJobs';
+export { describeUnplacedPart } from './describeUnplacedPart';
+export { canFit, findFitProblem, findPartProblems, type PartProblem } from './fit';
+export { computeInputHash } from './inputHash';
+export { getSawSize, hasSawSize, type SawSize } from './sawSize';

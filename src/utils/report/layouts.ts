@@ -1,0 +1,85 @@
+import type {
+  JobStock,
+  LayoutCopy,
+  Material,
+  MaterialKind,
+  MaterialPlan,
+  MinimumOffcutSize,
+  Rectangle,
+  Recut,
+  Result,
+} from '../../types';
+import { indexById, sumBy } from '../collections';
+import { toLengthUnits } from '../length';
+import type { ReportLayout } from './types';
+
+export const DEFAULT_MINIMUM_OFFCUT_SIZE: MinimumOffcutSize = {
+  lengthMm: 150,
+  widthMm: 150,
+  linearLengthMm: 300,
+};
+
+/** The id of `result.materialPlans[planIndex].plan.layouts[layoutIndex]`. */
+export function getLayoutId(planIndex: number, layoutIndex: number): string {
+  return `${planIndex}-${layoutIndex}`;
+}
+
+/** Identifies one physical sheet or length within a result. */
+export function getCopyKey({ layoutId, copyIndex }: LayoutCopy): string {
+  return `${layoutId}/${copyIndex}`;
+}
+
+/** Linear stock counts as 1 mm wide. */
+export function getStockArea(stock: Pick<JobStock, 'lengthMm' | 'widthMm'>): number {
+  return stock.lengthMm * (stock.widthMm ?? 1);
+}
+
+export function getPlacedArea(placements: Rectangle[]): number {
+  return sumBy(placements, ({ width, height }) => width * height);
+}
+
+function isOffcut(remainder: Rectangle, kind: MaterialKind, minimum: MinimumOffcutSize): boolean {
+  function covers(lengthMm: number, widthMm: number): boolean {
+    return (
+      toLengthUnits(remainder.width) >= toLengthUnits(lengthMm) &&
+      toLengthUnits(remainder.height) >= toLengthUnits(widthMm)
+    );
+  }
+  return kind === 'linear'
+    ? covers(minimum.linearLengthMm, 0)
+    : covers(minimum.lengthMm, minimum.widthMm) || covers(minimum.widthMm, minimum.lengthMm);
+}
+
+/** Returns every layout of `result`, numbered from 1, with recuts last. */
+export function buildReportLayouts(
+  result: Result,
+  materialsById: Record<string, Material>,
+  minimumOffcutSize: MinimumOffcutSize,
+): ReportLayout[] {
+  const layouts: ReportLayout[] = [];
+
+  function addLayouts(materialPlan: MaterialPlan, planIndex: number, recut: Recut | null): void {
+    const { materialId, job, plan } = materialPlan;
+    const stockById = indexById(job.stock);
+    plan.layouts.forEach((layout, layoutIndex) => {
+      const stock = stockById[layout.stockItemId];
+      layouts.push({
+        id: recut?.id ?? getLayoutId(planIndex, layoutIndex),
+        layoutNumber: layouts.length + 1,
+        material: materialsById[materialId],
+        job,
+        stock,
+        layout,
+        isOffcutByRemainder: layout.remainders.map(remainder =>
+          isOffcut(remainder, job.kind, minimumOffcutSize),
+        ),
+        yieldPercent: (100 * getPlacedArea(layout.placements)) / getStockArea(stock),
+        recut,
+      });
+    });
+  }
+
+  result.materialPlans.forEach((materialPlan, index) => addLayouts(materialPlan, index, null));
+  result.recuts.forEach((recut, index) => addLayouts(recut, index, recut));
+  return layouts;
+}

@@ -1,0 +1,21 @@
+import type { DisplayFormat, MaterialKind } from '../../types';
+import { formatArea, formatLongLength } from '../length';
+import { formatCount } from '../text';
+
+/** For example "5 sheets" or "1 length". */
+export function formatStockCount(count: number, kind: MaterialKind): string {
+  return formatCount(count, kind === 'sheet' ? 'sheet' : 'length');
+}
+
+/** Formats an area of `MaterialReport`, which is a length for a linear material. */
+export function formatMaterialAmount(
+  area: number,
+  kind: MaterialKind,
+  format: DisplayFormat,
+): string {
+  return kind === 'sheet' ? formatArea(area, format) : formatLongLength(area, format);
+}
+
+export function formatPercent(percent: number): string {
+  return `${Math.round(percent)}%`;
+}
