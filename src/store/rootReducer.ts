@@ -1,0 +1,30 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { autosaveSlice } from './autosaveSlice';
+import { bandTypesSlice } from './bandTypesSlice';
+import { cutProgressSlice } from './cutProgressSlice';
+import { materialsSlice } from './materialsSlice';
+import { offcutsSlice } from './offcutsSlice';
+import { overviewsSlice } from './overviewsSlice';
+import { partsSlice } from './partsSlice';
+import { projectLoadsSlice } from './projectLoadsSlice';
+import { projectsSlice } from './projectsSlice';
+import { resultsSlice } from './resultsSlice';
+import { settingsSlice } from './settingsSlice';
+import { startupSlice } from './startupSlice';
+import { stockSlice } from './stockSlice';
+
+export const rootReducer = combineSlices(
+  autosaveSlice,
+  bandTypesSlice,
+  cutProgressSlice,
+  materialsSlice,
+  offcutsSlice,
+  overviewsSlice,
+  partsSlice,
+  projectLoadsSlice,
+  projectsSlice,
+  resultsSlice,
+  settingsSlice,
+  startupSlice,
+  stockSlice,
+);
