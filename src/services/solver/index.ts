@@ -1,0 +1,2 @@
+export { comparePlans } from './comparePlans';
+export { solveJobs, type SolveOptions, type SolveProgress } from './solveJobs';

@@ -1,0 +1,125 @@
+import type { Axis, Block, Item, ItemBlock, Pattern, Problem, Stock } from './types';
+
+export function getOtherAxis(axis: Axis): Axis {
+  return axis === 'x' ? 'y' : 'x';
+}
+
+export function getSizeAlong(size: { width: number; height: number }, axis: Axis): number {
+  return axis === 'x' ? size.width : size.height;
+}
+
+export function createItemBlock(item: Item, isRotated: boolean): ItemBlock {
+  const width = isRotated ? item.height : item.width;
+  const height = isRotated ? item.width : item.height;
+  return { axis: null, width, height, item };
+}
+
+/** Returns the distinct orientations of `item` that the grain of `stock` allows and that fit. */
+export function listOrientations(problem: Problem, item: Item, stock: Stock): ItemBlock[] {
+  const canRotate =
+    problem.job.kind === 'sheet' &&
+    item.width !== item.height &&
+    !(item.isGrainFixed && stock.hasGrain);
+  return (canRotate ? [false, true] : [false])
+    .map(isRotated => createItemBlock(item, isRotated))
+    .filter(block => block.width <= stock.width && block.height <= stock.height);
+}
+
+/** Puts `blocks`, which must not be empty, side by side along `axis`. */
+export function joinBlocks(axis: Axis, blocks: Block[]): Block {
+  if (blocks.length === 1) return blocks[0];
+  const children: Block[] = [];
+  let width = 0;
+  let height = 0;
+  for (let index = 0; index < blocks.length; index++) {
+    const block = blocks[index];
+    if (block.axis === axis) {
+      for (let childIndex = 0; childIndex < block.children.length; childIndex++) {
+        children.push(block.children[childIndex]);
+      }
+    } else {
+      children.push(block);
+    }
+    if (axis === 'x') {
+      width += block.width;
+      if (block.height > height) height = block.height;
+    } else {
+      height += block.height;
+      if (block.width > width) width = block.width;
+    }
+  }
+  return { axis, width, height, children };
+}
+
+export function repeatBlock(axis: Axis, block: Block, count: number): Block {
+  return joinBlocks(axis, new Array<Block>(count).fill(block));
+}
+
+/** Appends the item blocks of `block` to `leaves`, in cutting order, and returns `leaves`. */
+export function listLeaves(block: Block, leaves: ItemBlock[] = []): ItemBlock[] {
+  if (block.axis === null) {
+    leaves.push(block);
+    return leaves;
+  }
+  for (let index = 0; index < block.children.length; index++) {
+    listLeaves(block.children[index], leaves);
+  }
+  return leaves;
+}
+
+/** Returns the number of instances in `block` by item index. */
+export function countItems(block: Block): Map<number, number> {
+  const counts = new Map<number, number>();
+  listLeaves(block).forEach(({ item }) =>
+    counts.set(item.index, (counts.get(item.index) ?? 0) + 1),
+  );
+  return counts;
+}
+
+/** Returns `block` with only the leaves that `shouldKeep` accepts, or null if it accepts none. */
+export function filterLeaves(block: Block, shouldKeep: (leaf: ItemBlock) => boolean): Block | null {
+  if (block.axis === null) return shouldKeep(block) ? block : null;
+  const children: Block[] = [];
+  let isChanged = false;
+  for (let index = 0; index < block.children.length; index++) {
+    const child = filterLeaves(block.children[index], shouldKeep);
+    if (child !== block.children[index]) isChanged = true;
+    if (child !== null) children.push(child);
+  }
+  if (!isChanged) return block;
+  return children.length === 0 ? null : joinBlocks(block.axis, children);
+}
+
+/** Returns the nesting depth of groups, which is 0 for a single item. */
+export function getDepth(block: Block): number {
+  if (block.axis === null) return 0;
+  let depth = 0;
+  for (let index = 0; index < block.children.length; index++) {
+    depth = Math.max(depth, getDepth(block.children[index]));
+  }
+  return depth + 1;
+}
+
+/**
+ * Returns the axis of the first stage. A forced axis gives way only where one item spans the stock
+ * along it. A root of the other axis is otherwise cut off as a single strip.
+ */
+export function getFirstAxis(problem: Problem, { stock, root }: Pattern): Axis {
+  const { firstAxis } = problem;
+  if (firstAxis === null) return root.axis ?? 'y';
+  const isCutPossible =
+    root.axis === firstAxis || getSizeAlong(root, firstAxis) < getSizeAlong(stock, firstAxis);
+  return isCutPossible ? firstAxis : getOtherAxis(firstAxis);
+}
+
+/** Whether a pattern that fits on its stock can be cut with the first cut and stage limit given. */
+export function isPatternAllowed(problem: Problem, pattern: Pattern): boolean {
+  const { stock, root } = pattern;
+  const { firstAxis, maxStageCount } = problem;
+  if (firstAxis === null) return maxStageCount === Infinity || getDepth(root) <= maxStageCount;
+  const axis = getFirstAxis(problem, pattern);
+  if (getDepth(root) + (root.axis === axis ? 0 : 1) > maxStageCount) return false;
+  if (axis === firstAxis) return true;
+  const stockSize = getSizeAlong(stock, firstAxis);
+  return listLeaves(root).some(leaf => getSizeAlong(leaf, firstAxis) === stockSize);
+}
