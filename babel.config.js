@@ -12,6 +12,8 @@ module.exports = api => {
     plugins: [
       // zod uses `export * as`, which the preset does not transform.
       '@babel/plugin-transform-export-namespace-from',
+      // Metro handles `import()` itself. Jest needs it turned into `require`.
+      ...(isMetro ? [] : ['@babel/plugin-transform-dynamic-import']),
       ['react-native-worklets/plugin', isMetro ? bundleModeOptions : {}],
     ],
   };

@@ -7,7 +7,7 @@ import type { SqlConnection, SqlRow, SqlStatement } from '../src/services/types'
  */
 export function createSqlJsConnection(
   database: Database,
-  onCommit?: (statements: SqlStatement[]) => void,
+  onCommit?: (statements: SqlStatement[]) => Promise<void>,
 ): SqlConnection {
   database.run('PRAGMA foreign_keys = ON');
   return {
@@ -16,7 +16,7 @@ export function createSqlJsConnection(
     },
     async executeTransaction(statements) {
       runTransaction(database, statements);
-      onCommit?.(statements);
+      await onCommit?.(statements);
     },
   };
 }

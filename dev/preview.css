@@ -1,0 +1,61 @@
+@font-face {
+  font-family: IBMPlexSans-Regular;
+  src: url('../assets/fonts/IBMPlexSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: IBMPlexSans-Medium;
+  src: url('../assets/fonts/IBMPlexSans-Medium.ttf');
+}
+
+@font-face {
+  font-family: IBMPlexSans-SemiBold;
+  src: url('../assets/fonts/IBMPlexSans-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: #f6f3ee;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone draws no focus ring around a text field, and its scroll bars take no space. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.phone-frame {
+  width: 390px;
+  height: min(844px, 100% - 48px);
+  margin: auto;
+  border: 10px solid #0c0a09;
+  border-radius: 28px;
+  box-shadow: 0 0 0 1px #48423b;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #161412;
+  }
+}

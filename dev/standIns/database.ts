@@ -1,0 +1,57 @@
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type { SqlConnection } from '../../src/services/types';
+import { createSqlJsConnection, runTransaction } from '../sqlJsConnection';
+import { readJournalEntry, removeJournalEntries, writeJournalEntry } from './databaseJournal';
+import { readSnapshot, writeSnapshot } from './databaseSnapshot';
+
+const LOCK_TIMEOUT_MS = 5000;
+
+let connection: SqlConnection | undefined;
+
+export async function openDatabase(): Promise<SqlConnection> {
+  connection ??= await restoreDatabase();
+  return connection;
+}
+
+/**
+ * sql.js holds the database in memory. A closing page can finish only synchronous writes, so each
+ * transaction goes to a journal in localStorage, and a snapshot replaces the journal when it fills.
+ */
+async function restoreDatabase(): Promise<SqlConnection> {
+  const [{ Database }, snapshot] = await Promise.all([
+    initSqlJs({ locateFile: () => wasmUrl }),
+    acquireTabLock().then(readSnapshot),
+  ]);
+  const database = new Database(snapshot?.bytes);
+  let lastSequenceNumber = snapshot?.sequenceNumber ?? 0;
+
+  const restoredConnection = createSqlJsConnection(database, async statements => {
+    const sequenceNumber = ++lastSequenceNumber;
+    if (!writeJournalEntry(sequenceNumber, statements)) {
+      await writeSnapshot({ bytes: database.export(), sequenceNumber });
+      removeJournalEntries(entryNumber => entryNumber <= sequenceNumber);
+    }
+  });
+
+  let entry;
+  while ((entry = readJournalEntry(lastSequenceNumber + 1))) {
+    runTransaction(database, entry);
+    lastSequenceNumber++;
+  }
+  // Any later entry depends on a snapshot that the page closed too early to write.
+  removeJournalEntries(entryNumber => entryNumber > lastSequenceNumber);
+  return restoredConnection;
+}
+
+/** Holds a lock until the page closes, because two tabs would overwrite each other's journal. */
+function acquireTabLock(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('database', { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, () => {
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(() => reject(new Error('The database is open in another tab')));
+  });
+}
