@@ -1,0 +1,31 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { nanoid } from '@reduxjs/toolkit';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import BootSplash from 'react-native-bootsplash';
+import HapticFeedback from 'react-native-haptic-feedback';
+import type { Services } from '../types';
+import { createDatabaseOpener } from './database';
+import { pickFile } from './filePicker';
+import { loadFont } from './fonts';
+import { getLocale } from './locale';
+import { shareFile } from './share';
+import { startSolver } from './solverThread';
+
+export function createDeviceServices(): Services {
+  return {
+    openDatabase: createDatabaseOpener(),
+    settingsStorage: createAsyncStorage('settings'),
+    locale: getLocale(),
+    pickFile,
+    shareFile,
+    readClipboard: () => Clipboard.getString(),
+    startSolver,
+    loadFont,
+    triggerHapticTap: () => HapticFeedback.trigger('impactMedium'),
+    setKeepAwake: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
+    hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    getCurrentDate: () => new Date(),
+    createId: () => nanoid(),
+  };
+}
