@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TONE_COLORS, type Tone } from './tones';
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  /** An icon's name, or a drawing. */
+  illustration: IconName | ReactElement;
+  tone?: Tone;
+  /** The buttons that lead out of this state. */
+  children?: ReactNode;
+}
+
+/** Fills a screen's body when there is nothing to list, or when loading it failed. */
+export function EmptyState({
+  title,
+  message,
+  illustration,
+  tone = 'neutral',
+  children,
+}: EmptyStateProps) {
+  const { colors } = useTheme();
+  const { content, container } = TONE_COLORS[tone];
+  return (
+    <ScrollView contentContainerStyle={styles.container}>
+      {typeof illustration === 'string' ? (
+        <View style={[styles.iconCircle, { backgroundColor: colors[container] }]}>
+          <Icon name={illustration} size={40} color={content} />
+        </View>
+      ) : (
+        illustration
+      )}
+      <Text role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary" style={styles.message}>
+        {message}
+      </Text>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 24,
+    paddingTop: 16,
+    paddingBottom: 40,
+  },
+  iconCircle: {
+    width: 88,
+    height: 88,
+    borderRadius: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  title: { marginTop: 24, textAlign: 'center' },
+  message: { marginTop: 8, maxWidth: 320, textAlign: 'center' },
+  actions: { width: '100%', maxWidth: 312, gap: 8, marginTop: 24 },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLUMN_STYLE } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  /** Secondary text that follows the title. */
+  detail?: string;
+  /** `close` on a form, `back` elsewhere. */
+  exit?: 'back' | 'close';
+  /** Controls at the trailing end. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, detail, exit = 'back', children }: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={exit === 'back' ? 'chevron-left' : 'close'}
+        label={exit === 'back' ? 'Back' : 'Close'}
+        onPress={navigation.goBack}
+        shouldIgnoreDoubleTap
+      />
+      <Text role="heading" variant="header" numberOfLines={2} style={styles.title}>
+        {title}
+        {detail !== undefined && (
+          <Text variant="secondary" color="textSecondary">{` ${detail}`}</Text>
+        )}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...COLUMN_STYLE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: 56,
+    paddingHorizontal: 8,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import { AccessibilityInfo, View } from 'react-native';
+import FlashMessage, { hideMessage, showMessage, type Message } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_STYLE, createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+const BOTTOM_BAR_CLEARANCE = 96;
+
+interface ToastOptions {
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  const duration = options.isError || options.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  showMessage({ message, duration, ...options });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function Toast({ message: { message, isError, action } }: { message: Message & ToastOptions }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.column}>
+      <View role="status" style={[styles.toast, !action && styles.passiveToast]}>
+        {isError && <Icon name="alert-circle-outline" color="inversePrimary" />}
+        <Text variant="secondary" color="onInverseSurface" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            shouldIgnoreDoubleTap
+            style={styles.action}
+            onPress={() => {
+              hideMessage();
+              action.onPress();
+            }}
+          >
+            <Text variant="secondary" weight="semiBold" color="inversePrimary">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Shows the messages of `showToast` above the bottom bar. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const position = { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE };
+  return <FlashMessage position={position} MessageComponent={Toast} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  column: { ...COLUMN_STYLE, paddingHorizontal: SCREEN_MARGIN, pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 48,
+    paddingHorizontal: 16,
+    borderRadius: RADII.field,
+    backgroundColor: colors.inverseSurface,
+  },
+  passiveToast: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: 12 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

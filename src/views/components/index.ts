@@ -1,0 +1,42 @@
+export { BottomBar } from './BottomBar';
+export { Button } from './Button';
+export { Card, CardSegment, Divider, RowCard } from './Card';
+export { EmptyState } from './EmptyState';
+export { FieldFrame, FieldProblem } from './form/FieldFrame';
+export { FieldRow } from './form/FieldRow';
+export { FormBody } from './form/FormBody';
+export { FormChoiceField, FormCountField, FormLengthField, FormTextField } from './form/FormFields';
+export { FormScreen } from './form/FormScreen';
+export { LengthField, LengthFieldGroup } from './form/LengthField';
+export { SelectField } from './form/SelectField';
+export {
+  formatLengthDraft,
+  parseLengthDraft,
+  parseOptionalLengthDraft,
+  useDraftForm,
+  type ParsedFields,
+} from './form/useDraftForm';
+export { useFormExit } from './form/useFormExit';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { ActionRow, ListRow, ROW_STYLE, ValueRow } from './ListRow';
+export { LoadingState } from './LoadingState';
+export { Notice } from './Notice';
+export { BottomSheet } from './overlay/BottomSheet';
+export { Dialog } from './overlay/Dialog';
+export { MenuItem } from './overlay/MenuItem';
+export { OverlayProvider } from './overlay/OverlayProvider';
+export { useOverlay, type MenuOption } from './overlay/useOverlay';
+export { BandStripes, PartSwatch } from './PartSwatch';
+export { ProgressBar } from './ProgressBar';
+export { Screen } from './Screen';
+export { ScreenHeader } from './ScreenHeader';
+export { SectionHeader } from './SectionHeader';
+export { SegmentedControl, type Segment } from './SegmentedControl';
+export { StockSwatch } from './StockSwatch';
+export { SwitchRow } from './SwitchRow';
+export { Tag } from './Tag';
+export { Text } from './Text';
+export { showToast, ToastHost } from './Toast';
+export type { Tone } from './tones';
+export { Touchable } from './Touchable';

@@ -1,0 +1,3 @@
+export type { ColorName, Colors } from './colors';
+export * from './themes';
+export * from './tokens';
