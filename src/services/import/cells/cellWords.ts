@@ -1,0 +1,43 @@
+const YES_WORDS = 'yes y true 1 x ✓ ✔ ☑ * + ja j wahr oui o vrai si sí sim tak да'.split(' ');
+const NO_WORDS = 'no n false 0 ☐ nein falsch non faux nie não нет'.split(' ');
+const ABSENT_WORDS = 'n/a na n.a. #n/a none null - -- --- – — /'.split(' ');
+
+const YES_WORD_SET = new Set(YES_WORDS);
+const NO_WORD_SET = new Set(NO_WORDS);
+const ABSENT_WORD_SET = new Set(ABSENT_WORDS);
+
+const TOTALS_LABEL =
+  /^(?:(?:grand |sub[ -]?|sous-)?total(?:s|e|es)?|sum|summe|gesamt|итого|всего)(?: (?:parts|pieces|panels|area|length|qty))? ?:?$/i;
+
+/** Whether the cell says in words that it has no value, as "n/a" does. */
+export function isAbsentMark(cell: string): boolean {
+  return ABSENT_WORD_SET.has(cell.toLowerCase());
+}
+
+export function isBlankOrAbsent(cell: string): boolean {
+  return cell === '' || isAbsentMark(cell);
+}
+
+/** Returns null for a cell that is neither a yes nor a no. */
+export function readFlag(cell: string): boolean | null {
+  const word = cell.toLowerCase().replace(/^([01])[.,]0+$/, '$1');
+  if (YES_WORD_SET.has(word)) {
+    return true;
+  }
+  return NO_WORD_SET.has(word) ? false : null;
+}
+
+export function isTotalsLabel(cell: string): boolean {
+  return TOTALS_LABEL.test(cell);
+}
+
+/** Reduces a list with one entry per copy, such as `L,L,L`, to its entry if all are equal. */
+export function collapseRepeatedEntries(cell: string): string {
+  const entries = cell.split(',').map(entry => entry.trim());
+  return entries.every(entry => entry === entries[0]) ? entries[0] : cell;
+}
+
+/** Quotes a cell for a message, shortened to fit one line. */
+export function quoteCell(cell: string): string {
+  return `“${cell.length > 24 ? `${cell.slice(0, 23)}…` : cell}”`;
+}

@@ -1,0 +1,53 @@
+import { isSizeText } from '../cells/sizeCells';
+import type { Row } from '../types';
+import type { HeaderMeaning } from './headerSynonyms';
+import { matchHeader } from './matchHeader';
+
+/** The most rows that may stand above the header. */
+export const MAX_HEADER_INDEX = 50;
+
+const SIZE_MEANINGS: HeaderMeaning[] = ['length', 'sawLength', 'size', 'height', 'width'];
+
+function hasSizeCell(row: Row): boolean {
+  return row.cells.some(isSizeText);
+}
+
+function listMeanings(row: Row): HeaderMeaning[] {
+  return row.cells.flatMap(cell => matchHeader(cell)?.meaning ?? []);
+}
+
+/** Whether the row names a size column and holds no size itself. */
+export function isKnownHeader(row: Row): boolean {
+  if (hasSizeCell(row)) {
+    return false;
+  }
+  const meanings = listMeanings(row);
+  const isRecognised = meanings.length >= Math.min(2, row.cells.length);
+  return isRecognised && meanings.some(meaning => SIZE_MEANINGS.includes(meaning));
+}
+
+/** A header in unknown words is the row of text that spans the first row with a size. */
+function findUnknownHeaderIndex(rows: Row[]): number | null {
+  const dataIndex = rows.findIndex(row => row.cells.filter(isSizeText).length >= 2);
+  const candidate = rows[dataIndex - 1];
+  const isSpanning =
+    candidate !== undefined &&
+    !hasSizeCell(candidate) &&
+    rows[dataIndex].cells.every((cell, index) => !isSizeText(cell) || candidate.cells[index]);
+  return isSpanning ? dataIndex - 1 : null;
+}
+
+/** Prefers a header with a name column, since a table of stock sizes may come first. */
+export function findHeaderIndex(rows: Row[]): number | null {
+  const leadingRows = rows.slice(0, MAX_HEADER_INDEX + 1);
+  let firstIndex: number | null = null;
+  for (let index = 0; index < leadingRows.length; index++) {
+    if (isKnownHeader(leadingRows[index])) {
+      if (listMeanings(leadingRows[index]).includes('name')) {
+        return index;
+      }
+      firstIndex ??= index;
+    }
+  }
+  return firstIndex ?? findUnknownHeaderIndex(leadingRows);
+}

@@ -1,0 +1,103 @@
+import { MM_PER_UNIT, type LengthUnit } from '../../../utils/length';
+import { isSizeText } from '../cells/sizeCells';
+import type { ColumnIndexes, Row } from '../types';
+import { countColumns, profileColumn, type ColumnProfile } from './profileColumn';
+
+const MAX_THICKNESS_MM = 60;
+const MIN_USUAL_WIDTH_MM = 30;
+const MIN_USUAL_WIDTH_INCHES = 9;
+const BOARD_THICKNESS_MM = /^(15|16|18|19|22|25)$/;
+const MATERIAL_WORD =
+  /ply|mdf|mfc|hdf|osb|m[eé]lamin|hardboard|chipboard|particle|birch|oak|pine|maple|walnut|acrylic|steel|spanplatte|sperrholz|multiplex|дсп|мдф|фанера/i;
+
+/** Item numbers stand first, and rise by one from row to row. */
+function isItemNumber({ index, cells, isRising }: ColumnProfile): boolean {
+  const span = Number(cells[cells.length - 1]) - Number(cells[0]);
+  return index === 0 && isRising && cells.length > 1 && span === cells.length - 1;
+}
+
+/** Whether the smaller of only two numbers in a row counts pieces rather than measuring a width. */
+function isQuantityBesideLength(column: ColumnProfile, unit: LengthUnit): boolean {
+  const minWidth = unit === 'in' ? MIN_USUAL_WIDTH_INCHES : MIN_USUAL_WIDTH_MM / MM_PER_UNIT[unit];
+  return column.isInteger && (column.median < minWidth || unit === 'm' || unit === 'ft');
+}
+
+/** The length and width are the neighbouring number columns that span the largest area. */
+function findSideColumns(numbers: ColumnProfile[], unit: LengthUnit): ColumnProfile[] {
+  if (numbers.length === 2) {
+    const [smaller, larger] = [...numbers].sort((a, b) => a.median - b.median);
+    return isQuantityBesideLength(smaller, unit) ? [larger] : numbers;
+  }
+  let best = { columns: numbers.slice(0, 1), area: 0 };
+  for (let index = 1; index < numbers.length; index++) {
+    const area = numbers[index - 1].median * numbers[index].median;
+    // Sizes usually precede the quantity, so a later pair has to be clearly larger.
+    if (area > best.area * 2) {
+      best = { columns: [numbers[index - 1], numbers[index]], area };
+    }
+  }
+  return best.columns;
+}
+
+function isThickness(column: ColumnProfile, integerColumnCount: number, unit: LengthUnit): boolean {
+  if (column.median * MM_PER_UNIT[unit] > MAX_THICKNESS_MM) {
+    return false;
+  }
+  if (!column.isInteger || unit !== 'mm') {
+    return !column.isInteger;
+  }
+  return integerColumnCount > 1
+    ? column.median >= 6
+    : column.cells.length > 1 && column.cells.every(cell => BOARD_THICKNESS_MM.test(cell));
+}
+
+function mapNumberColumns(profiles: ColumnProfile[], unit: LengthUnit): ColumnIndexes {
+  const allNumbers = profiles.filter(profile => profile.content === 'number');
+  const sizes = profiles.filter(profile => profile.content === 'size');
+  const hasSpareNumber = allNumbers.length + 2 * sizes.length > 3;
+  const numbers = allNumbers.filter(profile => !(hasSpareNumber && isItemNumber(profile)));
+  const isSizeColumn = sizes.length > 0 && numbers.length < 2;
+  const sides = isSizeColumn ? [] : findSideColumns(numbers, unit);
+  const others = numbers.filter(column => !sides.includes(column));
+  const integers = others.filter(column => column.isInteger && column.median >= 1);
+  const thickness = others
+    .filter(column => isThickness(column, integers.length, unit))
+    .sort((a, b) => b.median - a.median)[0];
+  const isWoodworkingOrder =
+    sides.length === 2 &&
+    thickness?.index === sides[0].index - 1 &&
+    sides[0].median < sides[1].median;
+  const [length, width] = isWoodworkingOrder ? [sides[1], sides[0]] : sides;
+  return {
+    length: length?.index,
+    width: width?.index,
+    thickness: thickness?.index,
+    quantity: integers.find(column => column !== thickness)?.index,
+    [isSizeColumn ? 'size' : 'section']: sizes[0]?.index,
+  };
+}
+
+function getMaterialShare({ cells }: ColumnProfile): number {
+  return cells.filter(cell => MATERIAL_WORD.test(cell)).length / cells.length;
+}
+
+function mapTextColumns(profiles: ColumnProfile[]): ColumnIndexes {
+  const texts = profiles.filter(profile => profile.content === 'text');
+  if (texts.length < 2) {
+    return { name: (texts[0] ?? profiles.find(profile => profile.content === 'code'))?.index };
+  }
+  const material = texts.reduce(
+    (best, column) => (getMaterialShare(column) > getMaterialShare(best) ? column : best),
+    texts[1],
+  );
+  return { name: texts.find(column => column !== material)?.index, material: material.index };
+}
+
+/** Proposes columns from their cells alone, for a list without a known header. */
+export function inferColumns(dataRows: Row[], unit: LengthUnit): ColumnIndexes {
+  const rows = dataRows.slice(0, 40).filter(row => row.cells.some(isSizeText));
+  const profiles = Array.from({ length: countColumns(rows) }, (_, index) =>
+    profileColumn(rows, index, unit),
+  );
+  return { ...mapTextColumns(profiles), ...mapNumberColumns(profiles, unit) };
+}

@@ -1,0 +1,12 @@
+export { countColumns } from './columns/profileColumn';
+export {
+  assignColumn,
+  findColumnField,
+  getDataRows,
+  hasLengthColumn,
+  proposeMapping,
+} from './columns/proposeMapping';
+export { decodeUtf8 } from './decodeText';
+export { readPartList } from './parts/readPartList';
+export { DELIMITERS, readTable } from './table/readTable';
+export type * from './types';

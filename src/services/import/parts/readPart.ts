@@ -1,0 +1,133 @@
+import type { BandEdge, Parsed } from '../../../types';
+import { MAX_NAME_LENGTH } from '../../../utils/limits';
+import { acceptValue, rejectValue } from '../../../utils/parsed';
+import { collapseWhitespace } from '../../../utils/text';
+import { parseName, parseQuantity } from '../../../utils/validation';
+import { BAND_EDGES } from '../cells/bandCells';
+import { isBlankOrAbsent, isTotalsLabel, quoteCell, readFlag } from '../cells/cellWords';
+import { readGrain, type GrainReading } from '../cells/grainCells';
+import { unguardText } from '../cells/textGuard';
+import type { ImportedPart, Row } from '../types';
+import { readRowBands, type BandTypeCache } from './readRowBands';
+import { readRowSize, readStatedSawSize } from './readRowSize';
+import { getCell, type RowFormat } from './rowFormat';
+
+/** Shared by the rows of one table. `warnings` collects the assumptions that were made. */
+export interface ReadContext {
+  format: RowFormat;
+  bandTypeCache: BandTypeCache;
+  warnings: Set<string>;
+}
+
+const QUANTITY_AFFIX = /^[x×] ?| ?(?:[x×]|pcs?|pieces?|off|ea|no|stk|st|шт)\.?$/gi;
+const TRANSPOSED_EDGE: Record<BandEdge, BandEdge> = { L1: 'W1', L2: 'W2', W1: 'L1', W2: 'L2' };
+
+function readQuantity(row: Row, format: RowFormat): Parsed<number> {
+  if (format.columns.quantity === undefined) {
+    return acceptValue(1);
+  }
+  const cell = getCell(row, 'quantity', format);
+  if (cell === '') {
+    return rejectValue('quantity is missing');
+  }
+  const quantity = parseQuantity(cell.replace(QUANTITY_AFFIX, ''), format.decimalSeparator);
+  return quantity.isValid
+    ? quantity
+    : rejectValue(`quantity ${quantity.problem.replace(/^Must/, `${quoteCell(cell)} must`)}`);
+}
+
+/** The cross-section is part of a linear material's name: 2x4 pine is not 2x6 pine. */
+function readMaterialName(row: Row, isLinear: boolean, format: RowFormat): Parsed<string | null> {
+  const cells = [getCell(row, 'material', format), isLinear ? getCell(row, 'section', format) : ''];
+  const name = parseName(unguardText(cells.filter(cell => !isBlankOrAbsent(cell)).join(' ')));
+  return name.isValid
+    ? acceptValue(name.value || null)
+    : rejectValue(`material ${name.problem.toLowerCase()}`);
+}
+
+function readName(row: Row, { format, warnings }: ReadContext): string {
+  const name = collapseWhitespace(unguardText(getCell(row, 'name', format)));
+  if (name.length <= MAX_NAME_LENGTH) {
+    return name;
+  }
+  warnings.add(`Names over ${MAX_NAME_LENGTH} characters are shortened.`);
+  return `${name.slice(0, MAX_NAME_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+function readRowGrain(row: Row, { format, warnings }: ReadContext): GrainReading {
+  const field = getCell(row, 'grain', format) === '' ? 'rotation' : 'grain';
+  const cell = getCell(row, field, format);
+  const reading = cell === '' ? 'unstated' : readGrain(cell, field);
+  if (reading === 'unknown') {
+    warnings.add(`Grain ${quoteCell(cell)} is read as running along the length.`);
+  } else if (reading === 'across') {
+    warnings.add('Where the grain runs along the width, length and width are swapped.');
+  }
+  return reading;
+}
+
+/** A fixed part has its grain along its length, so grain along the width swaps the two. */
+function transposePart(part: ImportedPart): ImportedPart {
+  const { lengthMm, widthMm, statedSawSize: sawSize } = part;
+  if (widthMm === null) {
+    return part;
+  }
+  return {
+    ...part,
+    lengthMm: widthMm,
+    widthMm: lengthMm,
+    bands: part.bands
+      .map(band => ({ ...band, edge: TRANSPOSED_EDGE[band.edge] }))
+      .sort((a, b) => BAND_EDGES.indexOf(a.edge) - BAND_EDGES.indexOf(b.edge)),
+    statedSawSize: sawSize?.widthMm
+      ? { lengthMm: sawSize.widthMm, widthMm: sawSize.lengthMm }
+      : null,
+  };
+}
+
+function findExclusion(row: Row, format: RowFormat): string | null {
+  const firstCell = row.cells.find(cell => cell !== '') ?? '';
+  if (isTotalsLabel(firstCell) || isTotalsLabel(getCell(row, 'name', format))) {
+    return 'a total, not a part';
+  }
+  const enabledCell = getCell(row, 'enabled', format);
+  return enabledCell !== '' && readFlag(enabledCell) === false ? 'switched off in the list' : null;
+}
+
+export function readPart(row: Row, context: ReadContext): Parsed<ImportedPart> {
+  const { format } = context;
+  const exclusion = findExclusion(row, format);
+  const size = exclusion === null ? readRowSize(row, format) : rejectValue(exclusion);
+  if (!size.isValid) {
+    return size;
+  }
+  const quantity = readQuantity(row, format);
+  if (!quantity.isValid) {
+    return quantity;
+  }
+  const { lengthMm, widthMm, thicknessMm } = size.value;
+  const materialName = readMaterialName(row, widthMm === null, format);
+  if (!materialName.isValid) {
+    return materialName;
+  }
+  const { bands, unclearCell } = readRowBands(row, format, context.bandTypeCache);
+  if (unclearCell !== null && bands.length === 0) {
+    context.warnings.add(
+      `Banding ${quoteCell(unclearCell)} does not name edges, so it is left out.`,
+    );
+  }
+  const grain = readRowGrain(row, context);
+  const part: ImportedPart = {
+    lineNumber: row.lineNumber,
+    name: readName(row, context),
+    lengthMm,
+    widthMm,
+    thicknessMm,
+    quantity: quantity.value,
+    materialName: materialName.value,
+    grain: grain === 'unstated' ? null : grain === 'free' ? 'free' : 'fixed',
+    bands: widthMm === null ? [] : bands,
+    statedSawSize: readStatedSawSize(row, format),
+  };
+  return acceptValue(grain === 'across' ? transposePart(part) : part);
+}
