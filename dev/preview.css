@@ -34,13 +34,14 @@ body {
   display: flex;
 }
 
-/* A phone draws no focus ring around a text field, and its scroll bars take no space. */
+/* A phone draws no focus ring around a text field, no scroll bar track and no synthetic bold. */
 input,
 textarea {
   outline: none;
 }
 
 * {
+  font-synthesis: none;
   scrollbar-width: none;
   -webkit-tap-highlight-color: transparent;
 }
