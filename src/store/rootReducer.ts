@@ -2,8 +2,10 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { autosaveSlice } from './autosaveSlice';
 import { bandTypesSlice } from './bandTypesSlice';
 import { cutProgressSlice } from './cutProgressSlice';
+import { exportSlice } from './exportSlice';
 import { materialsSlice } from './materialsSlice';
 import { offcutsSlice } from './offcutsSlice';
+import { optimizationSlice } from './optimizationSlice';
 import { overviewsSlice } from './overviewsSlice';
 import { partsSlice } from './partsSlice';
 import { projectLoadsSlice } from './projectLoadsSlice';
@@ -12,13 +14,16 @@ import { resultsSlice } from './resultsSlice';
 import { settingsSlice } from './settingsSlice';
 import { startupSlice } from './startupSlice';
 import { stockSlice } from './stockSlice';
+import { suggestionsSlice } from './suggestionsSlice';
 
 export const rootReducer = combineSlices(
   autosaveSlice,
   bandTypesSlice,
   cutProgressSlice,
+  exportSlice,
   materialsSlice,
   offcutsSlice,
+  optimizationSlice,
   overviewsSlice,
   partsSlice,
   projectLoadsSlice,
@@ -27,4 +32,5 @@ export const rootReducer = combineSlices(
   settingsSlice,
   startupSlice,
   stockSlice,
+  suggestionsSlice,
 );

@@ -40,7 +40,7 @@ function getJobSettings(project: Project, material: Material): Omit<Job, 'parts'
   };
 }
 
-export function toJobStock(item: Omit<StockItem, 'projectId' | 'materialId'>): JobStock {
+function toJobStock(item: StockItem): JobStock {
   const { id, lengthMm, widthMm, grain, count, priceMinor, offcutId } = item;
   return { id, lengthMm, widthMm, grain, count, priceMinor, isOffcut: offcutId !== null };
 }
@@ -81,4 +81,9 @@ export function buildJobs(input: ProjectInput): MaterialJob[] {
     const settings = getJobSettings(input.project, materialsById[materialId]);
     return { materialId, job: { ...settings, stock, parts } };
   });
+}
+
+/** Compares two jobs from `buildJobs`, which writes their fields in one order. */
+export function isSameJob(first: Job, second: Job): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
 }

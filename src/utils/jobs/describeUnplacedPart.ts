@@ -4,10 +4,7 @@ import { formatLength, formatSize } from '../length';
 import { formatCount } from '../text';
 import { canFit, getUsableSize, type PartProblem } from './fit';
 import type { SawSize } from './sawSize';
-
-function getStockNoun(job: Job): string {
-  return job.kind === 'sheet' ? 'sheet' : 'length';
-}
+import { STOCK_NOUNS } from './stockNouns';
 
 /** Returns the stock that `part` overhangs by the least, which is the one worth naming. */
 function findClosestStock(part: JobPart, job: Job): JobStock {
@@ -25,7 +22,7 @@ function describeTooLarge(part: JobPart, job: Job, format: LengthFormat): string
   const usable = getUsableSize(stock, job);
   const partSize = formatSize(part.lengthMm, part.widthMm, format);
   const stockSize = formatSize(stock.lengthMm, stock.widthMm, format);
-  const noun = stock.isOffcut ? 'offcut' : getStockNoun(job);
+  const noun = stock.isOffcut ? 'offcut' : STOCK_NOUNS[job.kind];
   const opening = `It is ${partSize}, and the ${stockSize} ${noun}`;
   if (usable.lengthMm === stock.lengthMm && usable.widthMm === stock.widthMm) {
     return `${opening} is too ${job.kind === 'sheet' ? 'small' : 'short'}.`;
@@ -52,7 +49,7 @@ function describeGrainConflict(part: JobPart, job: Job, format: LengthFormat): s
 function describeShortage(part: JobPart, job: Job): string {
   const suitableStock = job.stock.filter(stock => canFit(part, stock, job));
   const count = sumBy(suitableStock, stock => stock.count ?? 0);
-  const available = formatCount(count, getStockNoun(job));
+  const available = formatCount(count, STOCK_NOUNS[job.kind]);
   return `Stock ran out. The ${available} that could hold it ${count === 1 ? 'is' : 'are'} full.`;
 }
 

@@ -1,4 +1,4 @@
-import type { Job, Plan, ProofCondition } from '../../types';
+import type { Job, Proof, ProofCondition } from '../../types';
 import type { Badge } from './types';
 
 function describeConditions(conditions: ProofCondition[], job: Job): string | null {
@@ -11,18 +11,16 @@ function describeConditions(conditions: ProofCondition[], job: Job): string | nu
   return phrases.length > 0 ? `with ${phrases.join(' and ')}` : null;
 }
 
-/** Words what `plan.proof` establishes about using `newStockCount` pieces, and nothing more. */
-export function getBadge(
-  job: Job,
-  plan: Pick<Plan, 'proof' | 'objective'>,
-  newStockCount: number,
-): Badge | null {
-  const { isCountProven, isObjectiveProven, lowerBound, conditions } = plan.proof;
+/** Words what `proof` establishes about using `newStockCount` pieces, and nothing more. */
+export function getBadge(job: Job, proof: Proof, newStockCount: number): Badge | null {
+  const { isCountProven, isObjectiveProven, lowerBound, conditions } = proof;
   const condition = describeConditions(conditions, job);
-  const hasStockChoice = job.stock.filter(stock => !stock.isOffcut).length > 1;
+  const newStock = job.stock.filter(stock => !stock.isOffcut);
 
-  if (hasStockChoice && isObjectiveProven) {
-    const label = plan.objective === 'cost' ? 'Lowest cost possible' : 'Least material possible';
+  if (newStock.length > 1 && isObjectiveProven) {
+    const isRankedByCost =
+      job.objective === 'cost' && newStock.every(stock => stock.priceMinor !== null);
+    const label = isRankedByCost ? 'Lowest cost possible' : 'Least material possible';
     return { isProven: true, label, condition };
   }
   if (isCountProven) {

@@ -1,7 +1,26 @@
 export { getBadge } from './badge';
 export { buildReport } from './buildReport';
-export { describeRecutSource } from './describeRecutSource';
-export { DEFAULT_MINIMUM_OFFCUT_SIZE, getCopyKey, getLayoutId, getStockArea } from './layouts';
+export {
+  describeRecutSource,
+  findRecutOfPiece,
+  hasDependentRecut,
+  listRecutsOfCopy,
+} from './recuts';
+export {
+  findUsedOffcutIds,
+  getRackChanges,
+  getReversalChanges,
+  getSavedOffcutId,
+  type RackChanges,
+} from './rackChanges';
+export {
+  DEFAULT_MINIMUM_OFFCUT_SIZE,
+  getCopyKey,
+  getLayoutId,
+  getPlacedArea,
+  getStockArea,
+  isOffcut,
+} from './layouts';
 export { getRemainderKey } from './offcuts';
 export { formatMaterialAmount, formatPercent, formatStockCount } from './wording';
 export type * from './types';

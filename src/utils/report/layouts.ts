@@ -38,7 +38,12 @@ export function getPlacedArea(placements: Rectangle[]): number {
   return sumBy(placements, ({ width, height }) => width * height);
 }
 
-function isOffcut(remainder: Rectangle, kind: MaterialKind, minimum: MinimumOffcutSize): boolean {
+/** Whether `remainder` is large enough to keep. */
+export function isOffcut(
+  remainder: Rectangle,
+  kind: MaterialKind,
+  minimum: MinimumOffcutSize,
+): boolean {
   function covers(lengthMm: number, widthMm: number): boolean {
     return (
       toLengthUnits(remainder.width) >= toLengthUnits(lengthMm) &&

@@ -80,7 +80,7 @@ export function buildMaterialReport(
       ? null
       : sumBy(newStock, ({ costMinor }) => costMinor ?? 0),
     banding,
-    badge: isProofApplicable ? getBadge(job, plan, newStockCount) : null,
+    badge: isProofApplicable ? getBadge(job, plan.proof, newStockCount) : null,
     unplacedParts: listUnplacedParts(materialPlan, parts),
   };
 }

@@ -1,10 +1,11 @@
 import type { DisplayFormat, MaterialKind } from '../../types';
+import { STOCK_NOUNS } from '../jobs';
 import { formatArea, formatLongLength } from '../length';
 import { formatCount } from '../text';
 
 /** For example "5 sheets" or "1 length". */
 export function formatStockCount(count: number, kind: MaterialKind): string {
-  return formatCount(count, kind === 'sheet' ? 'sheet' : 'length');
+  return formatCount(count, STOCK_NOUNS[kind]);
 }
 
 /** Formats an area of `MaterialReport`, which is a length for a linear material. */

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAppSelector } from '../../store/hooks';
+import { selectParts } from '../../store/partsSlice';
+import { selectIsResultDamaged } from '../../store/projectLoadsSlice';
+import { selectPartProblems } from '../../store/reportSelectors';
+import { sumBy } from '../../utils/collections';
+import { formatCount } from '../../utils/text';
+import { BottomBar, Button, EmptyState } from '../components';
+import { OptimizeButton } from '../project/OptimizeButton';
+import type { ProjectTabProps } from '../project/projectTab';
+
+/** Names the next thing that stands between the project and its first plan. */
+export function NoResult({ projectId, onShowTab }: ProjectTabProps) {
+  const navigation = useNavigation();
+  const parts = useAppSelector(state => selectParts(state, projectId));
+  const problems = useAppSelector(state => selectPartProblems(state, projectId));
+  const isDamaged = useAppSelector(state => selectIsResultDamaged(state, projectId));
+  const partCount = formatCount(
+    sumBy(parts, part => part.quantity),
+    'part',
+  );
+
+  if (parts.length === 0) {
+    return (
+      <EmptyState
+        illustration="ruler-square"
+        title="Nothing to cut yet"
+        message="List the parts that you need, and their cutting plan appears here."
+      >
+        <Button
+          label="Add part"
+          icon="plus"
+          onPress={() => navigation.navigate('PartForm', { projectId })}
+        />
+      </EmptyState>
+    );
+  }
+  if (parts.every(part => problems.get(part.id) === 'no-stock')) {
+    return (
+      <EmptyState
+        illustration="layers-outline"
+        title="No stock to cut from"
+        message={`Choose the sheets or lengths for your ${partCount}. Common sizes take one tap.`}
+      >
+        <Button label="Choose stock" icon="plus" onPress={() => onShowTab('stock')} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {isDamaged ? (
+        <EmptyState
+          illustration="file-alert-outline"
+          tone="warning"
+          title="The saved plan could not be read"
+          message="Your parts, stock and settings are safe. Optimize to make the plan again."
+        />
+      ) : (
+        <EmptyState
+          illustration="view-quilt-outline"
+          title="Ready to optimize"
+          message={`Ripwise lays out your ${partCount} on the least stock that it can, and numbers every cut.`}
+        />
+      )}
+      <BottomBar>
+        <OptimizeButton projectId={projectId} onShowTab={onShowTab} />
+      </BottomBar>
+    </>
+  );
+}

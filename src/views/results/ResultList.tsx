@@ -1,0 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../store/hooks';
+import { selectDisplayFormat } from '../../store/projectSelectors';
+import type { Report } from '../../utils/report';
+import { formatInteger } from '../../utils/text';
+import { ActionRow, CardSegment, Notice, SectionHeader, Text } from '../components';
+import type { ProjectTab } from '../project/projectTab';
+import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
+import { LayoutCard } from './layouts/LayoutCard';
+import { SuggestionsCard } from './notices/SuggestionsCard';
+import { UnplacedHeading, UnplacedRow } from './notices/UnplacedRow';
+import { useSuggestions } from './notices/useSuggestions';
+import { buildResultRows, type ResultRow } from './resultRows';
+import { ResultTools } from './ResultTools';
+import { SummaryCard } from './summary/SummaryCard';
+
+/** Rows that touch the row above: they are part of its card, or bring their own spacing. */
+const ADJOINING_ROW_TYPES: ResultRow['type'][] = ['unplaced', 'unplaced-expander', 'heading'];
+
+interface ResultListProps {
+  report: Report;
+  onShowTab: (tab: ProjectTab) => void;
+}
+
+export function ResultList({ report, onShowTab }: ResultListProps) {
+  const format = useAppSelector(state => selectDisplayFormat(state, report.project.id));
+  const suggestions = useSuggestions(report);
+  const [isUnplacedListExpanded, setIsUnplacedListExpanded] = useState(false);
+  const rows = useMemo(
+    () => buildResultRows(report, suggestions, format, isUnplacedListExpanded),
+    [report, suggestions, format, isUnplacedListExpanded],
+  );
+
+  function renderRow(row: ResultRow): ReactElement {
+    const context = { report, format };
+    switch (row.type) {
+      case 'unplaced-heading':
+        return <UnplacedHeading partCount={row.partCount} />;
+      case 'unplaced':
+        return (
+          <CardSegment isFirst={false} isLast={row.isLast}>
+            <UnplacedRow
+              {...context}
+              materialReport={row.materialReport}
+              parts={row.parts}
+              onShowTab={onShowTab}
+            />
+          </CardSegment>
+        );
+      case 'unplaced-expander':
+        return (
+          <CardSegment isFirst={false} isLast>
+            <ActionRow
+              label={`Show ${formatInteger(row.hiddenRowCount)} more`}
+              icon="chevron-down"
+              onPress={() => setIsUnplacedListExpanded(true)}
+            />
+          </CardSegment>
+        );
+      case 'summary':
+        return (
+          <SummaryCard {...context} materialReport={row.materialReport} onShowTab={onShowTab} />
+        );
+      case 'suggestions':
+        return <SuggestionsCard {...context} suggestions={row.suggestions} />;
+      case 'tools':
+        return <ResultTools report={report} />;
+      case 'heading':
+        return <SectionHeader title={row.title} detail={row.detail} />;
+      case 'layout':
+        return <LayoutCard {...context} layout={row.layout} hasStockSize={row.hasStockSize} />;
+      case 'advice':
+        return (
+          <Text variant="caption" color="textSecondary" style={styles.advice}>
+            Every layout has passed an independent check. Measure your kerf and make a test cut
+            before you start.
+          </Text>
+        );
+    }
+  }
+
+  function getRowSpacing(index: number): number {
+    const isAdjoining =
+      index === 0 ||
+      ADJOINING_ROW_TYPES.includes(rows[index].type) ||
+      rows[index - 1].type === 'heading';
+    return isAdjoining ? 0 : 12;
+  }
+
+  return (
+    <View style={styles.container}>
+      {!report.isCurrent && (
+        <View role="alert" style={[styles.column, styles.outOfDate]}>
+          <Notice
+            tone="warning"
+            icon="refresh"
+            title="Out of date — re-optimize"
+            message="The parts, stock or settings have changed since this plan was made."
+          />
+        </View>
+      )}
+      <FlashList
+        data={rows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.type}
+        contentContainerStyle={styles.content}
+        renderItem={({ item, index }) => (
+          <View style={[styles.column, { paddingTop: getRowSpacing(index) }]}>
+            {renderRow(item)}
+          </View>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingTop: 4, paddingBottom: 24 },
+  column: { ...COLUMN_STYLE, paddingHorizontal: SCREEN_MARGIN },
+  outOfDate: { paddingTop: 4, paddingBottom: 8 },
+  advice: { paddingHorizontal: 16, paddingTop: 4, textAlign: 'center' },
+});

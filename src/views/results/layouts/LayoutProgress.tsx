@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { selectCutProgress } from '../../../store/cutProgressSlice';
+import { useAppSelector } from '../../../store/hooks';
+import { sumBy } from '../../../utils/collections';
+import { formatStockCount, type ReportLayout } from '../../../utils/report';
+import { formatCount, formatInteger } from '../../../utils/text';
+import { Icon, Text } from '../../components';
+
+/** How much of one layout has been cut. Shows nothing until a step is checked. */
+export function LayoutProgress({ projectId, layout }: { projectId: string; layout: ReportLayout }) {
+  const progress = useAppSelector(state => selectCutProgress(state, projectId));
+  const { cuts, repeatCount } = layout.layout;
+  const copies = progress.filter(({ layoutId }) => layoutId === layout.id);
+  const checkedCount = sumBy(copies, copy => copy.checkedStepNumbers.length);
+  if (checkedCount === 0) {
+    return null;
+  }
+  const stepCount = cuts.length * repeatCount;
+  const isFinished = checkedCount === stepCount;
+  const finishedCount = copies.filter(
+    copy => copy.checkedStepNumbers.length === cuts.length,
+  ).length;
+  const stepsText = `${formatInteger(checkedCount)} of ${formatCount(stepCount, 'cut')} done`;
+  const copiesText =
+    finishedCount > 0 ? ` · ${formatStockCount(finishedCount, layout.job.kind)} finished` : '';
+  const color = isFinished ? 'success' : 'textSecondary';
+
+  return (
+    <View style={styles.row}>
+      <Icon name={isFinished ? 'check-circle' : 'progress-check'} color={color} size={18} />
+      <Text variant="secondary" weight="medium" color={color} style={styles.text}>
+        {isFinished ? 'All cut' : stepsText + copiesText}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+import { describeSuggestion, type Suggestion } from '../../../services/suggestions';
+import { useAppDispatch } from '../../../store/hooks';
+import { applySuggestion } from '../../../store/suggestionsThunks';
+import type { LengthFormat } from '../../../types';
+import { STOCK_NOUNS } from '../../../utils/jobs';
+import { formatStockCount, type Report } from '../../../utils/report';
+import { Button, Icon, showToast, Text } from '../../components';
+import { createThemedStyles, RADII } from '../../theme';
+
+interface SuggestionsCardProps {
+  report: Report;
+  /** At least one, all for the same material. */
+  suggestions: Suggestion[];
+  format: LengthFormat;
+}
+
+export function SuggestionsCard({ report, suggestions, format }: SuggestionsCardProps) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { job } = report.materials.find(
+    ({ material }) => material.id === suggestions[0].materialId,
+  )!;
+  const savedCounts = suggestions.map(suggestion => suggestion.savedStockCount);
+  const mostSaved = Math.max(...savedCounts);
+  const qualifier = savedCounts.some(count => count < mostSaved) ? 'up to ' : '';
+  const saving =
+    mostSaved === 1 ? `a ${STOCK_NOUNS[job.kind]}` : formatStockCount(mostSaved, job.kind);
+
+  function apply(suggestion: Suggestion): void {
+    if (dispatch(applySuggestion(report.project.id, suggestion))) {
+      showToast(`Applied. That saves ${formatStockCount(suggestion.savedStockCount, job.kind)}`);
+    }
+  }
+
+  return (
+    <View aria-live="polite" style={styles.card}>
+      <View style={styles.row}>
+        <Icon name="lightbulb-on-outline" color="success" />
+        <Text role="heading" weight="semiBold" color="success" style={styles.text}>
+          {`Save ${qualifier}${saving}`}
+        </Text>
+      </View>
+      {suggestions.map(suggestion => {
+        const description = describeSuggestion(suggestion, report, format);
+        return (
+          <View key={suggestion.inputHash} style={styles.row}>
+            <Text variant="secondary" style={styles.text}>
+              {description}
+            </Text>
+            <Button
+              label="Apply"
+              accessibilityLabel={`Apply: ${description}`}
+              variant="outlined"
+              size="small"
+              onPress={() => apply(suggestion)}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: { gap: 8, padding: 14, borderRadius: RADII.card, backgroundColor: colors.successContainer },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,92 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { DisplayFormat } from '../../../types';
+import { sumBy } from '../../../utils/collections';
+import { formatLongLength } from '../../../utils/length';
+import { formatMoney } from '../../../utils/money';
+import { formatMaterialAmount, formatPercent, type MaterialReport } from '../../../utils/report';
+import { formatCount, formatInteger } from '../../../utils/text';
+import { Text } from '../../components';
+import { useTheme, type ColorName } from '../../theme';
+import { USAGE_COLORS } from './UsageBar';
+
+/** The narrowest window, in points at the default text size, that holds three columns. */
+const THREE_COLUMN_WIDTH = 360;
+const THREE_COLUMN_STYLES = [{ width: '28%' }, { width: '48%' }, { width: '24%' }] as const;
+const TWO_COLUMN_STYLES = [{ width: '40%' }, { width: '60%' }] as const;
+
+interface Figure {
+  label: string;
+  value: string;
+  /** The figure's colour in the usage bar. */
+  color?: ColorName;
+}
+
+interface SummaryFiguresProps {
+  materialReport: MaterialReport;
+  format: DisplayFormat;
+}
+
+function listFigures(materialReport: MaterialReport, format: DisplayFormat): Figure[] {
+  const { job, offcuts, banding, stockCostMinor } = materialReport;
+  const offcutAmount = formatMaterialAmount(materialReport.offcutArea, job.kind, format);
+  const edgeCount = sumBy(banding, total => total.edgeCount);
+  const bandingLength = formatLongLength(
+    sumBy(banding, total => total.lengthMm),
+    format,
+  );
+  const bandingFigure = {
+    label: 'Banding',
+    value: edgeCount > 0 ? `${bandingLength} · ${formatCount(edgeCount, 'edge')}` : 'None',
+  };
+  return [
+    {
+      label: 'Yield',
+      value: formatPercent(materialReport.yieldPercent),
+      color: USAGE_COLORS.parts,
+    },
+    {
+      label: 'Offcuts',
+      value: offcuts.length > 0 ? `${formatInteger(offcuts.length)} · ${offcutAmount}` : 'None',
+      color: USAGE_COLORS.offcuts,
+    },
+    {
+      label: 'Waste',
+      value: formatMaterialAmount(materialReport.wasteArea, job.kind, format),
+      color: USAGE_COLORS.waste,
+    },
+    {
+      label: 'Cost',
+      value: stockCostMinor === null ? 'No price' : formatMoney(stockCostMinor, format),
+    },
+    ...(job.kind === 'sheet' ? [bandingFigure] : []),
+    { label: 'Cuts', value: formatInteger(materialReport.cutCount) },
+  ];
+}
+
+export function SummaryFigures({ materialReport, format }: SummaryFiguresProps) {
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const columnStyles =
+    width / fontScale >= THREE_COLUMN_WIDTH ? THREE_COLUMN_STYLES : TWO_COLUMN_STYLES;
+  return (
+    <View style={styles.grid}>
+      {listFigures(materialReport, format).map(({ label, value, color }, index) => (
+        <View key={label} accessible style={columnStyles[index % columnStyles.length]}>
+          <View style={styles.label}>
+            {color && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}
+            <Text variant="caption" color="textSecondary">
+              {label}
+            </Text>
+          </View>
+          <Text weight="semiBold">{value}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

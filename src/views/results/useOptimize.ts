@@ -1,0 +1,80 @@
+import { useAppStore } from '../../store/hooks';
+import {
+  selectIsResultFinal,
+  selectResultUsage,
+  type ResultUsage,
+} from '../../store/optimizationSelectors';
+import { dismissRunFailure, selectRun } from '../../store/optimizationSlice';
+import { optimizeProject, type OptimizeOptions } from '../../store/optimizationThunks';
+import { formatCount } from '../../utils/text';
+import { showToast, useOverlay } from '../components';
+
+/** For example "12 checked cuts and 1 recut". Empty when there are none. */
+function describeWork({ checkedStepCount, recutCount }: ResultUsage): string {
+  return [
+    checkedStepCount > 0 && formatCount(checkedStepCount, 'checked cut'),
+    recutCount > 0 && formatCount(recutCount, 'recut'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+/** `onShowResults` is called when there is something to see in Results, after any question. */
+export function useOptimize(
+  projectId: string,
+  onShowResults?: () => void,
+): { startOptimization(): Promise<void> } {
+  const store = useAppStore();
+  const { showDialog, requestConfirmation } = useOverlay();
+
+  /** Resolves with null if the user wants to keep the present plan. */
+  async function askBeforeReplacing(usage: ResultUsage): Promise<OptimizeOptions | null> {
+    const work = describeWork(usage);
+    const loss = work && `A new plan clears your ${work}.`;
+    if (usage.hasSavedOffcuts) {
+      return showDialog<OptimizeOptions>({
+        title: 'Did you cut this plan?',
+        message:
+          `You saved its offcuts. If it was not cut, they come off the rack, and any offcuts that it used go back on. ${loss}`.trim(),
+        choices: [
+          { label: 'Yes, it was cut', value: { shouldReverseSave: false } },
+          { label: 'No, it was not cut', value: { shouldReverseSave: true }, variant: 'outlined' },
+        ],
+      });
+    }
+    const isConfirmed = await requestConfirmation({
+      title: 'Replace this plan?',
+      message: `You have started cutting it. ${loss}`,
+      confirmLabel: 'Replace plan',
+      dismissLabel: 'Keep this plan',
+    });
+    return isConfirmed ? {} : null;
+  }
+
+  async function startOptimization(): Promise<void> {
+    const state = store.getState();
+    if (selectRun(state, projectId) !== null) {
+      onShowResults?.();
+      return;
+    }
+    if (selectIsResultFinal(state, projectId)) {
+      store.dispatch(dismissRunFailure(projectId));
+      onShowResults?.();
+      showToast('Nothing has changed, so this plan still stands');
+      return;
+    }
+    const usage = selectResultUsage(state, projectId);
+    const isInUse = usage.hasSavedOffcuts || describeWork(usage) !== '';
+    const options = isInUse ? await askBeforeReplacing(usage) : {};
+    if (options === null) {
+      return;
+    }
+    const outcome = store.dispatch(optimizeProject(projectId, options));
+    onShowResults?.();
+    if ((await outcome) === 'kept') {
+      showToast('No better plan was found, so this one stays');
+    }
+  }
+
+  return { startOptimization };
+}
