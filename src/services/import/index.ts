@@ -8,5 +8,7 @@ export {
 } from './columns/proposeMapping';
 export { decodeUtf8 } from './decodeText';
 export { readPartList } from './parts/readPartList';
+export type { MaterialChoices, MaterialGroup } from './records/matchMaterials';
+export { planImport, type ImportPlan, type ImportTarget } from './records/planImport';
 export { DELIMITERS, readTable } from './table/readTable';
 export type * from './types';

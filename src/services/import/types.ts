@@ -72,7 +72,7 @@ export interface ImportedSize {
 
 /** A valid row. Null stands for a value that the file does not state. */
 export interface ImportedPart extends ImportedSize {
-  lineNumber: number;
+  row: Row;
   name: string;
   quantity: number;
   materialName: string | null;

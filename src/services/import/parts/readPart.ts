@@ -118,7 +118,7 @@ export function readPart(row: Row, context: ReadContext): Parsed<ImportedPart> {
   }
   const grain = readRowGrain(row, context);
   const part: ImportedPart = {
-    lineNumber: row.lineNumber,
+    row,
     name: readName(row, context),
     lengthMm,
     widthMm,

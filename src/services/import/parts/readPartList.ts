@@ -73,7 +73,7 @@ export function readPartList(table: Table, mapping: Mapping): PartList {
   const parts: ImportedPart[] = [];
   const invalidRows: InvalidRow[] = [];
   outcomes.forEach((outcome, index) => {
-    if (outcome.isValid && !isWidthMissing(outcome.value, rows[index])) {
+    if (outcome.isValid && !isWidthMissing(outcome.value)) {
       parts.push(outcome.value);
     } else {
       const problem = outcome.isValid ? 'width is missing' : outcome.problem;

@@ -70,13 +70,13 @@ export function classifyHeaderRow(
 export function createMissingWidthTest(
   parts: ImportedPart[],
   format: RowFormat,
-): (part: ImportedPart, row: Row) => boolean {
+): (part: ImportedPart) => boolean {
   const sheetNames = new Set(
     parts.filter(part => part.widthMm !== null).map(part => part.materialName?.toLowerCase()),
   );
-  return (part, row) =>
+  return part =>
     part.widthMm === null &&
-    !isAbsentMark(getCell(row, format.widthField, format)) &&
+    !isAbsentMark(getCell(part.row, format.widthField, format)) &&
     (part.materialName === null
       ? sheetNames.size > 0
       : sheetNames.has(part.materialName.toLowerCase()));

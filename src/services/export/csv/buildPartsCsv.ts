@@ -1,0 +1,75 @@
+import type { BandType, EdgeBand, LengthFormat, ProjectInput } from '../../../types';
+import { indexById } from '../../../utils/collections';
+import { getSawSize, hasSawSize } from '../../../utils/jobs';
+import { BAND_EDGES, THICKNESS_SUFFIX } from '../../import/cells/bandCells';
+import { guardText } from '../../import/cells/textGuard';
+import { formatExactLength, formatLengthField, formatLengthHeader } from './lengthFields';
+import { writeCsv } from './writeCsv';
+
+const LINEAR_WIDTH = 'n/a';
+const UNTYPED_BAND = 'x';
+
+/** `White ABS (1 mm thick x 23 mm)` */
+function formatBandField(
+  band: EdgeBand | undefined,
+  bandTypesById: Record<string, BandType>,
+  format: LengthFormat,
+): string {
+  if (!band?.bandTypeId) {
+    return band ? UNTYPED_BAND : '';
+  }
+  const { name, thicknessMm, widthMm } = bandTypesById[band.bandTypeId];
+  const thickness = formatExactLength(thicknessMm, format) + THICKNESS_SUFFIX;
+  const width = widthMm === null ? '' : ` x ${formatExactLength(widthMm, format)}`;
+  return `${guardText(name)} (${thickness}${width})`;
+}
+
+/** Importing the result gives the same parts. Saw sizes are added if any differs from its part. */
+export function buildPartsCsv(input: ProjectInput, format: LengthFormat): string {
+  const materialsById = indexById(input.materials);
+  const bandTypesById = indexById(input.bandTypes);
+  const sawSizes = input.parts.map(part => getSawSize(part, input.project, bandTypesById));
+  const hasSawColumns = input.parts.some(
+    ({ lengthMm, widthMm }, index) =>
+      sawSizes[index].sawLengthMm !== lengthMm || sawSizes[index].sawWidthMm !== widthMm,
+  );
+
+  function formatSizeFields(lengthMm: number, widthMm: number | null): string[] {
+    const width = widthMm === null ? LINEAR_WIDTH : formatLengthField(widthMm, format);
+    return [formatLengthField(lengthMm, format), width];
+  }
+
+  const sawLabels = hasSawColumns ? ['Saw length', 'Saw width'] : [];
+  const header = [
+    'Part #',
+    'Name',
+    formatLengthHeader('Length', format),
+    formatLengthHeader('Width', format),
+    'Quantity',
+    'Material',
+    formatLengthHeader('Thickness', format),
+    'Grain',
+    ...BAND_EDGES.map(edge => `Band ${edge}`),
+    ...sawLabels.map(label => formatLengthHeader(label, format)),
+  ];
+  const rows = input.parts.map((part, index) => {
+    const material = materialsById[part.materialId];
+    const sawSize = sawSizes[index];
+    const bands = BAND_EDGES.map(edge => part.bands.find(band => band.edge === edge));
+    const sawFields = hasSawSize(sawSize)
+      ? formatSizeFields(sawSize.sawLengthMm, sawSize.sawWidthMm)
+      : ['', ''];
+    return [
+      String(part.partNumber),
+      guardText(part.name),
+      ...formatSizeFields(part.lengthMm, part.widthMm),
+      String(part.quantity),
+      guardText(material.name),
+      material.thicknessMm === null ? '' : formatLengthField(material.thicknessMm, format),
+      part.grain === 'fixed' ? 'Fixed' : 'Free',
+      ...bands.map(band => formatBandField(band, bandTypesById, format)),
+      ...(hasSawColumns ? sawFields : []),
+    ];
+  });
+  return writeCsv([header, ...rows], format);
+}

@@ -1,0 +1,2 @@
+export { buildCutListCsv } from './buildCutListCsv';
+export { buildPartsCsv } from './buildPartsCsv';
