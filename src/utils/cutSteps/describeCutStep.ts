@@ -1,4 +1,5 @@
 import type { LengthFormat, Part, Rectangle } from '../../types';
+import { capitalize } from '../capitalize';
 import { formatLength, formatSizeValue } from '../length';
 import { formatPartLabel } from '../text';
 import type { CutOutcome, CutStep, CutStepText } from './types';
@@ -30,7 +31,7 @@ export function describeCutStep(
   const gives = describeOutcome(step.gives);
   const leaves = step.leaves && describeOutcome(step.leaves);
   const summary = [
-    gives.charAt(0).toUpperCase() + gives.slice(1),
+    capitalize(gives),
     leaves && `leaves ${leaves}`,
     step.isSameSetting && 'same setting',
   ];

@@ -7,3 +7,9 @@ export {
 export { describeCutStep, describeEdge, formatPieceSize } from './describeCutStep';
 export type { CutStep, CutStepText, FreedPart, LayoutSource, Workpiece } from './types';
 export { getStockNoun } from './workpieceNames';
+export {
+  countCheckedSteps,
+  findNextOpenCopy,
+  findOpenCopyIndex,
+  findOpenStepNumber,
+} from './progress';

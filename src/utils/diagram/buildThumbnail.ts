@@ -1,4 +1,4 @@
-import type { Rectangle } from '../../types';
+import type { Job, Rectangle } from '../../types';
 import { listOffcuts, type LayoutSource } from '../cutSteps';
 import { hasArea } from '../replayCuts';
 import { buildHatchLines } from './hatch';
@@ -38,7 +38,7 @@ export function buildThumbnail(
       isLinear,
     );
     const parts = placements.map(placement => ({
-      ...snapToGrid(projectRectangle(projection, placement), stock, cell),
+      ...snapToGrid(projectRectangle(projection, addKerf(placement, source.job)), stock, cell),
       fill: getPartFill(partsById[placement.partId].partNumber),
     }));
     const hatchLines = listOffcuts(source)
@@ -55,6 +55,12 @@ export function buildThumbnail(
     hatchPath: toLinesPath(rows.flatMap(row => row.hatchLines)),
     partPaths: toPartPaths(rows.flatMap(row => row.parts)),
   };
+}
+
+/** Neighbouring parts then touch, so that no grid cell falls between them. */
+function addKerf(part: Rectangle, { kerfMm, kind }: Job): Rectangle {
+  const height = kind === 'linear' ? part.height : part.height + kerfMm;
+  return { ...part, width: part.width + kerfMm, height };
 }
 
 /** Snapped parts do not overlap, so a grid of `maxCount` cells leaves at most that many. */

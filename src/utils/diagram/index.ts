@@ -3,6 +3,7 @@ export { buildThumbnail } from './buildThumbnail';
 export { describeLayout, groupPlacementIndexes } from './describeLayout';
 export { toLinesPath, toPartPaths, toRectanglesPath } from './paths';
 export {
+  CAPTION_MARGIN,
   createProjection,
   FITTED_CAMERA,
   getFrameHeight,
@@ -18,3 +19,13 @@ export type {
   Size,
   Thumbnail,
 } from './types';
+export { findPieceAt, getPieceRectangle, type PieceReference } from './findPieceAt';
+export {
+  ensureMinimumSize,
+  insetRectangle,
+  intersectRectangles,
+  measureDistance,
+} from './geometry';
+export { mergeNumberTexts } from './mergeNumberTexts';
+export { estimateTextWidth } from './textMetrics';
+export { getFocusCamera } from './focusCamera';

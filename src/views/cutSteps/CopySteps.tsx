@@ -1,0 +1,98 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { selectCutProgress } from '../../store/cutProgressSlice';
+import { useAppSelector } from '../../store/hooks';
+import type { LayoutCopy } from '../../types';
+import { buildCutSteps, describeCutStep, findNextOpenCopy } from '../../utils/cutSteps';
+import type { OpenLayout } from '../layout/LayoutGate';
+import { useSpoiledPieceMenu } from '../layout/useSpoiledPieceMenu';
+import { useRecut } from '../results/useRecut';
+import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
+import { CurrentStepCard } from './CurrentStepCard';
+import { CutStepsBar } from './CutStepsBar';
+import { FinishedCard } from './FinishedCard';
+import { StepList } from './StepList';
+import { useCutProgress } from './useCutProgress';
+
+/** The height of a window that the header, the card's text and the bottom bar take up. */
+const RESERVED_HEIGHT = 320;
+const MIN_DRAWING_HEIGHT = 72;
+
+interface CopyStepsProps extends OpenLayout {
+  copyIndex: number;
+  onShowCopy: (copy: LayoutCopy) => void;
+}
+
+/** The steps of one physical sheet or length. */
+export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsProps) {
+  const { report, reportLayout, format } = openLayout;
+  const projectId = report.project.id;
+  const copy = { layoutId: reportLayout.id, copyIndex };
+  const steps = buildCutSteps(reportLayout);
+  const progress = useCutProgress(projectId, copy, steps.length);
+  const planProgress = useAppSelector(state => selectCutProgress(state, projectId));
+  const showPieceMenu = useSpoiledPieceMenu(openLayout, layoutId =>
+    onShowCopy({ layoutId, copyIndex: 0 }),
+  );
+  const { getSpoiledPlacementIndexes } = useRecut(projectId);
+  const window = useWindowDimensions();
+
+  const step = progress.currentStepNumber === null ? null : steps[progress.currentStepNumber - 1];
+  const nextCopy = step ? null : findNextOpenCopy(report.layouts, reportLayout.id, planProgress);
+  const spoiledPlacementIndexes = getSpoiledPlacementIndexes(copy);
+  const isSideBySide = window.width > window.height;
+  const drawingShare = isSideBySide ? 1 : 0.45;
+  const maxDrawingHeight = Math.max(
+    (window.height - RESERVED_HEIGHT) * drawingShare,
+    MIN_DRAWING_HEIGHT,
+  );
+  const cardProps = { ...openLayout, maxDrawingHeight, spoiledPlacementIndexes };
+
+  const announcement =
+    step && `${step.stepNumber}. ${describeCutStep(step, report.partsById, format).instruction}`;
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <>
+      <View style={[styles.body, isSideBySide ? styles.row : COLUMN_STYLE]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={isSideBySide ? styles.sideCard : styles.topCard}
+        >
+          {step ? (
+            <CurrentStepCard {...cardProps} step={step} />
+          ) : (
+            <FinishedCard {...cardProps} copyIndex={copyIndex} nextCopy={nextCopy} />
+          )}
+        </ScrollView>
+        <View style={styles.list}>
+          <StepList
+            {...openLayout}
+            progress={progress}
+            spoiledPlacementIndexes={spoiledPlacementIndexes}
+            onShowPieceMenu={indexes =>
+              showPieceMenu(indexes.map(placementIndex => ({ ...copy, placementIndex })))
+            }
+          />
+        </View>
+      </View>
+      <CutStepsBar
+        {...openLayout}
+        progress={progress}
+        nextCopy={nextCopy}
+        onShowCopy={onShowCopy}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN },
+  row: { flexDirection: 'row' },
+  // With large text the card scrolls, so that the list keeps a row or two.
+  topCard: { flexGrow: 0, flexShrink: 1 },
+  sideCard: { flex: 1.2 },
+  list: { flex: 1, minHeight: 88 },
+});

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { describeCutStep, describeEdge, listFreedParts, type CutStep } from '../../utils/cutSteps';
+import { formatCount, formatInteger } from '../../utils/text';
+import { Card, Text } from '../components';
+import type { OpenLayout } from '../layout/LayoutGate';
+import { formatPartSizes, isSawnUndersize } from '../layout/wording';
+import { TYPOGRAPHY } from '../theme';
+import { CutDrawing } from './CutDrawing';
+import { Measurement } from './Measurement';
+
+interface CurrentStepCardProps extends OpenLayout {
+  step: CutStep;
+  maxDrawingHeight: number;
+  spoiledPlacementIndexes: number[];
+}
+
+export function CurrentStepCard({ maxDrawingHeight, ...props }: CurrentStepCardProps) {
+  const { report, reportLayout, format, step } = props;
+  const { action, object, gives, leaves } = describeCutStep(step, report.partsById, format);
+  const heading = step.kind === 'trim' ? `Trim · ${describeEdge(step)}` : `${action} · ${object}`;
+  const stepCount = reportLayout.layout.cuts.length;
+  const undersizeParts = listFreedParts(step)
+    .map(({ partId }) => report.partsById[partId])
+    .filter(isSawnUndersize);
+  const sentences = [
+    `Gives ${gives}${leaves ? ` and leaves ${leaves}` : ''}.`,
+    ...new Set(undersizeParts.map(part => `${formatPartSizes(part, format)}.`)),
+    describeSetting(step),
+  ];
+  return (
+    <Card isPadded>
+      <CutDrawing {...props} maxHeight={maxDrawingHeight} />
+      <View style={styles.headingRow}>
+        <Text variant="secondary" weight="semiBold" color="primary" style={styles.heading}>
+          {heading}
+        </Text>
+        <Text variant="secondary" color="textSecondary">
+          Step {formatInteger(step.stepNumber)} of {formatInteger(stepCount)}
+        </Text>
+      </View>
+      <Measurement step={step} format={format} />
+      <Text variant="secondary" color="textSecondary" style={styles.outcome}>
+        {sentences.filter(Boolean).join(' ')}
+      </Text>
+    </Card>
+  );
+}
+
+function describeSetting({ isSameSetting, sameSettingCountAhead }: CutStep): string | null {
+  if (sameSettingCountAhead > 0) {
+    return `Keep this setting for ${formatCount(sameSettingCountAhead, 'more cut')}.`;
+  }
+  return isSameSetting ? 'Last cut at this setting.' : null;
+}
+
+const styles = StyleSheet.create({
+  headingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    marginTop: 12,
+  },
+  heading: { flexShrink: 1 },
+  // Two lines are reserved, so that the list below does not move from one step to the next.
+  outcome: { minHeight: 2 * TYPOGRAPHY.secondary.lineHeight },
+});

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import type { LayoutCopy } from '../../types';
+import { getStockNoun, listOffcuts } from '../../utils/cutSteps';
+import { formatMaterialName, formatSize } from '../../utils/length';
+import { formatCount } from '../../utils/text';
+import { Card, Icon, Text } from '../components';
+import { LayoutDrawing } from '../drawing/LayoutDrawing';
+import type { OpenLayout } from '../layout/LayoutGate';
+import { formatCopyName } from '../layout/wording';
+
+interface FinishedCardProps extends OpenLayout {
+  copyIndex: number;
+  nextCopy: LayoutCopy | null;
+  maxDrawingHeight: number;
+  spoiledPlacementIndexes: number[];
+}
+
+/** Takes the place of the current step when no step is open, and says which stock to fetch next. */
+export function FinishedCard(props: FinishedCardProps) {
+  const { report, reportLayout, format } = props;
+  const offcutCount = listOffcuts(reportLayout).length;
+  const parts = formatCount(reportLayout.layout.placements.length, 'part');
+  const offcuts = offcutCount > 0 ? ` and ${formatCount(offcutCount, 'offcut')}` : '';
+  return (
+    <Card isPadded>
+      <LayoutDrawing
+        source={reportLayout}
+        partsById={report.partsById}
+        format={format}
+        maxHeight={props.maxDrawingHeight}
+        spoiledPlacementIndexes={props.spoiledPlacementIndexes}
+      />
+      <View aria-live="polite" style={styles.titleRow}>
+        <Icon name="check-circle" color="success" size={32} />
+        <Text role="heading" variant="heading" style={styles.title}>
+          {getTitle(props)}
+        </Text>
+      </View>
+      <Text>
+        You have {parts}
+        {offcuts} from this {getStockNoun(reportLayout.stock)}.
+      </Text>
+      <Text variant="secondary" color="textSecondary" style={styles.next}>
+        {describeNextCopy(props)}
+      </Text>
+    </Card>
+  );
+}
+
+function getTitle({ reportLayout, copyIndex, nextCopy }: FinishedCardProps): string {
+  const { layout, layoutNumber } = reportLayout;
+  if (layout.cuts.length === 0) return 'No cuts needed';
+  if (nextCopy === null) return 'The whole plan is cut';
+  const name =
+    layout.repeatCount > 1 ? formatCopyName(reportLayout, copyIndex) : `Layout ${layoutNumber}`;
+  return `${name} is cut`;
+}
+
+function describeNextCopy({ report, reportLayout, format, nextCopy }: FinishedCardProps): string {
+  const next = report.layouts.find(layout => layout.id === nextCopy?.layoutId);
+  if (!next) {
+    const hasOffcuts = report.materials.some(material => material.offcuts.length > 0);
+    return hasOffcuts ? 'Save the offcuts to your rack from Results.' : 'No cuts are left.';
+  }
+  const noun = getStockNoun(next.stock);
+  if (next === reportLayout) return `Next: the same cuts on another ${noun}.`;
+  const size = formatSize(next.stock.lengthMm, next.stock.widthMm, format);
+  return `Next: Layout ${next.layoutNumber}, on the ${size} ${noun} of ${formatMaterialName(next.material, format)}.`;
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 16, marginBottom: 8 },
+  title: { flex: 1 },
+  next: { marginTop: 4 },
+});

@@ -1,0 +1,77 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { buildCutSteps, describeCutStep, listFreedParts, type CutStep } from '../../utils/cutSteps';
+import { CardSegment } from '../components';
+import type { OpenLayout } from '../layout/LayoutGate';
+import { StepRow } from './StepRow';
+import type { CutProgressControl } from './useCutProgress';
+
+/** The current row rests this far down the list, which leaves the step before it in view. */
+const CURRENT_ROW_POSITION = 0.3;
+
+interface StepListProps extends OpenLayout {
+  progress: CutProgressControl;
+  spoiledPlacementIndexes: number[];
+  onShowPieceMenu: (placementIndexes: number[]) => void;
+}
+
+export function StepList({
+  report,
+  reportLayout,
+  format,
+  progress,
+  spoiledPlacementIndexes,
+  onShowPieceMenu,
+}: StepListProps) {
+  const steps = buildCutSteps(reportLayout);
+  const { currentStepNumber } = progress;
+  const listRef = useRef<FlashListRef<CutStep>>(null);
+  const [initialIndex] = useState((currentStepNumber ?? 1) - 1);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    if (!isLoaded || currentStepNumber === null) return;
+    listRef.current?.scrollToIndex({
+      index: currentStepNumber - 1,
+      viewPosition: CURRENT_ROW_POSITION,
+      animated: true,
+    });
+  }, [isLoaded, currentStepNumber]);
+
+  function renderStep({ item: step }: { item: CutStep }) {
+    const { stepNumber } = step;
+    const isCurrent = stepNumber === currentStepNumber;
+    const isChecked = progress.checkedStepNumbers.has(stepNumber);
+    const placementIndexes = listFreedParts(step).map(part => part.placementIndex);
+    const hasMenu = placementIndexes.length > 0 && (isCurrent || isChecked);
+    return (
+      <CardSegment isFirst={stepNumber === 1} isLast={stepNumber === steps.length}>
+        <StepRow
+          stepNumber={stepNumber}
+          text={describeCutStep(step, report.partsById, format)}
+          isChecked={isChecked}
+          isCurrent={isCurrent}
+          hasSpoiledPart={placementIndexes.some(index => spoiledPlacementIndexes.includes(index))}
+          onToggle={() => progress.toggleStep(stepNumber)}
+          onSelect={() => progress.selectStep(stepNumber)}
+          onShowMenu={hasMenu ? () => onShowPieceMenu(placementIndexes) : undefined}
+        />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={steps}
+      renderItem={renderStep}
+      keyExtractor={step => String(step.stepNumber)}
+      initialScrollIndex={initialIndex}
+      onLoad={() => setIsLoaded(true)}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: 16 } });

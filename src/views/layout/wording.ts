@@ -1,0 +1,24 @@
+import type { LengthFormat } from '../../types';
+import { capitalize } from '../../utils/capitalize';
+import { getStockNoun } from '../../utils/cutSteps';
+import { formatSize, formatSizeValue } from '../../utils/length';
+import type { ReportLayout, ReportPart } from '../../utils/report';
+import { formatInteger } from '../../utils/text';
+
+/** "Sheet 2 of 3". */
+export function formatCopyName({ stock, layout }: ReportLayout, copyIndex: number): string {
+  const noun = capitalize(getStockNoun(stock));
+  return `${noun} ${formatInteger(copyIndex + 1)} of ${formatInteger(layout.repeatCount)}`;
+}
+
+export function isSawnUndersize(part: ReportPart): boolean {
+  return part.sawLengthMm !== part.lengthMm || part.sawWidthMm !== part.widthMm;
+}
+
+/** "720 × 560 mm", or "Saw 712 × 392 · finished 716 × 396 mm" where banding is deducted. */
+export function formatPartSizes(part: ReportPart, format: LengthFormat): string {
+  const finishedSize = formatSize(part.lengthMm, part.widthMm, format);
+  if (!isSawnUndersize(part)) return finishedSize;
+  const sawSize = formatSizeValue(part.sawLengthMm, part.sawWidthMm, format);
+  return `Saw ${sawSize} · finished ${finishedSize}`;
+}

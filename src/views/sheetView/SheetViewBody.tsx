@@ -1,0 +1,103 @@
+import { useMemo, useState, type Ref } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { PieceReference } from '../../utils/diagram';
+import { useMeasuredSize } from '../drawing/useMeasuredSize';
+import type { OpenLayout } from '../layout/LayoutGate';
+import { COLUMN_STYLE, createThemedStyles, MAX_FONT_SCALE } from '../theme';
+import { PartKey } from './PartKey';
+import { SelectionDetails } from './SelectionDetails';
+import { ZoomableDrawing, type ZoomableDrawingHandle } from './ZoomableDrawing';
+
+/** A title and two lines at the default text size. */
+const DETAILS_HEIGHT = 74;
+const BAR_FRAME_HEIGHT = 136;
+/** A lower window has the details beside the drawing. */
+const MIN_STACKED_HEIGHT = 480;
+
+interface SheetViewBodyProps extends OpenLayout {
+  drawingRef: Ref<ZoomableDrawingHandle>;
+  onShowLayout: (layoutId: string) => void;
+}
+
+export function SheetViewBody({ drawingRef, onShowLayout, ...openLayout }: SheetViewBodyProps) {
+  const { report, reportLayout, format } = openLayout;
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const [frame, measureFrame] = useMeasuredSize();
+  const [selectedPiece, setSelectedPiece] = useState<PieceReference | null>(null);
+  const spoiledPlacementIndexes = useMemo(
+    () =>
+      report.recuts
+        .filter(({ spoiledPiece }) => spoiledPiece.layoutId === reportLayout.id)
+        .map(({ spoiledPiece }) => spoiledPiece.placementIndex),
+    [report.recuts, reportLayout.id],
+  );
+  const isLinear = reportLayout.job.kind === 'linear';
+  const isStacked = window.height >= MIN_STACKED_HEIGHT;
+  const detailsHeight = DETAILS_HEIGHT * Math.min(window.fontScale, MAX_FONT_SCALE);
+
+  // Long details grow over the drawing, because resizing it would reset the zoom.
+  return (
+    <View
+      style={[
+        styles.fill,
+        isStacked ? [styles.stack, { paddingBottom: detailsHeight }] : styles.row,
+      ]}
+    >
+      <View style={styles.fill}>
+        <View onLayout={measureFrame} style={isLinear ? styles.barFrame : styles.fill}>
+          {frame && (
+            <ZoomableDrawing
+              key={`${frame.width} ${frame.height}`}
+              ref={drawingRef}
+              source={reportLayout}
+              partsById={report.partsById}
+              format={format}
+              frame={frame}
+              spoiledPlacementIndexes={spoiledPlacementIndexes}
+              selectedPiece={selectedPiece}
+              onSelectPiece={setSelectedPiece}
+            />
+          )}
+        </View>
+        {isLinear && (
+          <PartKey
+            {...openLayout}
+            onSelectPlacement={index => setSelectedPiece({ kind: 'part', index })}
+          />
+        )}
+      </View>
+      <View
+        style={isStacked ? [styles.bottomPanel, { minHeight: detailsHeight }] : styles.sidePanel}
+      >
+        <View style={COLUMN_STYLE}>
+          <SelectionDetails
+            {...openLayout}
+            piece={selectedPiece}
+            spoiledPlacementIndexes={spoiledPlacementIndexes}
+            onShowLayout={onShowLayout}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  fill: { flex: 1 },
+  // The details cover the bottom bar's border, so that the two form one panel.
+  stack: { marginBottom: -1, zIndex: 1 },
+  row: { flexDirection: 'row' },
+  barFrame: { height: BAR_FRAME_HEIGHT },
+  bottomPanel: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: 11,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  sidePanel: { width: '40%', justifyContent: 'center' },
+}));
