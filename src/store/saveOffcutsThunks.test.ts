@@ -1,0 +1,134 @@
+import { createProjectStore, type ProjectStore } from '../../tests/support/builders/projectStore';
+import { flushChanges } from './autosave';
+import { createStore } from './createStore';
+import { selectRackOffcuts } from './offcutsSlice';
+import { endRun } from './optimizationSlice';
+import { optimizeProject } from './optimizationThunks';
+import { updatePart } from './partThunks';
+import { createProject } from './projectThunks';
+import { saveOffcuts, undoSaveOffcuts } from './saveOffcutsThunks';
+import { startApp } from './startupThunks';
+import { selectStock } from './stockSlice';
+import { reserveOffcut } from './stockThunks';
+
+/** A 900 × 300 part, planned on a 900 × 600 rack offcut, which leaves 900 × 297. */
+async function createPlanOnRackOffcut() {
+  const project = await createProjectStore({ parts: [{ lengthMm: 900, widthMm: 300 }] });
+  const { dispatch, projectId, materialId } = project;
+  dispatch(reserveOffcut(projectId, project.addRackOffcut().id));
+  await dispatch(optimizeProject(projectId));
+  return { ...project, save: () => dispatch(saveOffcuts(projectId, materialId)) };
+}
+
+function getRackWidths({ getRack }: ProjectStore) {
+  return getRack().map(offcut => offcut.widthMm);
+}
+
+describe('saveOffcuts', () => {
+  it('adds the new offcuts and takes the used ones off the rack', async () => {
+    const { save, getRack, getResult } = await createPlanOnRackOffcut();
+    save();
+    expect(getRack()).toMatchObject([
+      { lengthMm: 900, widthMm: 297, grain: 'length', sourceResultId: getResult()?.id },
+    ]);
+  });
+
+  it('adds nothing twice', async () => {
+    const project = await createPlanOnRackOffcut();
+    expect([project.save(), project.save()]).toEqual([true, false]);
+    expect(getRackWidths(project)).toEqual([297]);
+  });
+
+  it('leaves the result current', async () => {
+    const { save, getReport } = await createPlanOnRackOffcut();
+    save();
+    expect(getReport().isCurrent).toBe(true);
+  });
+
+  it('leaves an unused offcut on the rack', async () => {
+    const project = await createProjectStore({ parts: [{ lengthMm: 2440, widthMm: 1220 }] });
+    const { dispatch, projectId, materialId } = project;
+    dispatch(reserveOffcut(projectId, project.addRackOffcut().id));
+    await dispatch(optimizeProject(projectId));
+    dispatch(saveOffcuts(projectId, materialId));
+    expect(getRackWidths(project)).toEqual([600]);
+  });
+
+  it('refuses an out-of-date result', async () => {
+    const { save, dispatch, projectId, partIds } = await createPlanOnRackOffcut();
+    dispatch(updatePart(projectId, partIds[0], { quantity: 2 }));
+    expect(save()).toBe(false);
+  });
+
+  it('survives a restart', async () => {
+    const { save, dispatch, services, getRack } = await createPlanOnRackOffcut();
+    save();
+    await dispatch(flushChanges());
+    const restarted = createStore(services);
+    await restarted.dispatch(startApp());
+    expect(selectRackOffcuts(restarted.getState())).toEqual(getRack());
+  });
+});
+
+describe('undoSaveOffcuts', () => {
+  it('restores the rack', async () => {
+    const { save, dispatch, getRack, projectId, materialId } = await createPlanOnRackOffcut();
+    const rackBefore = getRack();
+    save();
+    dispatch(undoSaveOffcuts(projectId, materialId));
+    expect(getRack()).toEqual(rackBefore);
+  });
+
+  it('is refused once another project has reserved a new offcut', async () => {
+    const { save, dispatch, getRack, projectId, materialId } = await createPlanOnRackOffcut();
+    save();
+    dispatch(reserveOffcut(dispatch(createProject('Bookcase')).id, getRack()[0].id));
+    expect(dispatch(undoSaveOffcuts(projectId, materialId)).isValid).toBe(false);
+  });
+});
+
+describe('replacing a result whose offcuts were saved', () => {
+  it('does not use a consumed offcut again if the plan was cut', async () => {
+    const project = await createPlanOnRackOffcut();
+    project.save();
+    await project.dispatch(optimizeProject(project.projectId));
+    expect(project.getReport()).toMatchObject({
+      isCurrent: true,
+      materials: [{ newStockCount: 1 }],
+    });
+    expect(getRackWidths(project)).toEqual([297]);
+  });
+
+  it('reverses the save and uses the offcut again if the plan was not cut', async () => {
+    const project = await createPlanOnRackOffcut();
+    project.save();
+    await project.dispatch(optimizeProject(project.projectId, { shouldReverseSave: true }));
+    expect(project.getReport()).toMatchObject({
+      isCurrent: true,
+      materials: [{ newStockCount: 0 }],
+    });
+    expect(getRackWidths(project)).toEqual([600]);
+  });
+
+  it('does not plan on an offcut that the reversal removes', async () => {
+    const { save, dispatch, getRack, getReport, getState, projectId, partIds } =
+      await createPlanOnRackOffcut();
+    save();
+    dispatch(reserveOffcut(projectId, getRack()[0].id));
+    dispatch(updatePart(projectId, partIds[0], { widthMm: 290 }));
+    await dispatch(optimizeProject(projectId, { shouldReverseSave: true }));
+    expect(getReport()).toMatchObject({ isCurrent: true, layouts: [{ stock: { widthMm: 600 } }] });
+    expect(selectStock(getState(), projectId)).toHaveLength(2);
+  });
+
+  it('reverses nothing if the run is cancelled', async () => {
+    const project = await createPlanOnRackOffcut();
+    project.save();
+    const outcome = project.dispatch(
+      optimizeProject(project.projectId, { shouldReverseSave: true }),
+    );
+    project.dispatch(endRun(project.projectId));
+    await outcome;
+    expect(getRackWidths(project)).toEqual([297]);
+  });
+});
