@@ -1,4 +1,5 @@
 import type { BandType, Material, Parsed, Project } from '../types';
+import { formatList } from '../utils/names';
 import { acceptValue, rejectValue } from '../utils/parsed';
 import { bandTypeDeleted, bandTypeSaved } from './bandTypesSlice';
 import { materialDeleted, materialSaved } from './materialsSlice';
@@ -22,8 +23,7 @@ function findProjectsUsing(state: RootState, field: UsageField, id: string): Pro
 function refuseDeletion(name: string, projects: Project[]): Parsed<never> {
   const names = projects.slice(0, MAX_NAMED_PROJECT_COUNT).map(project => `“${project.name}”`);
   const otherCount = projects.length - names.length;
-  const lastName = otherCount > 0 ? `${otherCount} more` : names.pop();
-  const list = names.length > 0 ? `${names.join(', ')} and ${lastName}` : lastName;
+  const list = formatList(otherCount > 0 ? [...names, `${otherCount} more`] : names);
   return rejectValue(`${name} can’t be deleted while it is used in ${list}.`);
 }
 

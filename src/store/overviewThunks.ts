@@ -1,7 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { removeOrphans } from '../services/database/removeOrphans';
 import { catalogLoaded } from './recordActions';
 import { overviewsInvalidated, overviewUpdated } from './overviewsSlice';
-import { buildStoredOverview, removeOrphans } from './projectInput';
+import { buildStoredOverview } from './projectInput';
 import { selectIsProjectLoaded, selectLoadedProjectIds } from './projectLoadsSlice';
 import { selectLoadedOverview } from './projectSelectors';
 import type { AppStartListening, AppThunk, RootState } from './types';
@@ -23,7 +24,7 @@ function isRefreshPending(state: RootState, projectId: string): boolean {
 }
 
 /** Reads one project at a time, so that memory use stays flat and the screen stays responsive. */
-export function refreshStoredOverviews(): AppThunk<Promise<void>> {
+function refreshStoredOverviews(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
     for (const projectId of Object.keys(getState().overviews)) {
       if (!isRefreshPending(getState(), projectId)) {

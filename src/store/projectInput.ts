@@ -32,15 +32,18 @@ export function buildProjectInput(
   };
 }
 
+/** A recut's rack offcut is outside the input, so its reservation is checked separately. */
 export function isResultCurrent(
   result: Result,
   input: ProjectInput,
   offcutsById: ById<Offcut>,
 ): boolean {
-  const hasDeletedOffcut = result.recuts.some(
-    ({ source }) => source.kind === 'rack-offcut' && !(source.offcutId in offcutsById),
+  const hasLostOffcut = result.recuts.some(
+    ({ source }) =>
+      source.kind === 'rack-offcut' &&
+      offcutsById[source.offcutId]?.reservedByProjectId !== result.projectId,
   );
-  return !hasDeletedOffcut && result.inputHash === computeInputHash(input);
+  return !hasLostOffcut && result.inputHash === computeInputHash(input);
 }
 
 export function buildOverview(
@@ -62,7 +65,7 @@ export function buildOverview(
 export function buildStoredOverview(
   project: Project,
   { parts, stock, result }: ProjectContent,
-  catalog: Catalog,
+  catalog: Pick<Catalog, 'materials' | 'bandTypes' | 'offcuts'>,
 ): ProjectOverview {
   const input = buildProjectInput(project, parts, stock, catalog.materials, catalog.bandTypes);
   return result
@@ -72,23 +75,4 @@ export function buildStoredOverview(
         isResultCurrent(result, input, catalog.offcuts),
       )
     : buildOverview(input, null, false);
-}
-
-/**
- * Removes from stored content what is no longer valid: stock whose offcut was deleted after the
- * last save, and the progress of a damaged result.
- */
-export function removeOrphans<Content extends ProjectContent>(
-  content: Content,
-  offcutsById: ById<Offcut>,
-): Content {
-  const stock = content.stock.filter(
-    ({ offcutId, projectId }) =>
-      offcutId === null || offcutsById[offcutId]?.reservedByProjectId === projectId,
-  );
-  return {
-    ...content,
-    stock: stock.length === content.stock.length ? content.stock : stock,
-    cutProgress: content.result ? content.cutProgress : [],
-  };
 }

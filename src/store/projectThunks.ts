@@ -1,4 +1,5 @@
 import { EMPTY_CONTENT } from '../services/database/emptyRecords';
+import { removeOrphans } from '../services/database/removeOrphans';
 import type { Parsed, Project, UnitSystem } from '../types';
 import { getMinorDigitCount } from '../utils/money';
 import { createCopyName } from '../utils/names';
@@ -6,7 +7,6 @@ import { acceptValue, rejectValue } from '../utils/parsed';
 import { releaseOffcuts } from './offcutThunks';
 import { updateLoadedOverviews } from './overviewThunks';
 import { selectParts } from './partsSlice';
-import { removeOrphans } from './projectInput';
 import { projectLoadFailed, projectLoadStarted, selectIsProjectLoaded } from './projectLoadsSlice';
 import { projectUpdated, selectProject } from './projectsSlice';
 import { projectAdded, projectDeleted, projectLoaded } from './recordActions';

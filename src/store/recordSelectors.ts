@@ -22,7 +22,7 @@ export function haveRecordsChanged(previousState: RootState, state: RootState): 
   return STORED_SLICE_NAMES.some(name => previousState[name] !== state[name]);
 }
 
-export function selectContent(state: RootState, projectId: string): ProjectContent {
+function selectContent(state: RootState, projectId: string): ProjectContent {
   return {
     parts: selectParts(state, projectId),
     stock: selectStock(state, projectId),

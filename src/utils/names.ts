@@ -20,3 +20,8 @@ export function createCopyName(name: string, label: string, existingRecords: Nam
     }
   }
 }
+
+/** `A`, `A and B`, `A, B and C`. Hermes has no `Intl.ListFormat`. */
+export function formatList(names: string[]): string {
+  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
+}

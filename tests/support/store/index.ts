@@ -1,0 +1,3 @@
+export { createFaultyServices } from './faults';
+export { loadAllRecords, restartStore, startStore, unwrapValue } from './lifecycle';
+export { buildPartValues, createCabinet, createOffcut } from './projects';

@@ -1,0 +1,45 @@
+import type { Services } from '../../../src/services/types';
+import { flushChanges } from '../../../src/store/autosave';
+import { createStore } from '../../../src/store/createStore';
+import { loadProject } from '../../../src/store/projectThunks';
+import { selectRecords } from '../../../src/store/recordSelectors';
+import { startApp } from '../../../src/store/startupThunks';
+import type { AppStore } from '../../../src/store/types';
+import type { Parsed } from '../../../src/types';
+import { getCopyKey } from '../../../src/utils/report';
+import { createTestServices } from '../createTestServices';
+
+export async function startStore(services: Services = createTestServices()): Promise<AppStore> {
+  const store = createStore(services);
+  await store.dispatch(startApp());
+  return store;
+}
+
+/** Saves, as leaving the foreground does, and starts a new store with no project loaded. */
+export async function restartStore(store: AppStore, services: Services): Promise<AppStore> {
+  await store.dispatch(flushChanges());
+  return startStore(services);
+}
+
+/** Loads every project and returns all records, with cut progress in a fixed order. */
+export async function loadAllRecords(store: AppStore) {
+  for (const projectId of Object.keys(store.getState().projects)) {
+    await store.dispatch(loadProject(projectId));
+  }
+  const { overviews: _overviews, contents, ...records } = selectRecords(store.getState());
+  const sortedContents = Object.entries(contents).map(([projectId, content]) => {
+    const cutProgress = [...content.cutProgress].sort((first, second) =>
+      getCopyKey(first).localeCompare(getCopyKey(second)),
+    );
+    return [projectId, { ...content, cutProgress }] as const;
+  });
+  return { ...records, contents: Object.fromEntries(sortedContents) };
+}
+
+/** Returns the value of an outcome that the test expects to be accepted. */
+export function unwrapValue<Value>(outcome: Parsed<Value> | null): Value {
+  if (!outcome?.isValid) {
+    throw new Error(`Expected an accepted outcome, got ${JSON.stringify(outcome)}`);
+  }
+  return outcome.value;
+}
