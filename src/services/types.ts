@@ -1,4 +1,4 @@
-import type { Job, Layout, Locale, Plan, Proof } from '../types';
+import type { AppSettings, Job, Layout, Locale, Plan, Proof } from '../types';
 
 export type SqlValue = string | number | null;
 export type SqlRow = Record<string, SqlValue>;
@@ -60,8 +60,7 @@ export interface SolverProgress {
 
 /** `plans` is parallel to `SolverRequest.jobs`, and each has passed the checker. */
 export type SolverOutcome =
-  | { status: 'solved'; plans: Plan[] }
-  | { status: 'check-failed'; violations: string[] };
+  { status: 'solved'; plans: Plan[] } | { status: 'check-failed'; violations: string[] };
 
 export interface SolverRun {
   /** Rejects if the solver throws. */
@@ -88,6 +87,8 @@ export interface Services {
   loadFont(weight: FontWeight): Promise<string>;
   triggerHapticTap(): void;
   setKeepAwake(isEnabled: boolean): void;
+  /** Makes the keyboard, the share sheet and the system bars follow the app's theme. */
+  applyColorScheme(theme: AppSettings['theme']): void;
   hideSplashScreen(): void;
   getCurrentDate(): Date;
   createId(): string;

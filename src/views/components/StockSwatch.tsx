@@ -23,7 +23,7 @@ function listOffsets(extent: number): number[] {
   return Array.from({ length: gapCount - 1 }, (_, index) => ((index + 1) * extent) / gapCount);
 }
 
-function buildHatchPath(width: number, height: number): string {
+export function buildHatchPath(width: number, height: number): string {
   return listOffsets(width + height)
     .map(sum => {
       const start = `${Math.max(0, sum - height)} ${Math.min(sum, height)}`;

@@ -1,6 +1,7 @@
 import { AccessibilityInfo, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage, type Message } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Parsed } from '../../types';
 import { COLUMN_STYLE, createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,6 +20,12 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   const duration = options.isError || options.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
   showMessage({ message, duration, ...options });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Shows the problem of a refused action, and returns whether the action was accepted. */
+export function showProblem(outcome: Parsed<unknown>): boolean {
+  if (!outcome.isValid) showToast(outcome.problem, { isError: true });
+  return outcome.isValid;
 }
 
 function Toast({ message: { message, isError, action } }: { message: Message & ToastOptions }) {

@@ -1,3 +1,4 @@
+export { AppMark } from './AppMark';
 export { BottomBar } from './BottomBar';
 export { Button } from './Button';
 export { Card, CardSegment, Divider, RowCard } from './Card';
@@ -13,9 +14,11 @@ export {
   formatLengthDraft,
   parseLengthDraft,
   parseOptionalLengthDraft,
-  useDraftForm,
+  getFineFormat,
   type ParsedFields,
-} from './form/useDraftForm';
+  type ParseLength,
+} from './form/draftFields';
+export { useDraftForm } from './form/useDraftForm';
 export { useFormExit } from './form/useFormExit';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
@@ -33,10 +36,16 @@ export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl, type Segment } from './SegmentedControl';
+export { SheetIllustration } from './SheetIllustration';
 export { StockSwatch } from './StockSwatch';
 export { SwitchRow } from './SwitchRow';
 export { Tag } from './Tag';
 export { Text } from './Text';
-export { showToast, ToastHost } from './Toast';
+export { showProblem, showToast, ToastHost } from './Toast';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';
+export { VirtualList } from './VirtualList';
+export { FormSizeFields } from './form/FormSizeFields';
+export { createSizeDraft, parseSizeDraft } from './form/sizeDraft';
+export { ChoiceSection, type Choice } from './ChoiceSection';
+export { LengthSettingRow } from './form/LengthSettingRow';

@@ -7,7 +7,7 @@ import { useOverlay } from '../overlay/useOverlay';
  * form. The returned function commits and leaves without asking. `commitChanges` returns false to
  * stay, and is not called again once the form is leaving, so a double tap saves once.
  */
-export function useFormExit(isDirty: boolean): (commitChanges: () => boolean | void) => void {
+export function useFormExit(isDirty: boolean): (commitChanges?: () => boolean | void) => void {
   const navigation = useNavigation();
   const { requestConfirmation } = useOverlay();
   const isCommitted = useRef(false);
@@ -26,7 +26,7 @@ export function useFormExit(isDirty: boolean): (commitChanges: () => boolean | v
   });
 
   return function commitAndExit(commitChanges) {
-    if (isCommitted.current || commitChanges() === false) return;
+    if (isCommitted.current || commitChanges?.() === false) return;
     isCommitted.current = true;
     navigation.goBack();
   };

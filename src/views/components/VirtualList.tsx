@@ -1,0 +1,22 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
+
+/** A screen's scrolling body for a list of any length, in the centred column. */
+export function VirtualList<Item>(props: FlashListProps<Item>) {
+  return (
+    <View style={styles.column}>
+      <FlashList
+        contentContainerStyle={styles.content}
+        // Otherwise a row inserted at the top would land above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...COLUMN_STYLE, flex: 1 },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24 },
+});

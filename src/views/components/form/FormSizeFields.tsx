@@ -1,0 +1,30 @@
+import type { LengthFormat } from '../../../types';
+import { FieldRow } from './FieldRow';
+import { FormLengthField } from './FormFields';
+import { LengthFieldGroup } from './LengthField';
+
+interface FormSizeFieldsProps {
+  format: LengthFormat;
+  isLinear: boolean;
+  /** The field after the last of these. */
+  nextName?: string;
+}
+
+/** The fields of a `SizeDraft`, with their fraction keys. */
+export function FormSizeFields({ format, isLinear, nextName }: FormSizeFieldsProps) {
+  return (
+    <LengthFieldGroup>
+      <FieldRow>
+        <FormLengthField
+          name="lengthMm"
+          nextName={isLinear ? nextName : 'widthMm'}
+          label="Length"
+          format={format}
+        />
+        {!isLinear && (
+          <FormLengthField name="widthMm" nextName={nextName} label="Width" format={format} />
+        )}
+      </FieldRow>
+    </LengthFieldGroup>
+  );
+}

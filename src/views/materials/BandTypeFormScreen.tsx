@@ -1,0 +1,132 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { selectBandTypesById } from '../../store/bandTypesSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { createBandType, deleteBandType, updateBandType } from '../../store/materialThunks';
+import type { BandType, DisplayFormat } from '../../types';
+import { MAX_NAME_LENGTH } from '../../utils/limits';
+import { formatMoneyInput, parseMoney } from '../../utils/money';
+import { parseDimension, parseKerf } from '../../utils/validation';
+import {
+  Button,
+  FieldRow,
+  formatLengthDraft,
+  FormLengthField,
+  FormScreen,
+  FormTextField,
+  getFineFormat,
+  LengthFieldGroup,
+  parseOptionalLengthDraft,
+  Text,
+  useDraftForm,
+  useFormExit,
+} from '../components';
+import { DeleteRecordButton } from './DeleteRecordButton';
+import { parseRequiredName } from './materialDraft';
+
+export function BandTypeFormScreen({
+  route,
+}: StaticScreenProps<{ format: DisplayFormat; bandTypeId?: string }>) {
+  const { format: projectFormat, bandTypeId } = route.params;
+  const dispatch = useAppDispatch();
+  const bandTypesById = useAppSelector(selectBandTypesById);
+  const [stored] = useState<BandType | undefined>(() => bandTypesById[bandTypeId ?? '']);
+  const isPriced = stored !== undefined && stored.pricePerMeterMinor !== null;
+  const currency = isPriced ? stored.currency : projectFormat.currency;
+  const format = getFineFormat({ ...projectFormat, currency });
+
+  const form = useDraftForm(
+    {
+      name: stored?.name ?? '',
+      thicknessMm: formatLengthDraft(stored?.thicknessMm || null, format),
+      widthMm: formatLengthDraft(stored?.widthMm, format),
+      pricePerMeterMinor: formatMoneyInput(stored?.pricePerMeterMinor ?? null, format),
+    },
+    draft => ({
+      name: parseRequiredName(draft.name),
+      // A band has the same range of thickness as a kerf.
+      thicknessMm: parseOptionalLengthDraft(
+        draft.thicknessMm,
+        stored?.thicknessMm,
+        format,
+        parseKerf,
+      ),
+      widthMm: parseOptionalLengthDraft(draft.widthMm, stored?.widthMm, format, parseDimension),
+      pricePerMeterMinor: parseMoney(draft.pricePerMeterMinor, format),
+    }),
+  );
+  const commitAndExit = useFormExit(form.formState.isDirty);
+
+  const saveBandType = form.handleSubmit(fields =>
+    commitAndExit(() => {
+      const values = { ...fields, thicknessMm: fields.thicknessMm ?? 0, currency };
+      if (stored) {
+        dispatch(updateBandType(stored.id, values));
+      } else {
+        dispatch(createBandType(values));
+      }
+    }),
+  );
+
+  return (
+    <FormScreen
+      title={stored ? 'Edit band type' : 'New band type'}
+      form={form}
+      headerAction={
+        stored && (
+          <DeleteRecordButton
+            noun="band type"
+            name={stored.name}
+            onDelete={() => dispatch(deleteBandType(stored.id))}
+            onDeleted={commitAndExit}
+          />
+        )
+      }
+      buttons={<Button label="Save" isStretched onPress={saveBandType} />}
+    >
+      <FormTextField
+        name="name"
+        nextName="thicknessMm"
+        label="Name"
+        placeholder="For example, Maple veneer"
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus={!stored}
+      />
+      <LengthFieldGroup>
+        <FieldRow>
+          <FormLengthField
+            name="thicknessMm"
+            nextName="widthMm"
+            label="Thickness"
+            placeholder="0"
+            format={format}
+          />
+          <FormLengthField
+            name="widthMm"
+            nextName="pricePerMeterMinor"
+            label="Width"
+            placeholder="Optional"
+            format={format}
+          />
+        </FieldRow>
+      </LengthFieldGroup>
+      <FormTextField
+        name="pricePerMeterMinor"
+        label="Price per metre"
+        placeholder="Optional"
+        suffix={currency}
+        hint={
+          currency === projectFormat.currency
+            ? undefined
+            : `This project is in ${projectFormat.currency}, so it leaves this price out.`
+        }
+        keyboardType="decimal-pad"
+        isFigure
+      />
+      <Text variant="secondary" color="textSecondary">
+        Parts are sawn smaller by the thickness of each band, so that they end up at the size you
+        entered. A band type is shared by all your projects.
+      </Text>
+    </FormScreen>
+  );
+}

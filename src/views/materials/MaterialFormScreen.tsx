@@ -1,0 +1,122 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectMaterials } from '../../store/materialsSlice';
+import { createMaterial, deleteMaterial, updateMaterial } from '../../store/materialThunks';
+import type { LengthFormat } from '../../types';
+import { MAX_NAME_LENGTH } from '../../utils/limits';
+import {
+  Button,
+  FieldRow,
+  FormChoiceField,
+  FormLengthField,
+  FormScreen,
+  FormTextField,
+  getFineFormat,
+  LengthFieldGroup,
+  Text,
+  useDraftForm,
+  useFormExit,
+} from '../components';
+import { DeleteRecordButton } from './DeleteRecordButton';
+import { createMaterialDraft, parseMaterialDraft } from './materialDraft';
+
+const KIND_SEGMENTS = [
+  { value: 'sheet', label: 'Sheets' },
+  { value: 'linear', label: 'Lengths' },
+];
+
+const GRAIN_SEGMENTS = [
+  { value: true, label: 'Has grain' },
+  { value: false, label: 'No grain' },
+];
+
+export function MaterialFormScreen({
+  route,
+}: StaticScreenProps<{ format: LengthFormat; materialId?: string }>) {
+  const dispatch = useAppDispatch();
+  const format = getFineFormat(route.params.format);
+  const materials = useAppSelector(selectMaterials);
+  const [stored] = useState(() => materials.find(({ id }) => id === route.params.materialId));
+  const form = useDraftForm(createMaterialDraft(stored, format), draft =>
+    parseMaterialDraft(draft, stored, materials, format),
+  );
+  const commitAndExit = useFormExit(form.formState.isDirty);
+  const isSheet = useWatch({ control: form.control, name: 'kind' }) === 'sheet';
+
+  const saveMaterial = form.handleSubmit(values =>
+    commitAndExit(() => {
+      if (stored) {
+        dispatch(updateMaterial(stored.id, values));
+      } else {
+        dispatch(createMaterial(values));
+      }
+    }),
+  );
+
+  return (
+    <FormScreen
+      title={stored ? 'Edit material' : 'New material'}
+      form={form}
+      headerAction={
+        stored && (
+          <DeleteRecordButton
+            noun="material"
+            name={stored.name}
+            onDelete={() => dispatch(deleteMaterial(stored.id))}
+            onDeleted={commitAndExit}
+          />
+        )
+      }
+      buttons={<Button label="Save" isStretched onPress={saveMaterial} />}
+    >
+      <FormTextField
+        name="name"
+        nextName="thicknessMm"
+        label="Name"
+        placeholder={isSheet ? 'For example, Birch plywood' : 'For example, Oak 45 × 20'}
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus={!stored}
+      />
+      {!stored && (
+        <FormChoiceField
+          name="kind"
+          label="Comes in"
+          hint="Boards, timber, pipe and bar are lengths: they are only cut across."
+          segments={KIND_SEGMENTS}
+        />
+      )}
+      <LengthFieldGroup>
+        <FormLengthField
+          name="thicknessMm"
+          label="Thickness"
+          placeholder="Optional"
+          format={format}
+        />
+      </LengthFieldGroup>
+      {isSheet && <FormChoiceField name="hasGrain" label="Surface" segments={GRAIN_SEGMENTS} />}
+      <LengthFieldGroup>
+        <FieldRow>
+          <FormLengthField
+            name="kerfMm"
+            nextName="trimMm"
+            label="Own kerf"
+            placeholder="As project"
+            format={format}
+          />
+          <FormLengthField
+            name="trimMm"
+            label="Own trim"
+            placeholder="As project"
+            format={format}
+          />
+        </FieldRow>
+      </LengthFieldGroup>
+      <Text variant="secondary" color="textSecondary">
+        Set these only if this material is cut differently, such as glass with a kerf of 0. A
+        material is shared by all your projects.
+      </Text>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,11 @@
+import { selectMaterialsById } from '../../store/materialsSlice';
+import { selectParts } from '../../store/partsSlice';
+import { selectStock } from '../../store/stockSlice';
+import type { RootState } from '../../store/types';
+import type { Material } from '../../types';
+
+/** The material that a new part or stock item starts with: the one that the project used last. */
+export function selectLatestMaterial(state: RootState, projectId: string): Material | undefined {
+  const record = selectParts(state, projectId).at(-1) ?? selectStock(state, projectId).at(-1);
+  return record && selectMaterialsById(state)[record.materialId];
+}

@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { selectBandTypesById } from '../../store/bandTypesSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectProject } from '../../store/projectsSlice';
+import type { LengthFormat, Part } from '../../types';
+import { getSawSize, hasSawSize, type PartProblem } from '../../utils/jobs';
+import { formatSize } from '../../utils/length';
+import { formatPartLabel } from '../../utils/text';
+import {
+  CardSegment,
+  Icon,
+  IconButton,
+  PartSwatch,
+  ROW_STYLE,
+  Tag,
+  Text,
+  Touchable,
+  useOverlay,
+} from '../components';
+import { usePartActions } from './usePartActions';
+
+/** A material without stock is reported once, on the Stock tab, and not on each row. */
+const PROBLEM_LABELS: Record<PartProblem, string | null> = {
+  'too-large': 'Doesn’t fit',
+  grain: 'Doesn’t fit along the grain',
+  'banding-too-thick': 'Banding too thick',
+  'no-stock': null,
+  'stock-ran-out': null,
+};
+
+/** Returns the formatted saw size, or null where it equals the finished size. */
+function useSawSizeText(part: Part, format: LengthFormat): string | null {
+  return useAppSelector(state => {
+    const project = selectProject(state, part.projectId);
+    if (!project || part.bands.length === 0) return null;
+    const size = getSawSize(part, project, selectBandTypesById(state));
+    const isUnchanged = size.sawLengthMm === part.lengthMm && size.sawWidthMm === part.widthMm;
+    if (isUnchanged || !hasSawSize(size)) return null;
+    return `Saw ${formatSize(size.sawLengthMm, size.sawWidthMm, format)}`;
+  });
+}
+
+interface PartRowProps {
+  part: Part;
+  problem: PartProblem | undefined;
+  format: LengthFormat;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export const PartRow = memo(function PartRowContent({
+  part,
+  problem,
+  format,
+  isFirst,
+  isLast,
+}: PartRowProps) {
+  const navigation = useNavigation();
+  const { showMenu } = useOverlay();
+  const { copyRow, deleteRow, moveRow } = usePartActions();
+  const sawSizeText = useSawSizeText(part, format);
+  const label = formatPartLabel(part);
+  const sizeText = formatSize(part.lengthMm, part.widthMm, format);
+  const isGrainFixed = part.widthMm !== null && part.grain === 'fixed';
+  const problemLabel = problem && PROBLEM_LABELS[problem];
+  const spokenLabel = [
+    label,
+    sizeText,
+    sawSizeText,
+    `quantity ${part.quantity}`,
+    isGrainFixed && 'grain fixed',
+    part.bands.length > 0 && `banded ${part.bands.map(band => band.edge).join(' ')}`,
+    problemLabel,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  function openForm() {
+    navigation.navigate('PartForm', { projectId: part.projectId, partId: part.id });
+  }
+
+  async function openMenu() {
+    const runAction = await showMenu<() => void>({
+      title: label,
+      options: [
+        { label: 'Edit', icon: 'pencil-outline', value: openForm },
+        { label: 'Move up', icon: 'arrow-up', isDisabled: isFirst, value: () => moveRow(part, -1) },
+        {
+          label: 'Move down',
+          icon: 'arrow-down',
+          isDisabled: isLast,
+          value: () => moveRow(part, 1),
+        },
+        {
+          label: 'Delete',
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          value: () => deleteRow(part),
+        },
+      ],
+    });
+    runAction?.();
+  }
+
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={spokenLabel}
+          onPress={openForm}
+          onLongPress={openMenu}
+          style={styles.content}
+        >
+          <PartSwatch part={part} />
+          <View style={styles.texts}>
+            <Text weight="semiBold">{part.name || `Part ${part.partNumber}`}</Text>
+            <Text variant="secondary" color="textSecondary">
+              {sizeText}{' '}
+              {isGrainFixed && <Icon name="lock-outline" size={14} color="textSecondary" />}
+            </Text>
+            {sawSizeText !== null && (
+              <Text variant="caption" color="textSecondary">
+                {sawSizeText}
+              </Text>
+            )}
+            {problemLabel && <Tag label={problemLabel} tone="warning" icon="alert-outline" />}
+          </View>
+          <Text variant="header">×{part.quantity}</Text>
+        </Touchable>
+        <IconButton
+          icon="content-copy"
+          label={`Copy ${label}`}
+          color="textSecondary"
+          shouldIgnoreDoubleTap
+          onPress={() => copyRow(part)}
+        />
+      </View>
+    </CardSegment>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
+  content: { ...ROW_STYLE, flex: 1, minHeight: 64, paddingRight: 6 },
+  texts: { flex: 1, alignItems: 'flex-start' },
+});

@@ -1,0 +1,129 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { flushChanges } from '../../store/autosave';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectParts } from '../../store/partsSlice';
+import { selectProjectLoadStatus } from '../../store/projectLoadsSlice';
+import { selectProject } from '../../store/projectsSlice';
+import { loadProject } from '../../store/projectThunks';
+import type { Project } from '../../types';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  LoadingState,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+  useOverlay,
+  type MenuOption,
+  type Segment,
+} from '../components';
+import { PartsTab } from '../parts/PartsTab';
+import { useProjectActions } from '../projects/useProjectActions';
+import { ProjectSettingsTab } from '../projectSettings/ProjectSettingsTab';
+import { ResultsTab } from '../results/ResultsTab';
+import { StockTab } from '../stock/StockTab';
+import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
+import type { ProjectTab } from './projectTab';
+
+const TABS: Segment<ProjectTab>[] = [
+  { value: 'parts', label: 'Parts' },
+  { value: 'stock', label: 'Stock' },
+  { value: 'settings', label: 'Settings' },
+  { value: 'results', label: 'Results' },
+];
+
+const TAB_COMPONENTS = {
+  parts: PartsTab,
+  stock: StockTab,
+  settings: ProjectSettingsTab,
+  results: ResultsTab,
+};
+
+function ProjectMenuButton({ project }: { project: Project }) {
+  const navigation = useNavigation();
+  const { showMenu } = useOverlay();
+  const listProjectActions = useProjectActions();
+  const canReorder = useAppSelector(state => selectParts(state, project.id).length > 1);
+
+  async function openMenu() {
+    const reorderOption: MenuOption<() => void> = {
+      label: 'Reorder parts',
+      icon: 'swap-vertical',
+      isDisabled: !canReorder,
+      value: () => navigation.navigate('ReorderParts', { projectId: project.id }),
+    };
+    const options = [reorderOption, ...listProjectActions(project, navigation.goBack)];
+    const runAction = await showMenu({ title: project.name, options });
+    runAction?.();
+  }
+
+  return <IconButton icon="dots-horizontal" label="Project actions" onPress={openMenu} />;
+}
+
+export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }>) {
+  const { projectId } = route.params;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const project = useAppSelector(state => selectProject(state, projectId));
+  const loadStatus = useAppSelector(state => selectProjectLoadStatus(state, projectId));
+  const [tab, setTab] = useState<ProjectTab>('parts');
+
+  useEffect(() => {
+    dispatch(loadProject(projectId));
+  }, [dispatch, projectId]);
+
+  // Saving also updates the project's card, which the user is about to see.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dispatch(flushChanges())),
+    [dispatch, navigation],
+  );
+
+  const showTab = useCallback((newTab: ProjectTab) => {
+    Keyboard.dismiss();
+    setTab(newTab);
+  }, []);
+
+  // A deleted project's screen stays mounted during the back transition.
+  if (!project) return null;
+
+  const TabComponent = TAB_COMPONENTS[tab];
+  return (
+    <Screen>
+      <ScreenHeader title={project.name}>
+        <ProjectMenuButton project={project} />
+      </ScreenHeader>
+      <View style={styles.tabs}>
+        <SegmentedControl
+          label="Project sections"
+          segmentRole="tab"
+          segments={TABS}
+          value={tab}
+          onChange={showTab}
+        />
+      </View>
+      {loadStatus === 'loading' && <LoadingState label="Opening the project" />}
+      {loadStatus === 'loaded' && <TabComponent projectId={projectId} onShowTab={showTab} />}
+      {loadStatus === 'failed' && (
+        <EmptyState
+          illustration="database-alert-outline"
+          tone="error"
+          title="This project could not be opened"
+          message="Nothing has been changed or deleted."
+        >
+          <Button
+            label="Try again"
+            icon="refresh"
+            onPress={() => dispatch(loadProject(projectId))}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { ...COLUMN_STYLE, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+});

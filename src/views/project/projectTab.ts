@@ -1,0 +1,6 @@
+export type ProjectTab = 'parts' | 'stock' | 'settings' | 'results';
+
+export interface ProjectTabProps {
+  projectId: string;
+  onShowTab: (tab: ProjectTab) => void;
+}

@@ -1,0 +1,49 @@
+import { useEffect, type ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectStartup } from '../../store/startupSlice';
+import { startApp } from '../../store/startupThunks';
+import { Button, EmptyState, LoadingState, Screen } from '../components';
+import { useServices } from '../ServicesContext';
+import { ErrorDetail } from './ErrorDetail';
+
+const FAILURE_TEXTS = {
+  'newer-version': {
+    title: 'Update Ripwise to continue',
+    message:
+      'Your projects were saved by a newer version of Ripwise. They are untouched, and will open again once you update the app.',
+  },
+  unreadable: {
+    title: 'Your projects could not be opened',
+    message:
+      'Nothing has been changed or deleted. Check that the phone has free storage, then try again. Do not reinstall the app: that would erase your projects.',
+  },
+};
+
+/** Opens the database, and shows `children` once the stored data is in the store. */
+export function StartupGate({ children }: { children: ReactNode }) {
+  const dispatch = useAppDispatch();
+  const services = useServices();
+  const startup = useAppSelector(selectStartup);
+
+  useEffect(() => {
+    dispatch(startApp()).finally(() => services.hideSplashScreen());
+  }, [dispatch, services]);
+
+  if (startup.status === 'ready') return children;
+  return (
+    <Screen hasBottomBar={false}>
+      {startup.status === 'loading' ? (
+        <LoadingState label="Opening your projects" />
+      ) : (
+        <EmptyState
+          illustration="database-alert-outline"
+          tone="error"
+          {...FAILURE_TEXTS[startup.cause]}
+        >
+          <Button label="Try again" icon="refresh" onPress={() => dispatch(startApp())} />
+          <ErrorDetail detail={startup.detail} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

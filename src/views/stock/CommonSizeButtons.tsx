@@ -1,0 +1,37 @@
+import type { LengthFormat, MaterialKind } from '../../types';
+import { listCommonStockSizes, type StockSize } from '../../utils/catalog';
+import { formatSizeValue } from '../../utils/length';
+import { Button, type IconName } from '../components';
+
+interface CommonSizeButtonsProps {
+  kind: MaterialKind;
+  format: LengthFormat;
+  maxCount?: number;
+  icon?: IconName;
+  onSelect: (size: StockSize) => void;
+}
+
+export function CommonSizeButtons({
+  kind,
+  format,
+  maxCount,
+  icon,
+  onSelect,
+}: CommonSizeButtonsProps) {
+  return listCommonStockSizes(kind, format.units)
+    .slice(0, maxCount)
+    .map(size => {
+      const label = formatSizeValue(size.lengthMm, size.widthMm, format);
+      return (
+        <Button
+          key={label}
+          label={label}
+          icon={icon}
+          variant="outlined"
+          size="small"
+          shouldIgnoreDoubleTap
+          onPress={() => onSelect(size)}
+        />
+      );
+    });
+}

@@ -1,0 +1,145 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { selectMaterialsById } from '../../store/materialsSlice';
+import { selectDisplayFormat } from '../../store/projectSelectors';
+import { selectStockItem, type StockValues } from '../../store/stockSlice';
+import { addStockItem, updateStockItem } from '../../store/stockThunks';
+import type { Material } from '../../types';
+import { getDefaultStockGrain, type StockSize } from '../../utils/catalog';
+import { formatMoneyInput, parseMoney } from '../../utils/money';
+import { acceptValue } from '../../utils/parsed';
+import { parseQuantity } from '../../utils/validation';
+import {
+  Button,
+  createSizeDraft,
+  FieldFrame,
+  FormChoiceField,
+  FormCountField,
+  FormScreen,
+  FormSizeFields,
+  FormTextField,
+  IconButton,
+  parseSizeDraft,
+  useDraftForm,
+  useFormExit,
+  type ParsedFields,
+} from '../components';
+import { FormMaterialField } from '../materials/FormMaterialField';
+import { parseMaterialChoice } from '../materials/materialDraft';
+import { selectLatestMaterial } from '../materials/selectLatestMaterial';
+import { CommonSizeButtons } from '../stock/CommonSizeButtons';
+import { STOCK_GRAIN_SEGMENTS } from '../stock/stockLabels';
+import { useStockActions } from '../stock/useStockActions';
+
+const SUPPLY_SEGMENTS = [
+  { value: true, label: 'Unlimited' },
+  { value: false, label: 'A set number' },
+];
+
+export function StockFormScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; stockItemId?: string; materialId?: string }>) {
+  const { projectId, stockItemId = '' } = route.params;
+  const { dispatch, getState } = useAppStore();
+  const { deleteItem } = useStockActions(projectId);
+  const format = useAppSelector(state => selectDisplayFormat(state, projectId));
+  const materialsById = useAppSelector(selectMaterialsById);
+  const [stored] = useState(() => selectStockItem(getState(), projectId, stockItemId));
+  const initialMaterial: Material | undefined =
+    materialsById[stored?.materialId ?? route.params.materialId ?? ''] ??
+    selectLatestMaterial(getState(), projectId);
+
+  const form = useDraftForm(
+    {
+      ...createSizeDraft(stored, format),
+      materialId: initialMaterial?.id ?? '',
+      grain: stored?.grain ?? (initialMaterial ? getDefaultStockGrain(initialMaterial) : 'length'),
+      isUnlimited: (stored?.count ?? null) === null,
+      count: String(stored?.count ?? 1),
+      priceMinor: formatMoneyInput(stored?.priceMinor ?? null, format),
+    },
+    (draft): ParsedFields<StockValues> => {
+      const material: Material | undefined = materialsById[draft.materialId];
+      return {
+        materialId: parseMaterialChoice(material),
+        ...parseSizeDraft(draft, stored, material, format),
+        grain: acceptValue(material?.kind === 'linear' ? 'none' : draft.grain),
+        count: draft.isUnlimited ? acceptValue(null) : parseQuantity(draft.count),
+        priceMinor: parseMoney(draft.priceMinor, format),
+      };
+    },
+  );
+  const commitAndExit = useFormExit(form.formState.isDirty);
+  const [materialId, isUnlimited] = useWatch({
+    control: form.control,
+    name: ['materialId', 'isUnlimited'],
+  });
+  const kind = materialsById[materialId]?.kind ?? 'sheet';
+
+  function fillSize(size: StockSize) {
+    const { lengthMm, widthMm } = createSizeDraft(size, format);
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    form.setValue('lengthMm', lengthMm, options);
+    form.setValue('widthMm', widthMm, options);
+  }
+
+  const saveStockItem = form.handleSubmit(values =>
+    commitAndExit(() => {
+      if (stored) {
+        dispatch(updateStockItem(projectId, stored.id, values));
+      } else {
+        dispatch(addStockItem(projectId, values));
+      }
+    }),
+  );
+
+  return (
+    <FormScreen
+      title={stored ? 'Edit stock' : 'Add stock'}
+      form={form}
+      headerAction={
+        stored && (
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete stock"
+            color="textSecondary"
+            onPress={() => commitAndExit(() => deleteItem(stored))}
+          />
+        )
+      }
+      buttons={<Button label="Save" isStretched onPress={saveStockItem} />}
+    >
+      <FormMaterialField
+        name="materialId"
+        format={format}
+        onSelect={material => form.setValue('grain', getDefaultStockGrain(material))}
+      />
+      <FormSizeFields format={format} isLinear={kind === 'linear'} nextName="priceMinor" />
+      <FieldFrame label="Common sizes">
+        <View style={styles.commonSizes}>
+          <CommonSizeButtons kind={kind} format={format} onSelect={fillSize} />
+        </View>
+      </FieldFrame>
+      {kind === 'sheet' && (
+        <FormChoiceField name="grain" label="Grain" segments={STOCK_GRAIN_SEGMENTS} />
+      )}
+      <FormChoiceField name="isUnlimited" label="Supply" segments={SUPPLY_SEGMENTS} />
+      {!isUnlimited && <FormCountField name="count" nextName="priceMinor" label="Count" />}
+      <FormTextField
+        name="priceMinor"
+        label={kind === 'sheet' ? 'Price per sheet' : 'Price per length'}
+        placeholder="Optional"
+        suffix={format.currency}
+        keyboardType="decimal-pad"
+        isFigure
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  commonSizes: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+});
