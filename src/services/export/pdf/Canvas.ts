@@ -1,0 +1,132 @@
+import type { Rectangle } from '../../../types';
+import type { Line } from '../../../utils/diagram/types';
+import type { Colour, Span } from './styles';
+import { measureLine, type Typefaces } from './textLayout';
+
+export interface Paint {
+  fill?: Colour;
+  stroke?: Colour;
+  strokeWidth?: number;
+}
+
+export interface TextOptions {
+  align?: 'left' | 'centre' | 'right';
+  /** Turns the text a quarter turn, so that it reads from bottom to top. */
+  isVertical?: boolean;
+}
+
+const UNITS_PER_POINT = 100;
+const ALIGNMENT_SHIFTS = { left: 0, centre: 0.5, right: 1 };
+/** The distance of a Bézier control point from its corner, as a fraction of the radius. */
+const CORNER_CONTROL = 0.448;
+
+const operandsByColour = new Map<Colour, string>();
+
+/**
+ * The content stream of one page, in points from the top left corner. It writes operators as
+ * text because pdf-lib's drawing methods allocate and validate dozens of objects for each shape.
+ */
+export class Canvas {
+  private readonly operators: string[] = [];
+
+  constructor(
+    readonly typefaces: Typefaces,
+    pageHeight: number,
+  ) {
+    const unit = 1 / UNITS_PER_POINT;
+    this.operators.push(`${unit} 0 0 ${-unit} 0 ${pageHeight.toFixed(2)} cm`);
+  }
+
+  drawRectangle(rectangle: Rectangle, paint: Paint): void {
+    this.paintPath(traceRectangle(rectangle), paint);
+  }
+
+  drawRectangles(rectangles: Rectangle[], paint: Paint): void {
+    this.paintPath(rectangles.map(traceRectangle).join(' '), paint);
+  }
+
+  drawRoundedRectangle({ x, y, width, height }: Rectangle, radius: number, paint: Paint): void {
+    const right = x + width;
+    const bottom = y + height;
+    const control = radius * CORNER_CONTROL;
+    const path = [
+      `${toPair(x + radius, y)} m ${toPair(right - radius, y)} l`,
+      `${toPair(right - control, y)} ${toPair(right, y + control)} ${toPair(right, y + radius)} c`,
+      `${toPair(right, bottom - radius)} l ${toPair(right, bottom - control)}`,
+      `${toPair(right - control, bottom)} ${toPair(right - radius, bottom)} c`,
+      `${toPair(x + radius, bottom)} l`,
+      `${toPair(x + control, bottom)} ${toPair(x, bottom - control)} ${toPair(x, bottom - radius)} c`,
+      `${toPair(x, y + radius)} l ${toPair(x, y + control)}`,
+      `${toPair(x + control, y)} ${toPair(x + radius, y)} c h`,
+    ];
+    this.paintPath(path.join(' '), paint);
+  }
+
+  drawLines(lines: Line[], stroke: Colour, strokeWidth: number): void {
+    const path = lines.map(
+      ({ start, end }) => `${toPair(start.x, start.y)} m ${toPair(end.x, end.y)} l`,
+    );
+    this.paintPath(path.join(' '), { stroke, strokeWidth });
+  }
+
+  drawRule(x: number, y: number, width: number, colour: Colour, thickness = 0.5): void {
+    this.drawRectangle({ x, y: y - thickness / 2, width, height: thickness }, { fill: colour });
+  }
+
+  /** Draws one line of text with its baseline through (`x`, `y`). */
+  drawText(spans: Span[], x: number, y: number, options: TextOptions = {}): void {
+    const { align = 'left', isVertical = false } = options;
+    const shift =
+      align === 'left' ? 0 : ALIGNMENT_SHIFTS[align] * measureLine(this.typefaces, spans);
+    let operator = isVertical
+      ? `BT 0 -1 -1 0 ${toPair(x, y + shift)} Tm`
+      : `BT 1 0 0 -1 ${toPair(x - shift, y)} Tm`;
+    for (const { text, style } of spans) {
+      const font = `/${style.weight} ${toUnits(style.size)} Tf`;
+      const hexCodes = this.typefaces[style.weight].encodeText(text);
+      operator += ` ${font} ${encodeColour(style.colour)} rg <${hexCodes}> Tj`;
+    }
+    this.operators.push(`${operator} ET`);
+  }
+
+  /** Runs `draw` with the origin at the corner of `frame`, and clips its output to `frame`. */
+  drawInFrame(frame: Rectangle, draw: () => void): void {
+    this.operators.push(`q ${traceRectangle(frame)} W n 1 0 0 1 ${toPair(frame.x, frame.y)} cm`);
+    draw();
+    this.operators.push('Q');
+  }
+
+  getContent(): string {
+    return this.operators.join('\n');
+  }
+
+  private paintPath(path: string, { fill, stroke, strokeWidth = 0.5 }: Paint): void {
+    if (path === '') return;
+    const fillState = fill ? `${encodeColour(fill)} rg ` : '';
+    const strokeState = stroke ? `${encodeColour(stroke)} RG ${toUnits(strokeWidth)} w ` : '';
+    const strokeOperator = fill ? 'B' : 'S';
+    this.operators.push(`${fillState}${strokeState}${path} ${stroke ? strokeOperator : 'f'}`);
+  }
+}
+
+function toUnits(points: number): number {
+  return Math.round(points * UNITS_PER_POINT);
+}
+
+function toPair(x: number, y: number): string {
+  return `${toUnits(x)} ${toUnits(y)}`;
+}
+
+function traceRectangle({ x, y, width, height }: Rectangle): string {
+  return `${toPair(x, y)} ${toPair(width, height)} re`;
+}
+
+function encodeColour(colour: Colour): string {
+  let operands = operandsByColour.get(colour);
+  if (!operands) {
+    const channels = [1, 3, 5].map(index => parseInt(colour.slice(index, index + 2), 16));
+    operands = channels.map(channel => (channel / 255).toFixed(3)).join(' ');
+    operandsByColour.set(colour, operands);
+  }
+  return operands;
+}
