@@ -4,6 +4,7 @@ import { findPartLimitProblem } from '../utils/validation';
 import { assignSortIndexes, insertPart } from './partOrder';
 import { selectPart, selectParts } from './partsSlice';
 import { beginProjectEdit } from './projectEdit';
+import { selectIsProjectLoaded } from './projectLoadsSlice';
 import { selectProject } from './projectsSlice';
 import { partsChanged } from './recordActions';
 import type { AppThunk, RootState } from './types';
@@ -137,7 +138,7 @@ export function deletePart(projectId: string, partId: string): AppThunk<DeletedP
 /** Undoes `deletePart`. A second call changes nothing. */
 export function restorePart({ part, index }: DeletedPart): AppThunk<Parsed<Part>> {
   return (dispatch, getState) => {
-    if (!selectProject(getState(), part.projectId)) {
+    if (!selectIsProjectLoaded(getState(), part.projectId)) {
       return rejectValue(PROJECT_DELETED);
     }
     const restoredPart = selectPart(getState(), part.projectId, part.id);

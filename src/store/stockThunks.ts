@@ -3,6 +3,7 @@ import { acceptValue, rejectValue } from '../utils/parsed';
 import { releaseOffcuts } from './offcutThunks';
 import { selectFreeOffcuts } from './offcutsSlice';
 import { beginProjectEdit } from './projectEdit';
+import { selectIsProjectLoaded } from './projectLoadsSlice';
 import { offcutsChanged, stockChanged } from './recordActions';
 import { selectStock, selectStockItem, type StockValues } from './stockSlice';
 import type { AppThunk } from './types';
@@ -96,7 +97,9 @@ export function restoreStockItem({
 }: DeletedStockItem): AppThunk<Parsed<StockItem>> {
   return (dispatch, getState) => {
     const state = getState();
-    if (!(stockItem.projectId in state.projects && stockItem.materialId in state.materials)) {
+    if (!(
+      selectIsProjectLoaded(state, stockItem.projectId) && stockItem.materialId in state.materials
+    )) {
       return rejectValue('The project or material of this stock has been deleted.');
     }
     const restoredItem = selectStockItem(state, stockItem.projectId, stockItem.id);

@@ -26,14 +26,14 @@ export async function loadAllRecords(store: AppStore) {
   for (const projectId of Object.keys(store.getState().projects)) {
     await store.dispatch(loadProject(projectId));
   }
-  const { overviews: _overviews, contents, ...records } = selectRecords(store.getState());
+  const { projects, materials, bandTypes, offcuts, contents } = selectRecords(store.getState());
   const sortedContents = Object.entries(contents).map(([projectId, content]) => {
     const cutProgress = [...content.cutProgress].sort((first, second) =>
       getCopyKey(first).localeCompare(getCopyKey(second)),
     );
     return [projectId, { ...content, cutProgress }] as const;
   });
-  return { ...records, contents: Object.fromEntries(sortedContents) };
+  return { projects, materials, bandTypes, offcuts, contents: Object.fromEntries(sortedContents) };
 }
 
 /** Returns the value of an outcome that the test expects to be accepted. */

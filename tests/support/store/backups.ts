@@ -1,0 +1,33 @@
+import { createBackup, restoreBackup } from '../../../src/store/backupThunks';
+import { setStepChecked } from '../../../src/store/cutProgressSlice';
+import { createBandType } from '../../../src/store/materialThunks';
+import { optimizeProject } from '../../../src/store/optimizationThunks';
+import { updatePart } from '../../../src/store/partThunks';
+import { recutPiece } from '../../../src/store/recutThunks';
+import type { AppStore } from '../../../src/store/types';
+import { buildBands, buildBandType } from '../builders/records';
+import type { TestServices } from '../createTestServices';
+import { unwrapValue } from './lifecycle';
+import { createCabinet, createOffcut } from './projects';
+
+export async function createBackupText(store: AppStore): Promise<string> {
+  return unwrapValue(await store.dispatch(createBackup())).content;
+}
+
+export function restoreFile(store: AppStore, services: TestServices, content: string | Uint8Array) {
+  services.setPickedFile('backup.json', content);
+  return store.dispatch(restoreBackup());
+}
+
+/** Creates a project with every kind of record: banding, a rack offcut, a recut, a checked step. */
+export async function createCabinetInProgress(store: AppStore) {
+  const { projectId, materialId, parts } = createCabinet(store);
+  const bandTypeId = store.dispatch(createBandType(buildBandType({ thicknessMm: 1 }))).id;
+  store.dispatch(updatePart(projectId, parts[0].id, { bands: buildBands(bandTypeId, ['L1']) }));
+  const offcutId = createOffcut(store, materialId, projectId).id;
+  await store.dispatch(optimizeProject(projectId));
+  const copy = { layoutId: '0-0', copyIndex: 0 };
+  unwrapValue(await store.dispatch(recutPiece(projectId, { ...copy, placementIndex: 0 })));
+  store.dispatch(setStepChecked({ projectId, ...copy, stepNumber: 1, isChecked: true }));
+  return { projectId, materialId, offcutId, parts };
+}
