@@ -20,6 +20,7 @@ export function createBrowserServices(): Services {
     triggerHapticTap() {},
     setKeepAwake() {},
     hideSplashScreen() {},
+    applyColorScheme() {},
     getCurrentDate: () => new Date(),
     createId: () => crypto.randomUUID(),
   };

@@ -70,6 +70,7 @@ export function createTestServices(overrides: Partial<Services> = {}): TestServi
     triggerHapticTap() {},
     setKeepAwake() {},
     hideSplashScreen() {},
+    applyColorScheme() {},
     getCurrentDate: () => new Date(CLOCK_START_MS + CLOCK_STEP_MS * clockReadCount++),
     createId: () => `id-${++idCount}`,
     ...overrides,
