@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useAppSelector } from '../../store/hooks';
 import { selectParts } from '../../store/partsSlice';
 import { selectIsResultDamaged } from '../../store/projectLoadsSlice';
-import { selectPartProblems } from '../../store/reportSelectors';
 import { sumBy } from '../../utils/collections';
 import { formatCount } from '../../utils/text';
 import { BottomBar, Button, EmptyState } from '../components';
@@ -13,7 +12,6 @@ import type { ProjectTabProps } from '../project/projectTab';
 export function NoResult({ projectId, onShowTab }: ProjectTabProps) {
   const navigation = useNavigation();
   const parts = useAppSelector(state => selectParts(state, projectId));
-  const problems = useAppSelector(state => selectPartProblems(state, projectId));
   const isDamaged = useAppSelector(state => selectIsResultDamaged(state, projectId));
   const partCount = formatCount(
     sumBy(parts, part => part.quantity),
@@ -32,17 +30,6 @@ export function NoResult({ projectId, onShowTab }: ProjectTabProps) {
           icon="plus"
           onPress={() => navigation.navigate('PartForm', { projectId })}
         />
-      </EmptyState>
-    );
-  }
-  if (parts.every(part => problems.get(part.id) === 'no-stock')) {
-    return (
-      <EmptyState
-        illustration="layers-outline"
-        title="No stock to cut from"
-        message={`Choose the sheets or lengths for your ${partCount}. Common sizes take one tap.`}
-      >
-        <Button label="Choose stock" icon="plus" onPress={() => onShowTab('stock')} />
       </EmptyState>
     );
   }

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectDisplayFormat } from '../../store/projectSelectors';
 import type { Report } from '../../utils/report';
 import { formatInteger } from '../../utils/text';
-import { ActionRow, CardSegment, Notice, SectionHeader, Text } from '../components';
+import { ActionRow, CardSegment, Notice, SectionHeader, Text, VirtualList } from '../components';
 import type { ProjectTab } from '../project/projectTab';
 import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
 import { LayoutCard } from './layouts/LayoutCard';
@@ -82,17 +81,18 @@ export function ResultList({ report, onShowTab }: ResultListProps) {
   }
 
   function getRowSpacing(index: number): number {
+    if (index === 0) {
+      return 8;
+    }
     const isAdjoining =
-      index === 0 ||
-      ADJOINING_ROW_TYPES.includes(rows[index].type) ||
-      rows[index - 1].type === 'heading';
+      ADJOINING_ROW_TYPES.includes(rows[index].type) || rows[index - 1].type === 'heading';
     return isAdjoining ? 0 : 12;
   }
 
   return (
     <View style={styles.container}>
       {!report.isCurrent && (
-        <View role="alert" style={[styles.column, styles.outOfDate]}>
+        <View role="alert" style={styles.outOfDate}>
           <Notice
             tone="warning"
             icon="refresh"
@@ -101,15 +101,12 @@ export function ResultList({ report, onShowTab }: ResultListProps) {
           />
         </View>
       )}
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
-        contentContainerStyle={styles.content}
         renderItem={({ item, index }) => (
-          <View style={[styles.column, { paddingTop: getRowSpacing(index) }]}>
-            {renderRow(item)}
-          </View>
+          <View style={{ paddingTop: getRowSpacing(index) }}>{renderRow(item)}</View>
         )}
       />
     </View>
@@ -118,8 +115,6 @@ export function ResultList({ report, onShowTab }: ResultListProps) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingTop: 4, paddingBottom: 24 },
-  column: { ...COLUMN_STYLE, paddingHorizontal: SCREEN_MARGIN },
-  outOfDate: { paddingTop: 4, paddingBottom: 8 },
+  outOfDate: { ...COLUMN_STYLE, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   advice: { paddingHorizontal: 16, paddingTop: 4, textAlign: 'center' },
 });

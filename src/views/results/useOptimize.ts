@@ -8,6 +8,7 @@ import { dismissRunFailure, selectRun } from '../../store/optimizationSlice';
 import { optimizeProject, type OptimizeOptions } from '../../store/optimizationThunks';
 import { formatCount } from '../../utils/text';
 import { showToast, useOverlay } from '../components';
+import { useRequestMissingStock } from '../stock/useRequestMissingStock';
 
 /** For example "12 checked cuts and 1 recut". Empty when there are none. */
 function describeWork({ checkedStepCount, recutCount }: ResultUsage): string {
@@ -26,6 +27,7 @@ export function useOptimize(
 ): { startOptimization(): Promise<void> } {
   const store = useAppStore();
   const { showDialog, requestConfirmation } = useOverlay();
+  const requestMissingStock = useRequestMissingStock(projectId);
 
   /** Resolves with null if the user wants to keep the present plan. */
   async function askBeforeReplacing(usage: ResultUsage): Promise<OptimizeOptions | null> {
@@ -52,11 +54,14 @@ export function useOptimize(
   }
 
   async function startOptimization(): Promise<void> {
-    const state = store.getState();
-    if (selectRun(state, projectId) !== null) {
+    if (selectRun(store.getState(), projectId) !== null) {
       onShowResults?.();
       return;
     }
+    if (!(await requestMissingStock())) {
+      return;
+    }
+    const state = store.getState();
     if (selectIsResultFinal(state, projectId)) {
       store.dispatch(dismissRunFailure(projectId));
       onShowResults?.();

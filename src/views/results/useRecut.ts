@@ -9,7 +9,7 @@ import {
   listRecutsOfCopy,
   type Report,
 } from '../../utils/report';
-import { showToast } from '../components';
+import { showProblem, showToast } from '../components';
 
 /** Where the replacement of a spoiled piece went. */
 export interface Replacement {
@@ -48,8 +48,9 @@ export function useRecut(projectId: string): RecutActions {
   const isPending = useRef(false);
 
   function undoRecut(recutId: string): void {
-    const outcome = store.dispatch(undoRecutInStore(projectId, recutId));
-    showToast(outcome.isValid ? 'Recut undone' : outcome.problem, { isError: !outcome.isValid });
+    if (showProblem(store.dispatch(undoRecutInStore(projectId, recutId)))) {
+      showToast('Recut undone');
+    }
   }
 
   async function markSpoiled(piece: SpoiledPiece): Promise<string | null> {
@@ -61,8 +62,7 @@ export function useRecut(projectId: string): RecutActions {
     const outcome = await store.dispatch(recutPiece(projectId, piece));
     isPending.current = false;
     setIsRecutting(false);
-    if (!outcome.isValid) {
-      showToast(outcome.problem, { isError: true });
+    if (!showProblem(outcome)) {
       return null;
     }
     const { id, layoutNumber, description } = findReplacement(

@@ -2,32 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { selectCutProgress } from '../../../store/cutProgressSlice';
 import { useAppSelector } from '../../../store/hooks';
-import type { CutProgress, LayoutCopy } from '../../../types';
 import { sumBy } from '../../../utils/collections';
-import { getCopyKey, type Report } from '../../../utils/report';
+import { findNextOpenCopy } from '../../../utils/cutSteps';
+import type { Report } from '../../../utils/report';
 import { formatCount, formatInteger } from '../../../utils/text';
 import { ActionRow, ProgressBar, RowCard, Text } from '../../components';
-
-/** Returns a copy that is partly cut, or else the first that has not been started. */
-function findNextCopy(report: Report, progress: CutProgress[]): LayoutCopy | null {
-  const checkedCounts = new Map(
-    progress.map(entry => [getCopyKey(entry), entry.checkedStepNumbers.length]),
-  );
-  let firstUnstarted: LayoutCopy | null = null;
-  for (const { id: layoutId, layout } of report.layouts) {
-    for (let copyIndex = 0; copyIndex < layout.repeatCount; copyIndex++) {
-      const copy = { layoutId, copyIndex };
-      const checkedCount = checkedCounts.get(getCopyKey(copy)) ?? 0;
-      if (checkedCount < layout.cuts.length) {
-        if (checkedCount > 0) {
-          return copy;
-        }
-        firstUnstarted ??= copy;
-      }
-    }
-  }
-  return firstUnstarted;
-}
 
 /** Shows nothing until a step is checked. */
 export function CuttingProgressCard({ report }: { report: Report }) {
@@ -42,7 +21,8 @@ export function CuttingProgressCard({ report }: { report: Report }) {
   const isFinished = checkedCount === cutCount;
 
   function continueCutting(): void {
-    const copy = findNextCopy(report, progress);
+    // The last entry belongs to the copy that was started most recently.
+    const copy = findNextOpenCopy(report.layouts, progress[progress.length - 1].layoutId, progress);
     if (copy !== null) {
       navigation.navigate('CutSteps', { projectId, ...copy });
     }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectPart } from '../../../store/partsSlice';
 import { updatePart } from '../../../store/partThunks';
+import { selectDisplayFormat } from '../../../store/projectSelectors';
 import { findFitProblem, type PartProblem } from '../../../utils/jobs';
 import type { MaterialReport, ReportPart } from '../../../utils/report';
 import type { ProjectTab } from '../../project/projectTab';
@@ -23,6 +24,7 @@ export function useUnplacedFixes(
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { startOptimization } = useOptimize(projectId);
+  const format = useAppSelector(state => selectDisplayFormat(state, projectId));
   const livePart = useAppSelector(state => selectPart(state, projectId, partId));
   if (livePart?.materialId !== materialId) {
     return [];
@@ -41,7 +43,7 @@ export function useUnplacedFixes(
     onPress: () =>
       material.trimMm === null
         ? onShowTab('settings')
-        : navigation.navigate('MaterialForm', { projectId, materialId }),
+        : navigation.navigate('MaterialForm', { format, materialId }),
   };
   const allowRotation = {
     label: 'Let it rotate',

@@ -71,7 +71,7 @@ export function RunProgress({ projectId }: { projectId: string }) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...SCROLL_CONTENT_STYLE, gap: 12, paddingTop: 4 },
+  content: { ...SCROLL_CONTENT_STYLE, gap: 12, paddingTop: 8 },
   card: { gap: 14, padding: 18 },
   texts: { gap: 2 },
 });

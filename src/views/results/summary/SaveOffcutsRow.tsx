@@ -4,7 +4,7 @@ import { selectResult } from '../../../store/resultsSlice';
 import { saveOffcuts, undoSaveOffcuts } from '../../../store/saveOffcutsThunks';
 import type { MaterialReport } from '../../../utils/report';
 import { formatCount } from '../../../utils/text';
-import { ActionRow, Button, Icon, ROW_STYLE, showToast, Text } from '../../components';
+import { ActionRow, Button, Icon, ROW_STYLE, showProblem, Text } from '../../components';
 import { useIsPastDoubleTap } from '../useIsPastDoubleTap';
 
 interface SaveOffcutsRowProps {
@@ -34,13 +34,6 @@ export function SaveOffcutsRow({ projectId, materialReport }: SaveOffcutsRowProp
   );
   const labels = getLabels(materialReport);
 
-  function undoSave(): void {
-    const outcome = dispatch(undoSaveOffcuts(projectId, materialId));
-    if (!outcome.isValid) {
-      showToast(outcome.problem, { isError: true });
-    }
-  }
-
   if (!isSaved) {
     return (
       <ActionRow
@@ -50,7 +43,12 @@ export function SaveOffcutsRow({ projectId, materialReport }: SaveOffcutsRowProp
       />
     );
   }
-  return <SavedRow label={labels.saved} onUndo={undoSave} />;
+  return (
+    <SavedRow
+      label={labels.saved}
+      onUndo={() => showProblem(dispatch(undoSaveOffcuts(projectId, materialId)))}
+    />
+  );
 }
 
 function SavedRow({ label, onUndo }: { label: string; onUndo: () => void }) {
