@@ -12,7 +12,7 @@ export interface LengthNotation {
 }
 
 const MAX_TEXT_LENGTH = 60;
-const PLAIN_NUMBER = /^\d{1,5}(?:\.\d{1,2})?$/;
+const PLAIN_NUMBER = /^\d{1,5}(?:[.,]\d{1,2})?(?: ?mm)?$/;
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+[⁄/][₀-₉]+/g;
 const FEET_AND_INCHES = /^(\d+) ?(?:'|ft\.?|feet|foot)[ -]*(\d.*)$/;
 const APOSTROPHE_GROUPING = /^\d+'\d{3}(?![\d/])/;
@@ -85,8 +85,10 @@ function parseAmountAndUnit(text: string, notation: LengthNotation): Parsed<numb
 
 /** Returns millimetres, snapped to the integer unit. Zero is valid, and there is no upper limit. */
 export function parseLengthInNotation(text: string, notation: LengthNotation): Parsed<number> {
+  // Most cells of an import take this short path.
   if (PLAIN_NUMBER.test(text)) {
-    return acceptValue(snapLength(Number(text) * MM_PER_UNIT[notation.defaultUnit]));
+    const unit = text.endsWith('mm') ? 'mm' : notation.defaultUnit;
+    return acceptValue(snapLength(parseFloat(text.replace(',', '.')) * MM_PER_UNIT[unit]));
   }
   const normalizedText = text.length > MAX_TEXT_LENGTH ? '' : normalizeLengthText(text);
   if (/^- ?[\d.,]/.test(normalizedText)) {

@@ -1,12 +1,13 @@
 import type { BandType, EdgeBand, LengthFormat, ProjectInput } from '../../../types';
+import { BAND_EDGES } from '../../../utils/bandEdges';
 import { indexById } from '../../../utils/collections';
 import { getSawSize, hasSawSize } from '../../../utils/jobs';
-import { BAND_EDGES, THICKNESS_SUFFIX } from '../../import/cells/bandCells';
+import { THICKNESS_SUFFIX } from '../../import/cells/bandCells';
+import { LINEAR_WIDTH } from '../../import/cells/sizeCells';
 import { guardText } from '../../import/cells/textGuard';
 import { formatExactLength, formatLengthField, formatLengthHeader } from './lengthFields';
 import { writeCsv } from './writeCsv';
 
-const LINEAR_WIDTH = 'n/a';
 const UNTYPED_BAND = 'x';
 
 /** `White ABS (1 mm thick x 23 mm)` */

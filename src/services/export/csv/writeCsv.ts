@@ -3,13 +3,17 @@ import type { LengthFormat } from '../../../types';
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-function quoteField(field: string): string {
-  return /[",;\t\r\n]/.test(field) ? `"${field.replace(/"/g, '""')}"` : field;
+/** Quotes every possible delimiter, in case a spreadsheet splits on another one than ours. */
+function quoteField(field: string, delimiter: string): string {
+  const isDecimal = delimiter === ';' && /^\d+,\d+$/.test(field);
+  return !isDecimal && /[",;\t\r\n]/.test(field) ? `"${field.replace(/"/g, '""')}"` : field;
 }
 
 /** Spreadsheets expect semicolons where the decimal separator is a comma. */
 export function writeCsv(rows: string[][], { decimalSeparator }: LengthFormat): string {
   const delimiter = decimalSeparator === ',' ? ';' : ',';
-  const lines = rows.map(fields => `${fields.map(quoteField).join(delimiter)}\r\n`);
+  const lines = rows.map(
+    fields => `${fields.map(field => quoteField(field, delimiter)).join(delimiter)}\r\n`,
+  );
   return BYTE_ORDER_MARK + lines.join('');
 }

@@ -1,4 +1,5 @@
 import type { BandEdge } from '../../../types';
+import { BAND_EDGES } from '../../../utils/bandEdges';
 import { parseLengthInNotation, type LengthNotation } from '../../../utils/length';
 import { MAX_LENGTH_MM, MAX_NAME_LENGTH } from '../../../utils/limits';
 import { collapseWhitespace } from '../../../utils/text';
@@ -6,8 +7,6 @@ import type { ImportedBandType } from '../types';
 import { collapseRepeatedEntries, isBlankOrAbsent, readFlag } from './cellWords';
 import { getSharedNotation, splitSize } from './sizeCells';
 import { unguardText } from './textGuard';
-
-export const BAND_EDGES: BandEdge[] = ['L1', 'L2', 'W1', 'W2'];
 
 /** Follows the thickness in an edge cell where its position alone would not identify it. */
 export const THICKNESS_SUFFIX = ' thick';

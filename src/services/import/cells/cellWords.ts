@@ -20,7 +20,7 @@ export function isBlankOrAbsent(cell: string): boolean {
 
 /** Returns null for a cell that is neither a yes nor a no. */
 export function readFlag(cell: string): boolean | null {
-  const word = cell.toLowerCase().replace(/^([01])[.,]0+$/, '$1');
+  const word = /^[01][.,]0+$/.test(cell) ? cell[0] : cell.toLowerCase();
   if (YES_WORD_SET.has(word)) {
     return true;
   }

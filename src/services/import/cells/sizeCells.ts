@@ -17,6 +17,9 @@ export interface SizeWithThickness extends ImportedSize {
   thicknessMm: number | null;
 }
 
+/** In a width cell, marks a part as linear whatever the other rows of its material are. */
+export const LINEAR_WIDTH = 'linear';
+
 const SIZE_SEPARATOR = /[x×х*]| by /i;
 const NUMBER_WITH_SEPARATOR = /\d*(?:[.,]\d+)+/g;
 const DATE = /^(?:\d{1,2}[ .-]+[a-zäéû]{3}|[a-z]{3}[ -]\d|\d{1,4}[/.-]\d{1,2}([/.-])\d{2,4}$)/i;

@@ -6,7 +6,7 @@ import { countColumns, profileColumn, type ColumnProfile } from './profileColumn
 const MAX_THICKNESS_MM = 60;
 const MIN_USUAL_WIDTH_MM = 30;
 const MIN_USUAL_WIDTH_INCHES = 9;
-const BOARD_THICKNESS_MM = /^(15|16|18|19|22|25)$/;
+const BOARD_THICKNESS_MM = /^(15|16|18|19|22|25)\b/;
 const MATERIAL_WORD =
   /ply|mdf|mfc|hdf|osb|m[eé]lamin|hardboard|chipboard|particle|birch|oak|pine|maple|walnut|acrylic|steel|spanplatte|sperrholz|multiplex|дсп|мдф|фанера/i;
 

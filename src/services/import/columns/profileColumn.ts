@@ -16,6 +16,7 @@ export interface ColumnProfile {
 }
 
 const SAMPLE_ROW_COUNT = 20;
+const INTEGER = /^\d+(?:[.,]00?)?$/;
 const CODE = /^(?:[A-Z]{1,2}|[A-Za-z]{0,2}[#._-]?\d+[a-z]?)$/;
 
 function classifyCells(cells: string[]): ColumnProfile['content'] {
@@ -42,7 +43,7 @@ export function profileColumn(rows: Row[], index: number, unit: LengthUnit): Col
     return length.isValid ? [{ cell, value: length.value / MM_PER_UNIT[unit] }] : [];
   });
   const values = numbers.map(({ value }) => value);
-  const integerCount = numbers.filter(({ cell }) => /^\d+$/.test(cell)).length;
+  const integerCount = numbers.filter(({ cell }) => INTEGER.test(cell)).length;
   const isInteger = integerCount > 0 && integerCount >= numbers.length * 0.75;
   return {
     index,

@@ -1,9 +1,9 @@
 import type { BandEdge, Parsed } from '../../../types';
+import { BAND_EDGES } from '../../../utils/bandEdges';
 import { MAX_NAME_LENGTH } from '../../../utils/limits';
 import { acceptValue, rejectValue } from '../../../utils/parsed';
 import { collapseWhitespace } from '../../../utils/text';
 import { parseName, parseQuantity } from '../../../utils/validation';
-import { BAND_EDGES } from '../cells/bandCells';
 import { isBlankOrAbsent, isTotalsLabel, quoteCell, readFlag } from '../cells/cellWords';
 import { readGrain, type GrainReading } from '../cells/grainCells';
 import { unguardText } from '../cells/textGuard';

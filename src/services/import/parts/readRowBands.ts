@@ -1,11 +1,6 @@
 import type { BandEdge } from '../../../types';
-import {
-  BAND_EDGES,
-  isUnbanded,
-  readBandType,
-  readEdgeCount,
-  readEdgeList,
-} from '../cells/bandCells';
+import { BAND_EDGES } from '../../../utils/bandEdges';
+import { isUnbanded, readBandType, readEdgeCount, readEdgeList } from '../cells/bandCells';
 import type { ImportedBand, ImportedBandType, Row } from '../types';
 import { getCell, getNotation, type RowFormat } from './rowFormat';
 

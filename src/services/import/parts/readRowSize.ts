@@ -1,7 +1,7 @@
 import type { Parsed } from '../../../types';
 import { acceptValue } from '../../../utils/parsed';
 import { isBlankOrAbsent } from '../cells/cellWords';
-import { readDimension, readSize, type SizeWithThickness } from '../cells/sizeCells';
+import { LINEAR_WIDTH, readDimension, readSize, type SizeWithThickness } from '../cells/sizeCells';
 import type { ColumnField, ImportedSize, Row } from '../types';
 import { getCell, getNotation, type RowFormat } from './rowFormat';
 
@@ -20,9 +20,11 @@ function readSides(row: Row, format: RowFormat): Parsed<SizeWithThickness> {
   if (!length.isValid) {
     return length;
   }
-  const width = isBlankOrAbsent(getCell(row, format.widthField, format))
-    ? acceptValue(null)
-    : readField(row, format.widthField, 'width', format);
+  const widthCell = getCell(row, format.widthField, format);
+  const width =
+    isBlankOrAbsent(widthCell) || widthCell === LINEAR_WIDTH
+      ? acceptValue(null)
+      : readField(row, format.widthField, 'width', format);
   return width.isValid
     ? acceptValue({ lengthMm: length.value, widthMm: width.value, thicknessMm: null })
     : width;

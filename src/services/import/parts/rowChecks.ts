@@ -1,4 +1,5 @@
 import { isAbsentMark } from '../cells/cellWords';
+import { LINEAR_WIDTH } from '../cells/sizeCells';
 import { isKnownHeader } from '../columns/findHeader';
 import { matchHeader } from '../columns/matchHeader';
 import { getDataRows } from '../columns/proposeMapping';
@@ -65,7 +66,7 @@ export function classifyHeaderRow(
 
 /**
  * A part without a width is linear, unless its material has widths in other rows. Returns a test
- * for such a part. A width of "n/a" is deliberate.
+ * for such a part. Where rows name no material, only a width such as "n/a" makes a part linear.
  */
 export function createMissingWidthTest(
   parts: ImportedPart[],
@@ -74,10 +75,13 @@ export function createMissingWidthTest(
   const sheetNames = new Set(
     parts.filter(part => part.widthMm !== null).map(part => part.materialName?.toLowerCase()),
   );
-  return part =>
-    part.widthMm === null &&
-    !isAbsentMark(getCell(part.row, format.widthField, format)) &&
-    (part.materialName === null
-      ? sheetNames.size > 0
-      : sheetNames.has(part.materialName.toLowerCase()));
+  return part => {
+    const cell = getCell(part.row, format.widthField, format);
+    if (part.widthMm !== null || cell === LINEAR_WIDTH) {
+      return false;
+    }
+    return part.materialName === null
+      ? sheetNames.size > 0 && !isAbsentMark(cell)
+      : sheetNames.has(part.materialName.toLowerCase());
+  };
 }

@@ -33,7 +33,7 @@ function scoreDelimiter(sample: string, delimiter: Delimiter): number {
   const cells = rows.flatMap(row => (row.cells.length > 1 ? row.cells : []));
   const distinctCells = Array.from(new Set(cells));
   const headerCount = distinctCells.filter(cell => matchHeader(cell) !== null).length;
-  const sizeCells = new Set(distinctCells.filter(isSizeText));
+  const sizeCells = new Set(distinctCells.filter(cell => !cell.includes('\t') && isSizeText(cell)));
   return headerCount + cells.filter(cell => sizeCells.has(cell)).length;
 }
 

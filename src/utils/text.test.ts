@@ -1,0 +1,23 @@
+import { createFileName, formatCount, formatPartLabel } from './text';
+
+it.each([
+  [0, '0 parts'],
+  [1, '1 part'],
+  [1_200_000, '1,200,000 parts'],
+])('formats a count of %d', (count, expected) => {
+  expect(formatCount(count, 'part')).toBe(expected);
+});
+
+it('labels a part without a name by its number', () => {
+  expect(formatPartLabel({ partNumber: 3, name: '' })).toBe('#3');
+});
+
+it.each([
+  ['Półka', 'Półka - parts.csv'],
+  ['../../a/b\\c', 'a b c - parts.csv'],
+  ['50% #2\n"oak"?', '50 2 oak - parts.csv'],
+  ['...', 'Ripwise - parts.csv'],
+  ['🪚'.repeat(60), `${'🪚'.repeat(50)} - parts.csv`],
+])('makes a safe file name from %j', (name, expected) => {
+  expect(createFileName(name, 'parts', 'csv')).toBe(expected);
+});
