@@ -12,7 +12,7 @@ import {
 } from '../../tests/support/store';
 import { createBackup, restoreBackup } from './backupThunks';
 import { updateMaterial } from './materialThunks';
-import { selectRackOffcuts } from './offcutsSlice';
+import { selectFreeOffcuts, selectRackOffcuts } from './offcutsSlice';
 import { deleteOffcut } from './offcutThunks';
 import { updatePart } from './partThunks';
 import { selectProjectList } from './projectSelectors';
@@ -182,6 +182,18 @@ describe('the rack after a restore', () => {
     await newPhone.restore(backupText);
     await newPhone.restore(await createBackupText(store));
     expect(listRackIds(newPhone.store)).toEqual([offcutId]);
+  });
+
+  it('frees an offcut that a copy puts back after its original was deleted', async () => {
+    const { store, restore, projectId, materialId, offcutId } = await setUp();
+    store.dispatch(saveOffcuts(projectId, materialId));
+    const backupText = await createBackupText(store);
+    store.dispatch(renameProject(projectId, 'Desk'));
+    await restore(backupText);
+    store.dispatch(deleteProject(projectId));
+    const [copyId] = Object.keys(await loadAllRecords(store).then(records => records.projects));
+    store.dispatch(undoSaveOffcuts(copyId, materialId));
+    expect(selectFreeOffcuts(store.getState()).map(({ id }) => id)).toEqual([offcutId]);
   });
 
   it('holds two offcuts of one size that are two pieces', async () => {

@@ -46,5 +46,8 @@ export function updateResult(result: Result, offcutChanges: OffcutChanges = {}):
     const edit = dispatch(beginProjectEdit(result.projectId));
     dispatch(resultUpdated({ ...edit, result, removedRecutIds }));
     dispatch(changeOffcuts(offcutChanges));
+    // A restored copy can put back an offcut that its deleted original had consumed.
+    const { projects } = getState();
+    dispatch(releaseOffcuts(({ reservedByProjectId: id }) => id !== null && !(id in projects)));
   };
 }

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { selectMaterialsById } from '../../store/materialsSlice';
+import { selectRackOffcuts } from '../../store/offcutsSlice';
+import { addOffcut, type OffcutValues } from '../../store/offcutThunks';
+import { selectDisplayFormat } from '../../store/projectSelectors';
+import type { RootState } from '../../store/types';
+import type { Material } from '../../types';
+import { getDefaultStockGrain } from '../../utils/catalog';
+import { acceptValue } from '../../utils/parsed';
+import {
+  Button,
+  createSizeDraft,
+  FormChoiceField,
+  FormScreen,
+  FormSizeFields,
+  parseSizeDraft,
+  Text,
+  useDraftForm,
+  useFormExit,
+  type ParsedFields,
+} from '../components';
+import { FormMaterialField } from '../materials/FormMaterialField';
+import { parseMaterialChoice } from '../materials/materialDraft';
+import { STOCK_GRAIN_SEGMENTS } from '../stock/stockLabels';
+
+/** Offcuts are usually entered a material at a time, so the form starts with the latest one's. */
+function selectInitialMaterial(state: RootState): Material | undefined {
+  const [latestOffcut] = [...selectRackOffcuts(state)].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+  return latestOffcut && selectMaterialsById(state)[latestOffcut.materialId];
+}
+
+export function OffcutFormScreen() {
+  const { dispatch, getState } = useAppStore();
+  const format = useAppSelector(state => selectDisplayFormat(state, null));
+  const materialsById = useAppSelector(selectMaterialsById);
+  const [initialMaterial] = useState(() => selectInitialMaterial(getState()));
+
+  const form = useDraftForm(
+    {
+      ...createSizeDraft(undefined, format),
+      materialId: initialMaterial?.id ?? '',
+      grain: initialMaterial ? getDefaultStockGrain(initialMaterial) : 'length',
+    },
+    (draft): ParsedFields<OffcutValues> => {
+      const material: Material | undefined = materialsById[draft.materialId];
+      return {
+        materialId: parseMaterialChoice(material),
+        ...parseSizeDraft(draft, undefined, material, format),
+        grain: acceptValue(material?.kind === 'linear' ? 'none' : draft.grain),
+      };
+    },
+  );
+  const commitAndExit = useFormExit(form.formState.isDirty);
+  const materialId = useWatch({ control: form.control, name: 'materialId' });
+  const isLinear = materialsById[materialId]?.kind === 'linear';
+
+  const saveOffcut = form.handleSubmit(values =>
+    commitAndExit(() => {
+      dispatch(addOffcut(values));
+    }),
+  );
+
+  return (
+    <FormScreen
+      title="Add offcut"
+      form={form}
+      buttons={<Button label="Save" isStretched onPress={saveOffcut} />}
+    >
+      <FormMaterialField
+        name="materialId"
+        format={format}
+        onSelect={material => form.setValue('grain', getDefaultStockGrain(material))}
+      />
+      <FormSizeFields format={format} isLinear={isLinear} />
+      {!isLinear && <FormChoiceField name="grain" label="Grain" segments={STOCK_GRAIN_SEGMENTS} />}
+      <Text variant="secondary" color="textSecondary">
+        Measure the clean, square part of the piece. An offcut is not trimmed again when it is used.
+      </Text>
+    </FormScreen>
+  );
+}
