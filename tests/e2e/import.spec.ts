@@ -174,5 +174,5 @@ test('an exported parts list imports as the same parts', async ({ page }) => {
 
   await importFile(page, { name: fileName, content: bytes });
   await tapButton(page, 'Add 1 part');
-  await expect(getPartRows(page)).toHaveText(Array(2).fill(/=1\+1716 × 396 mm.*716 × 394/));
+  await expect(getPartRows(page)).toHaveText(Array(2).fill(/[=]1\+1716 × 396 mm.*716 × 394/));
 });

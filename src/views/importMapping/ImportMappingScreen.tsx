@@ -90,7 +90,7 @@ export function ImportMappingScreen({ route }: ImportMappingScreenProps) {
 
   return (
     <Screen hasBottomBar={isReadable}>
-      <ScreenHeader title="Check the columns" exit="close" />
+      <ScreenHeader title={isReadable ? 'Check the columns' : 'Import parts'} exit="close" />
       {isReadable ? (
         <MappingEditor
           key={delimiter}

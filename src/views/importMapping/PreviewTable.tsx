@@ -53,7 +53,7 @@ export function PreviewTable({ draft, rows }: { draft: ImportDraft; rows: Row[] 
           onPress={() => chooseField(column)}
           style={[styles.dropdown, column.choice === 'skip' && styles.skippedDropdown]}
         >
-          <Text variant="secondary" weight="semiBold" color={color} style={styles.dropdownLabel}>
+          <Text variant="secondary" weight="semiBold" color={color} style={styles.stretchedText}>
             {label}
           </Text>
           <Icon name="menu-down" color={color} size={18} />
@@ -91,6 +91,14 @@ export function PreviewTable({ draft, rows }: { draft: ImportDraft; rows: Row[] 
 
   return (
     <Card>
+      {visibleWidth > 0 && tableWidth > visibleWidth && (
+        <View style={styles.scrollHint}>
+          <Text variant="caption" color="textSecondary" style={styles.stretchedText}>
+            {`Swipe sideways for all ${columns.length} columns`}
+          </Text>
+          <Icon name="arrow-right" color="textSecondary" size={16} />
+        </View>
+      )}
       <ScrollView
         horizontal
         persistentScrollbar
@@ -106,6 +114,7 @@ export function PreviewTable({ draft, rows }: { draft: ImportDraft; rows: Row[] 
 }
 
 const useStyles = createThemedStyles(colors => ({
+  scrollHint: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14, paddingTop: 10 },
   cells: { flexDirection: 'row' },
   cell: { paddingHorizontal: CELL_PADDING },
   dropdowns: { paddingHorizontal: ROW_PADDING, paddingVertical: 8 },
@@ -121,7 +130,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceVariant,
   },
   skippedDropdown: { borderColor: colors.border, backgroundColor: colors.surface },
-  dropdownLabel: { flex: 1 },
+  stretchedText: { flex: 1 },
   header: { paddingTop: 6, paddingLeft: CELL_PADDING - 1 },
   row: {
     paddingHorizontal: ROW_PADDING,

@@ -57,16 +57,14 @@ it('adds the saw size where it differs', () => {
 describe('a round trip', () => {
   // The steps are 1/40,000 mm, 0.001 mm, 0.5 mm, 0.001" and 1/64".
   const anyLength = (minMm: number, maxMm: number) =>
-    fc
-      .constantFrom(1, 40, 20_000, 1016, 15_875)
-      .chain(step =>
-        fc
-          .integer({
-            min: Math.ceil((minMm * 40_000) / step),
-            max: Math.floor((maxMm * 40_000) / step),
-          })
-          .map(count => toMillimetres(count * step)),
-      );
+    fc.constantFrom(1, 40, 20_000, 1016, 15_875).chain(step =>
+      fc
+        .integer({
+          min: Math.ceil((minMm * 40_000) / step),
+          max: Math.floor((maxMm * 40_000) / step),
+        })
+        .map(count => toMillimetres(count * step)),
+    );
   const awkwardName = fc.constantFrom(
     ...[
       '=1+1',

@@ -21,7 +21,7 @@ export interface SizeWithThickness extends ImportedSize {
 export const LINEAR_WIDTH = 'linear';
 
 const SIZE_SEPARATOR = /[x×х*]| by /i;
-const NUMBER_WITH_SEPARATOR = /\d*(?:[.,]\d+)+/g;
+const NUMBER_WITH_SEPARATOR = /(?:\b\d+)?(?:[.,]\d+)+/g;
 const DATE = /^(?:\d{1,2}[ .-]+[a-zäéû]{3}|[a-z]{3}[ -]\d|\d{1,4}[/.-]\d{1,2}([/.-])\d{2,4}$)/i;
 const LENIENT_NOTATION: LengthNotation = { defaultUnit: 'mm', decimalSeparator: '.' };
 

@@ -26,6 +26,24 @@ export function isKnownHeader(row: Row): boolean {
   return isRecognised && meanings.some(meaning => SIZE_MEANINGS.includes(meaning));
 }
 
+/** The second line of a header, as in T, W and L below "Finished size". */
+function isSubheader(row: Row | undefined): boolean {
+  return row !== undefined && row.cells[0] === '' && isKnownHeader(row);
+}
+
+/** Returns the header, with the gaps of a second header line filled from the first. */
+export function getFullHeader(rows: Row[], headerIndex: number): Row {
+  const header = rows[headerIndex];
+  const firstLine = rows[headerIndex - 1];
+  if (firstLine === undefined || !isSubheader(header)) {
+    return header;
+  }
+  return {
+    ...header,
+    cells: header.cells.map((cell, index) => cell || (firstLine.cells[index] ?? '')),
+  };
+}
+
 /** A header in unknown words is the row of text that spans the first row with a size. */
 function findUnknownHeaderIndex(rows: Row[]): number | null {
   const dataIndex = rows.findIndex(row => row.cells.filter(isSizeText).length >= 2);
@@ -44,7 +62,7 @@ export function findHeaderIndex(rows: Row[]): number | null {
   for (let index = 0; index < leadingRows.length; index++) {
     if (isKnownHeader(leadingRows[index])) {
       if (listMeanings(leadingRows[index]).includes('name')) {
-        return index;
+        return isSubheader(leadingRows[index + 1]) ? index + 1 : index;
       }
       firstIndex ??= index;
     }

@@ -10,10 +10,8 @@ const BOARD_THICKNESS_MM = /^(15|16|18|19|22|25)\b/;
 const MATERIAL_WORD =
   /ply|mdf|mfc|hdf|osb|m[eé]lamin|hardboard|chipboard|particle|birch|oak|pine|maple|walnut|acrylic|steel|spanplatte|sperrholz|multiplex|дсп|мдф|фанера/i;
 
-/** Item numbers stand first, and rise by one from row to row. */
-function isItemNumber({ index, cells, isRising }: ColumnProfile): boolean {
-  const span = Number(cells[cells.length - 1]) - Number(cells[0]);
-  return index === 0 && isRising && cells.length > 1 && span === cells.length - 1;
+function isItemNumber({ index, isConsecutive }: ColumnProfile): boolean {
+  return index === 0 && isConsecutive;
 }
 
 /** Whether the smaller of only two numbers in a row counts pieces rather than measuring a width. */

@@ -8,7 +8,13 @@ import { profileColumn, type ColumnProfile } from './profileColumn';
 type MeaningIndexes = Partial<Record<HeaderMeaning, number>>;
 
 const UNSUITED_CONTENT_RANK = 100_000;
+const NOTES_HEADER = /note|comment|remark|info/i;
 const SIDE_NAME = /top|bottom|left|right|oben|unten|links|rechts/i;
+
+/** "No." heads item numbers in some lists and quantities in others. */
+function isItemNumber({ index, isRising, isConsecutive }: ColumnProfile): boolean {
+  return isConsecutive || (isRising && index === 0);
+}
 
 /** Returns null when the cells contradict the meaning, and a penalty when they suit it poorly. */
 function rankContent(meaning: HeaderMeaning, profile: ColumnProfile): number | null {
@@ -22,7 +28,7 @@ function rankContent(meaning: HeaderMeaning, profile: ColumnProfile): number | n
     case 'unit':
       return profile.cells.some(cell => readUnit(cell) !== null) ? 0 : null;
     case 'number':
-      return profile.isInteger && !profile.isRising ? 0 : null;
+      return profile.isInteger && !isItemNumber(profile) ? 0 : null;
     default:
       return profile.content === 'empty' ? UNSUITED_CONTENT_RANK : 0;
   }
@@ -65,6 +71,16 @@ function assignSpareSizes(columns: ColumnIndexes, height?: number, depth?: numbe
   return assigned;
 }
 
+function findUnknownTextColumn(header: Row, dataRows: Row[], unit: LengthUnit): number | undefined {
+  const index = header.cells.findIndex(
+    (cell, cellIndex) =>
+      matchHeader(cell) === null &&
+      !NOTES_HEADER.test(cell) &&
+      ['text', 'code'].includes(profileColumn(dataRows, cellIndex, unit).content),
+  );
+  return index === -1 ? undefined : index;
+}
+
 /** When the height is the length, the left and right edges are the ones as long as the length. */
 function transposeBandColumns(columns: ColumnIndexes): ColumnIndexes {
   const { bandL1, bandL2, bandW1, bandW2 } = columns;
@@ -82,10 +98,7 @@ export function mapHeaderColumns(header: Row, dataRows: Row[], unit: LengthUnit)
     // Beside a length, "Size" is a cross-section such as 2x4.
     columns.section ??= size;
   }
-  const isFirstColumnUnknown = matchHeader(header.cells[0]) === null;
-  if (isFirstColumnUnknown && profileColumn(dataRows, 0, unit).content === 'text') {
-    columns.name ??= 0;
-  }
+  columns.name ??= findUnknownTextColumn(header, dataRows, unit);
   const hasSideHeaders = [columns.bandL1, columns.bandW1].some(
     index => index !== undefined && SIDE_NAME.test(header.cells[index]),
   );

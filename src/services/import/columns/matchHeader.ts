@@ -9,7 +9,9 @@ export interface HeaderMatch {
 
 const MAX_HEADER_LENGTH = 120;
 const WORD = /[a-z0-9#ß-ɏЀ-ӿ]+|["']/g;
-const BRACKETED_TEXT = /[([{].*/;
+const REMARK = /[([{,].*/;
+const QUANTITY_WORD = /qty|quantit|\b(pcs|pieces|copies)\b|anzahl|menge/i;
+const OTHER_COUNT_WORD = /edge|band|hole|sheet|stock|price|cost|kante/i;
 const INEXACT_RANK = 10_000;
 
 let matchByKey: Map<string, HeaderMatch> | undefined;
@@ -38,17 +40,25 @@ function splitWords(header: string): string[] {
   return normalizeLengthText(spacedHeader).match(WORD) ?? [];
 }
 
-/** Looks the header up as it is, and then without a remark in brackets. */
+/** Looks the header up as it is, and then without a remark in brackets or after a comma. */
 export function matchHeader(header: string): HeaderMatch | null {
   if (header === '' || header.length > MAX_HEADER_LENGTH || /^\d/.test(header)) {
     return null;
   }
   const match = findMatch(splitWords(header));
-  if (match || !BRACKETED_TEXT.test(header)) {
-    return match ?? null;
+  if (match) {
+    return match;
   }
-  const inexactMatch = findMatch(splitWords(header.replace(BRACKETED_TEXT, '')));
-  return inexactMatch ? { ...inexactMatch, rank: inexactMatch.rank + INEXACT_RANK } : null;
+  const inexactMatch = REMARK.test(header)
+    ? findMatch(splitWords(header.replace(REMARK, '')))
+    : undefined;
+  if (inexactMatch) {
+    return { ...inexactMatch, rank: inexactMatch.rank + INEXACT_RANK };
+  }
+  // An unmapped quantity would import too few parts, so one telling word is enough.
+  return QUANTITY_WORD.test(header) && !OTHER_COUNT_WORD.test(header)
+    ? { meaning: 'quantity', rank: 2 * INEXACT_RANK }
+    : null;
 }
 
 /** Returns the last unit that `text` names, so that "Length in cm" gives centimetres. */

@@ -11,20 +11,23 @@ export interface ColumnProfile {
   /** The median of a `number` column, in the unit of the table. */
   median: number;
   isInteger: boolean;
-  /** Whether the cells are integers that rise from row to row, as item numbers do. */
+  /** Whether the cells are integers that rise from row to row. */
   isRising: boolean;
+  /** Whether they rise by one, over at least two rows. */
+  isConsecutive: boolean;
 }
 
 const SAMPLE_ROW_COUNT = 20;
 const INTEGER = /^\d+(?:[.,]00?)?$/;
 const CODE = /^(?:[A-Z]{1,2}|[A-Za-z]{0,2}[#._-]?\d+[a-z]?)$/;
 
-function classifyCells(cells: string[]): ColumnProfile['content'] {
+function classifyCells(cells: string[], index: number): ColumnProfile['content'] {
   if (cells.length === 0) {
     return 'empty';
   }
   const sizeCells = cells.filter(isSizeText);
-  if (sizeCells.length * 2 >= cells.length) {
+  // Names usually stand first, and some of them may be numbers.
+  if (sizeCells.length * (index === 0 ? 2 : 3) >= cells.length) {
     return sizeCells.some(cell => splitSize(cell).length > 1) ? 'size' : 'number';
   }
   if (cells.every(cell => readFlag(cell) !== null)) {
@@ -45,13 +48,16 @@ export function profileColumn(rows: Row[], index: number, unit: LengthUnit): Col
   const values = numbers.map(({ value }) => value);
   const integerCount = numbers.filter(({ cell }) => INTEGER.test(cell)).length;
   const isInteger = integerCount > 0 && integerCount >= numbers.length * 0.75;
+  const isRising = isInteger && values.every((value, row) => row === 0 || value > values[row - 1]);
+  const span = Math.round(values[values.length - 1] - values[0]);
   return {
     index,
-    content: classifyCells(cells),
+    content: classifyCells(cells, index),
     cells,
     median: [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0,
     isInteger,
-    isRising: isInteger && values.every((value, row) => row === 0 || value > values[row - 1]),
+    isRising,
+    isConsecutive: isRising && span > 0 && span === values.length - 1,
   };
 }
 

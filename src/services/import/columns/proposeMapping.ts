@@ -1,7 +1,7 @@
 import type { LengthUnit } from '../../../utils/length';
 import { readUnit } from '../cells/sizeCells';
 import type { ColumnField, ColumnIndexes, Mapping, Row, Table } from '../types';
-import { findHeaderIndex } from './findHeader';
+import { findHeaderIndex, getFullHeader } from './findHeader';
 import { inferColumns } from './inferColumns';
 import { mapHeaderColumns } from './mapHeaderColumns';
 import { findStatedUnit } from './matchHeader';
@@ -59,7 +59,9 @@ export function proposeMapping(table: Table, defaultUnit: LengthUnit): Mapping {
   const dataRows = getDataRows(table, headerIndex);
   const tableUnit = findTitleUnit(table, headerIndex) ?? defaultUnit;
   const namedColumns =
-    headerIndex === null ? {} : mapHeaderColumns(table.rows[headerIndex], dataRows, tableUnit);
+    headerIndex === null
+      ? {}
+      : mapHeaderColumns(getFullHeader(table.rows, headerIndex), dataRows, tableUnit);
   const columns = hasLengthColumn(namedColumns) ? namedColumns : inferColumns(dataRows, tableUnit);
   const headerUnit = [columns.width, columns.length, columns.sawLength, columns.size]
     .map(index => findColumnUnit(table, headerIndex, index))

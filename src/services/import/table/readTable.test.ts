@@ -44,8 +44,11 @@ it('does not lose the row between two ditto marks', () => {
   expect(readCells('Side,720,Oak\nTop,600,"\nBack,500,"')).toHaveLength(3);
 });
 
-it('refuses more rows than a project holds', () => {
-  expect(readTable('Side,720,560,2\n'.repeat(6000))).toMatchObject({
+it.each([
+  ['rows than a project holds', 'Side,720,560,2\n'.repeat(6000)],
+  ['empty rows than any list has', `${',,\n'.repeat(60_000)}Side,720`],
+])('refuses more %s', (_, text) => {
+  expect(readTable(text)).toMatchObject({
     problem: expect.stringContaining('more than 5,000 rows'),
   });
 });

@@ -14,6 +14,8 @@ export const DELIMITERS: Delimiter[] = ['\t', ';', '|', ','];
 const SAMPLE_CHARACTER_COUNT = 8_000;
 const SAMPLE_ROW_COUNT = 30;
 const MAX_ROW_COUNT = MAX_PART_ROW_COUNT + MAX_HEADER_INDEX + 1;
+const MAX_LINE_COUNT = 10 * MAX_PART_ROW_COUNT;
+const TOO_MANY_ROWS = `This list has more than ${formatInteger(MAX_PART_ROW_COUNT)} rows, the most that a project holds. Split it between projects.`;
 const DELIMITER_DECLARATION = /^"?sep=([\t;|,])"?[\t;|, ]*(?=\n|$)/i;
 const BLANK_CHARACTERS = '\n\t;|, ';
 
@@ -53,13 +55,14 @@ export function readTable(text: string, chosenDelimiter: Delimiter | null = null
   const normalizedText = text.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
   const declaration = DELIMITER_DECLARATION.exec(normalizedText);
   const body = removeTrailingBlankLines(normalizedText.slice(declaration?.[0].length ?? 0));
+  if (body.split('\n', MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) {
+    return rejectValue(TOO_MANY_ROWS);
+  }
   const delimiter =
     chosenDelimiter ?? (declaration ? (declaration[1] as Delimiter) : detectDelimiter(body));
   const rows = splitRows(body, delimiter, MAX_ROW_COUNT + 1);
   if (rows.length > MAX_ROW_COUNT) {
-    return rejectValue(
-      `This list has more than ${formatInteger(MAX_PART_ROW_COUNT)} rows, the most that a project holds. Split it between projects.`,
-    );
+    return rejectValue(TOO_MANY_ROWS);
   }
   return rows.length === 0
     ? rejectValue('This list has no rows. Each row needs at least a length.')

@@ -2,11 +2,12 @@ import Papa from 'papaparse';
 import type { Delimiter, Row } from '../types';
 
 const MAX_COLUMN_COUNT = 100;
+const MAX_CELL_LENGTH = 2_000;
 const SPACE_BEFORE_QUOTE = /([,;|]) +"(?!")/g;
 const TEXT_FORMULA = /^="(.*)"$/;
 
 function cleanCell(cell: string): string {
-  const text = cell.trim();
+  const text = cell.trim().slice(0, MAX_CELL_LENGTH);
   return text[0] === '=' ? text.replace(TEXT_FORMULA, '$1') : text;
 }
 
