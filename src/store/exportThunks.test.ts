@@ -1,9 +1,9 @@
 import { Buffer } from 'node:buffer';
 import { createTestServices } from '../../tests/support';
 import { readPdfPages } from '../../tests/support/readPdfPages';
+import { startStore } from '../../tests/support/store';
 import { LABEL_SHEETS } from '../services/export/labels/labelSheets';
 import type { Services } from '../services/types';
-import { createStore } from './createStore';
 import { endExport, selectActiveExport } from './exportSlice';
 import { exportPlan } from './exportThunks';
 import { optimizeProject } from './optimizationThunks';
@@ -11,7 +11,6 @@ import { updateProject } from './projectThunks';
 import { recutPiece } from './recutThunks';
 import { selectReport } from './reportSelectors';
 import { createSampleProject } from './sampleProjectThunks';
-import { startApp } from './startupThunks';
 
 const PDF = { kind: 'pdf' } as const;
 const TEXT = { kind: 'text' } as const;
@@ -21,8 +20,7 @@ async function createOptimizedProject(overrides: Partial<Services> = {}) {
   const { startSolver } = services;
   services.startSolver = (request, onProgress) =>
     startSolver({ ...request, timeLimitMs: 50 }, onProgress);
-  const store = createStore(services);
-  await store.dispatch(startApp());
+  const store = await startStore(services);
   const projectId = store.dispatch(createSampleProject()).id;
   await store.dispatch(optimizeProject(projectId));
   return { store, projectId, sharedFiles: services.sharedFiles };

@@ -1,7 +1,12 @@
 import { buildSolvedReport } from '../../../tests/support/builders/solved';
 import type { Layout } from '../../types';
 import type { Report } from '../../utils/report';
-import { findExportProblem, MAX_LABEL_COUNT, MAX_PDF_CUT_COUNT } from './exportLimits';
+import {
+  findExportProblem,
+  MAX_CUT_COUNT,
+  MAX_LABEL_COUNT,
+  MAX_LAYOUT_COUNT,
+} from './exportLimits';
 
 const report = buildSolvedReport();
 const [reportLayout] = report.layouts;
@@ -28,11 +33,16 @@ describe('findExportProblem', () => {
   });
 
   it('refuses a PDF with too many cuts, and offers CSV', () => {
-    const cuts = Array(MAX_PDF_CUT_COUNT + 1).fill(reportLayout.layout.cuts[0]);
+    const cuts = Array(MAX_CUT_COUNT + 1).fill(reportLayout.layout.cuts[0]);
     expect(findExportProblem(changeLayout({ cuts }), 'pdf')).toMatch(/20,001 cuts.*CSV/);
   });
 
+  it.each(['pdf', 'text'] as const)('refuses %s with too many layouts', kind => {
+    const layouts = Array(MAX_LAYOUT_COUNT + 1).fill(reportLayout);
+    expect(findExportProblem({ ...report, layouts }, kind)).toContain('1,001 layouts');
+  });
+
   it('counts the cuts of a repeated layout once', () => {
-    expect(findExportProblem(changeLayout({ repeatCount: MAX_PDF_CUT_COUNT }), 'pdf')).toBeNull();
+    expect(findExportProblem(changeLayout({ repeatCount: MAX_CUT_COUNT }), 'pdf')).toBeNull();
   });
 });

@@ -3,8 +3,9 @@ import type { Report } from '../../utils/report';
 import { formatInteger } from '../../utils/text';
 import type { ExportRequest } from './createExportFile';
 
-/** Over distinct layouts. About 400 pages. */
-export const MAX_PDF_CUT_COUNT = 20_000;
+/** For the PDF and the text. A repeated layout counts once. */
+export const MAX_LAYOUT_COUNT = 1_000;
+export const MAX_CUT_COUNT = 20_000;
 export const MAX_LABEL_COUNT = 10_000;
 
 /** One per physical piece, recuts included. */
@@ -14,16 +15,23 @@ export function countLabels(report: Report): number {
 
 /** Words for the user why `report` cannot be exported as `kind`, or returns null if it can. */
 export function findExportProblem(report: Report, kind: ExportRequest['kind']): string | null {
-  if (kind === 'pdf') {
+  if (kind === 'pdf' || kind === 'text') {
     const cutCount = sumBy(report.layouts, ({ layout }) => layout.cuts.length);
-    if (cutCount <= MAX_PDF_CUT_COUNT) return null;
-    return `This plan lists ${formatInteger(cutCount)} cuts, and a PDF holds up to ${formatInteger(MAX_PDF_CUT_COUNT)}. Export it as CSV, or split the project.`;
+    const excess =
+      describeExcess(report.layouts.length, MAX_LAYOUT_COUNT, 'layouts') ??
+      describeExcess(cutCount, MAX_CUT_COUNT, 'cuts');
+    return excess && `${excess} Export it as CSV, or split the project.`;
   }
   if (kind === 'labels') {
     const labelCount = countLabels(report);
     if (labelCount === 0) return 'No part is in the plan, so there are no labels to print.';
-    if (labelCount <= MAX_LABEL_COUNT) return null;
-    return `This plan needs ${formatInteger(labelCount)} labels, and a PDF holds up to ${formatInteger(MAX_LABEL_COUNT)}. Split the project to print them.`;
+    const excess = describeExcess(labelCount, MAX_LABEL_COUNT, 'labels');
+    return excess && `${excess} Split the project to print them.`;
   }
   return null;
+}
+
+function describeExcess(count: number, maxCount: number, noun: string): string | null {
+  if (count <= maxCount) return null;
+  return `This plan has ${formatInteger(count)} ${noun}, and this export holds up to ${formatInteger(maxCount)}.`;
 }

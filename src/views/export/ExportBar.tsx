@@ -1,18 +1,9 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { endExport, selectActiveExport, type ActiveExport } from '../../store/exportSlice';
+import { endExport, selectActiveExport } from '../../store/exportSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { formatPercent } from '../../utils/report';
-import { BottomBar, Button, ProgressBar, Text } from '../components';
+import { BottomBar, Button } from '../components';
+import { ExportProgress } from './ExportProgress';
 import { useExport } from './useExport';
-
-const PROGRESS_LABELS: Record<ActiveExport['kind'], string> = {
-  pdf: 'Making the PDF',
-  labels: 'Making the labels',
-  csv: 'Making the CSV file',
-  text: 'Making the text',
-  'shopping-list': 'Making the shopping list',
-};
 
 /** The bottom bar of a current result. Unmounting it cancels the export in progress. */
 export function ExportBar({ projectId }: { projectId: string }) {
@@ -27,30 +18,9 @@ export function ExportBar({ projectId }: { projectId: string }) {
     [dispatch],
   );
 
-  // Progress and Cancel appear above the buttons, so the second tap of a double tap misses Cancel.
-  const isBuilding =
-    activeExport !== null && activeExport.fraction > 0 && activeExport.fraction < 1;
-  const progress = isBuilding && (
-    <View style={styles.progressRow}>
-      <View style={styles.progress}>
-        <Text variant="secondary" weight="semiBold">
-          {`${PROGRESS_LABELS[activeExport.kind]}… ${formatPercent(100 * activeExport.fraction)}`}
-        </Text>
-        <ProgressBar label={PROGRESS_LABELS[activeExport.kind]} fraction={activeExport.fraction} />
-      </View>
-      <Button
-        label="Cancel"
-        accessibilityLabel="Cancel export"
-        variant="text"
-        size="small"
-        onPress={() => dispatch(endExport())}
-      />
-    </View>
-  );
-
   const isDisabled = activeExport !== null;
   return (
-    <BottomBar accessory={progress}>
+    <BottomBar accessory={activeExport && <ExportProgress activeExport={activeExport} />}>
       <Button
         label="Export PDF"
         icon="tray-arrow-up"
@@ -76,8 +46,3 @@ export function ExportBar({ projectId }: { projectId: string }) {
     </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({
-  progressRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  progress: { flex: 1, gap: 6 },
-});

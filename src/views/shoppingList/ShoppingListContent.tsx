@@ -28,7 +28,7 @@ export function ShoppingListContent({ report, format }: ShoppingListContentProps
     if (id === null || !report.isCurrent) return undefined;
     return lineStock
       ? () => navigation.navigate('StockForm', { projectId, stockItemId: id })
-      : () => navigation.navigate('BandTypeForm', { projectId, bandTypeId: id });
+      : () => navigation.navigate('BandTypeForm', { format, bandTypeId: id });
   }
 
   return (

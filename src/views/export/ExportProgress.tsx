@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { endExport, type ActiveExport } from '../../store/exportSlice';
+import { useAppDispatch } from '../../store/hooks';
+import { formatPercent } from '../../utils/report';
+import { Button, ProgressBar, Text } from '../components';
+
+const LABELS: Record<ActiveExport['kind'], string> = {
+  pdf: 'Making the PDF',
+  labels: 'Making the labels',
+  csv: 'Making the CSV file',
+  text: 'Making the text',
+  'shopping-list': 'Making the shopping list',
+};
+
+/** Progress and Cancel. An export other than a PDF shows them only if it outlasts a time slice. */
+export function ExportProgress({
+  activeExport: { kind, fraction },
+}: {
+  activeExport: ActiveExport;
+}) {
+  const dispatch = useAppDispatch();
+  const isPdf = kind === 'pdf' || kind === 'labels';
+  if (fraction === 1 || (fraction === 0 && !isPdf)) return null;
+  return (
+    <View style={styles.row}>
+      <View style={styles.progress}>
+        <Text variant="secondary" weight="semiBold">
+          {`${LABELS[kind]}… ${formatPercent(100 * fraction)}`}
+        </Text>
+        <ProgressBar label={LABELS[kind]} fraction={fraction} />
+      </View>
+      <Button
+        label="Cancel"
+        accessibilityLabel="Cancel export"
+        variant="text"
+        size="small"
+        onPress={() => dispatch(endExport())}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  progress: { flex: 1, gap: 6 },
+});
