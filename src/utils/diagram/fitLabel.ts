@@ -9,6 +9,10 @@ const LINE_PITCH_EM = 1.25;
 const RUN_GAP_EM = 0.4;
 /** The clear space at each end of a line. */
 const END_PADDING_EM = 0.2;
+/** Added to that for words, so that the labels of neighbouring parts do not read as one line. */
+const WORD_PADDING_EM = 0.2;
+/** Text turns vertical only for a font that is larger by more than this factor. */
+const MIN_GAIN_TO_TURN = 1.3;
 
 export interface Label {
   tier: LabelVariant['tier'];
@@ -23,25 +27,23 @@ interface LabelStyle {
   surface: DiagramText['surface'];
 }
 
-/**
- * Centres the first of `variants` that fits in `box`. Horizontal text is preferred to vertical
- * text, and then a large font to a small one. Null if none fits.
- */
+/** Centres the first of `variants` that fits in `box`, in the largest font. Null if none fits. */
 export function fitLabel(
   box: Rectangle,
   variants: LabelVariant[],
   fontSizes: number[],
   surface: DiagramText['surface'],
 ): Label | null {
-  for (const { tier, arrangements } of variants) {
-    for (const isVertical of [false, true]) {
-      // A turned number can be misread: 6 as 9.
-      if (isVertical && tier === 'number') continue;
-      const space = isVertical ? swapSides(box) : box;
-      for (const fontSize of fontSizes) {
-        const lines = arrangements.find(candidate => fitsIn(space, candidate, fontSize));
-        if (lines) return { tier, ...placeLines(box, lines, { fontSize, isVertical, surface }) };
-      }
+  for (const variant of variants) {
+    const horizontal = findLargestFit(box, variant, fontSizes);
+    // A turned number can be misread: 6 as 9.
+    const vertical =
+      variant.tier === 'number' ? null : findLargestFit(swapSides(box), variant, fontSizes);
+    const isVertical = (vertical?.fontSize ?? 0) > (horizontal?.fontSize ?? 0) * MIN_GAIN_TO_TURN;
+    const fit = isVertical ? vertical : horizontal;
+    if (fit) {
+      const style = { fontSize: fit.fontSize, isVertical, surface };
+      return { tier: variant.tier, ...placeLines(box, fit.lines, style) };
     }
   }
   return null;
@@ -52,9 +54,20 @@ export function canHoldText(box: Size, fontSizes: number[]): boolean {
   return Math.min(box.width, box.height) >= fontSizes[fontSizes.length - 1];
 }
 
-function fitsIn(space: Size, lines: TextRun[][], fontSize: number): boolean {
-  const { width, height } = measureLines(lines, fontSize);
-  return width <= space.width && height <= space.height;
+function findLargestFit(
+  space: Size,
+  { tier, arrangements }: LabelVariant,
+  fontSizes: number[],
+): { lines: TextRun[][]; fontSize: number } | null {
+  const paddingEm = tier === 'number' ? 0 : WORD_PADDING_EM;
+  for (const fontSize of fontSizes) {
+    for (const lines of arrangements) {
+      const { width, height } = measureLines(lines, fontSize);
+      const isFitting = width + 2 * paddingEm * fontSize <= space.width && height <= space.height;
+      if (isFitting) return { lines, fontSize };
+    }
+  }
+  return null;
 }
 
 function measureLines(lines: TextRun[][], fontSize: number): Size {

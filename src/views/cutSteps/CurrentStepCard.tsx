@@ -25,6 +25,7 @@ export function CurrentStepCard({ maxDrawingHeight, ...props }: CurrentStepCardP
   const sentences = [
     `Gives ${gives}${leaves ? ` and leaves ${leaves}` : ''}.`,
     ...new Set(undersizeParts.map(part => `${formatPartSizes(part, format)}.`)),
+    describeMarking(step),
     describeSetting(step),
   ];
   return (
@@ -44,6 +45,13 @@ export function CurrentStepCard({ maxDrawingHeight, ...props }: CurrentStepCardP
       </Text>
     </Card>
   );
+}
+
+function describeMarking({ gives, leaves }: CutStep): string | null {
+  const names = [gives, leaves]
+    .filter(outcome => outcome?.kind === 'workpiece')
+    .map(workpiece => workpiece.name);
+  return names.length > 0 ? `Mark ${names.join(' and ')} for later.` : null;
 }
 
 function describeSetting({ isSameSetting, sameSettingCountAhead }: CutStep): string | null {

@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import type { LayoutCopy } from '../../types';
 import { getStockNoun } from '../../utils/cutSteps';
 import { BottomBar, Button, IconButton } from '../components';
-import { useShowResults, type OpenLayout } from '../layout/LayoutGate';
+import type { OpenLayout } from '../layout/LayoutGate';
+import { useShowResults } from '../layout/useShowResults';
 import type { CutProgressControl } from './useCutProgress';
 
 interface CutStepsBarProps extends OpenLayout {

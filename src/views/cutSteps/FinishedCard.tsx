@@ -37,8 +37,8 @@ export function FinishedCard(props: FinishedCardProps) {
         </Text>
       </View>
       <Text>
-        You have {parts}
-        {offcuts} from this {getStockNoun(reportLayout.stock)}.
+        This {getStockNoun(reportLayout.stock)} gives {parts}
+        {offcuts}.
       </Text>
       <Text variant="secondary" color="textSecondary" style={styles.next}>
         {describeNextCopy(props)}

@@ -40,7 +40,7 @@ export function Measurement({ step, format }: { step: CutStep; format: LengthFor
         maxFontSizeMultiplier={1.2}
         style={styles.note}
       >
-        {step.kind === 'trim' ? 'remains\nafter it' : `from the\n${describeEdge(step)}`}
+        {step.kind === 'trim' ? 'size after\ntrimming' : `from the\n${describeEdge(step)}`}
       </Text>
     </View>
   );

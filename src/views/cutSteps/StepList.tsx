@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { buildCutSteps, describeCutStep, listFreedParts, type CutStep } from '../../utils/cutSteps';
 import { CardSegment } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
+import { createThemedStyles, RADII } from '../theme';
 import { StepRow } from './StepRow';
 import type { CutProgressControl } from './useCutProgress';
 
@@ -24,6 +25,7 @@ export function StepList({
   spoiledPlacementIndexes,
   onShowPieceMenu,
 }: StepListProps) {
+  const styles = useStyles();
   const steps = buildCutSteps(reportLayout);
   const { currentStepNumber } = progress;
   const listRef = useRef<FlashListRef<CutStep>>(null);
@@ -61,17 +63,40 @@ export function StepList({
     );
   }
 
+  if (steps.length === 0) return null;
   return (
-    <FlashList
-      ref={listRef}
-      data={steps}
-      renderItem={renderStep}
-      keyExtractor={step => String(step.stepNumber)}
-      initialScrollIndex={initialIndex}
-      onLoad={() => setIsLoaded(true)}
-      contentContainerStyle={styles.content}
-    />
+    <View style={styles.clip}>
+      <FlashList
+        ref={listRef}
+        data={steps}
+        renderItem={renderStep}
+        keyExtractor={step => String(step.stepNumber)}
+        initialScrollIndex={initialIndex}
+        onLoad={() => setIsLoaded(true)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+      <View style={styles.topBorder} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: 16 } });
+const TOP_CORNERS = { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card };
+
+// The list keeps the top of a card while its rows scroll under it.
+const useStyles = createThemedStyles(colors => ({
+  clip: { ...TOP_CORNERS, flex: 1, overflow: 'hidden' },
+  topBorder: {
+    ...TOP_CORNERS,
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 0,
+    height: RADII.card,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    pointerEvents: 'none',
+  },
+  content: { paddingBottom: 16 },
+}));

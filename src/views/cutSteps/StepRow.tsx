@@ -46,7 +46,7 @@ export function StepRow({
         <Text color={color}>
           {stepNumber}. {text.action}{' '}
           <Text weight="semiBold" color={color}>
-            {text.size}
+            {text.size.replace(' ', '\u00A0')}
           </Text>{' '}
           {text.object}
         </Text>

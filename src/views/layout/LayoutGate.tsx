@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectDisplayFormat } from '../../store/projectSelectors';
@@ -6,6 +5,7 @@ import { selectReport } from '../../store/reportSelectors';
 import type { DisplayFormat } from '../../types';
 import type { Report, ReportLayout } from '../../utils/report';
 import { Button, EmptyState, Screen, ScreenHeader } from '../components';
+import { useShowResults } from './useShowResults';
 
 /** What Sheet view and Cut steps show. */
 export interface OpenLayout {
@@ -39,9 +39,4 @@ export function LayoutGate({ projectId, layoutId, children }: LayoutGateProps) {
       </EmptyState>
     </Screen>
   );
-}
-
-export function useShowResults(projectId: string): () => void {
-  const navigation = useNavigation();
-  return () => navigation.navigate('Project', { projectId, tab: 'results' }, { pop: true });
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { Report } from '../../utils/report';
 import { Icon, Text, Touchable } from '../components';
 import { COLUMN_STYLE, createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../theme';
-import { useShowResults } from './LayoutGate';
+import { useShowResults } from './useShowResults';
 
 /** One line high, to leave the screen to the drawing. It leads to Results, which has the remedy. */
 export function OutOfDateBanner({ report }: { report: Report }) {

@@ -11,6 +11,10 @@ export function formatCopyName({ stock, layout }: ReportLayout, copyIndex: numbe
   return `${noun} ${formatInteger(copyIndex + 1)} of ${formatInteger(layout.repeatCount)}`;
 }
 
+export function formatPartName({ name, partNumber }: ReportPart): string {
+  return name || `Part ${partNumber}`;
+}
+
 export function isSawnUndersize(part: ReportPart): boolean {
   return part.sawLengthMm !== part.lengthMm || part.sawWidthMm !== part.widthMm;
 }

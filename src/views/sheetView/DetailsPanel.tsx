@@ -17,7 +17,7 @@ export function DetailsPanel({ swatch, title, lines, action }: DetailsPanelProps
       {swatch}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <Text weight="semiBold" numberOfLines={2} style={styles.title}>
+          <Text weight="semiBold" style={styles.title}>
             {title}
           </Text>
           {action && <View style={styles.action}>{action}</View>}

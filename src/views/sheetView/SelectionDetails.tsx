@@ -7,7 +7,7 @@ import { Button, PartSwatch, StockSwatch } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { useCopyPicker } from '../layout/useCopyPicker';
 import { useSpoiledPieceMenu } from '../layout/useSpoiledPieceMenu';
-import { formatPartSizes } from '../layout/wording';
+import { formatPartName, formatPartSizes } from '../layout/wording';
 import { DetailsPanel } from './DetailsPanel';
 
 interface SelectionDetailsProps extends OpenLayout {
@@ -97,7 +97,7 @@ function PartDetails({
   return (
     <DetailsPanel
       swatch={<PartSwatch part={part} />}
-      title={part.name || `Part ${part.partNumber}`}
+      title={formatPartName(part)}
       lines={[formatPartSizes(part, format), facts.filter(Boolean).join(' · ')]}
       action={
         <Button

@@ -10,7 +10,7 @@ import { ZoomableDrawing, type ZoomableDrawingHandle } from './ZoomableDrawing';
 
 /** A title and two lines at the default text size. */
 const DETAILS_HEIGHT = 74;
-const BAR_FRAME_HEIGHT = 136;
+const BAR_FRAME_HEIGHT = 120;
 /** A lower window has the details beside the drawing. */
 const MIN_STACKED_HEIGHT = 480;
 

@@ -23,7 +23,9 @@ import { getCameraLimits } from './getCameraLimits';
 import { SelectionOutline } from './SelectionOutline';
 import { useCameraGestures } from './useCameraGestures';
 
-const FONT_SIZES = [14, 12, 11, 10, 9, 8];
+const PHONE_FONT_SIZES = [14, 12, 11, 10, 9, 8];
+const TABLET_FONT_SIZES = [18, 16, ...PHONE_FONT_SIZES];
+const MIN_TABLET_FRAME_SIDE = 500;
 
 export interface ZoomableDrawingHandle {
   fitToFrame(): void;
@@ -58,9 +60,11 @@ export function ZoomableDrawing({
   onSelectPiece,
 }: ZoomableDrawingProps) {
   const styles = useStyles();
+  const isTablet = Math.min(frame.width, frame.height) >= MIN_TABLET_FRAME_SIDE;
+  const fontSizes = isTablet ? TABLET_FONT_SIZES : PHONE_FONT_SIZES;
   const options = useMemo(
-    () => ({ frame, canTurn: true, hasCaptions: true, partsById, format, fontSizes: FONT_SIZES }),
-    [frame, partsById, format],
+    () => ({ frame, canTurn: true, hasCaptions: true, partsById, format, fontSizes }),
+    [frame, partsById, format, fontSizes],
   );
   const limits = useMemo(
     () => getCameraLimits(source, createProjection(source, options), options.frame),
@@ -112,7 +116,7 @@ export function ZoomableDrawing({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  viewport: { position: 'absolute', overflow: 'hidden' },
+  viewport: { overflow: 'hidden' },
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   opaque: { backgroundColor: colors.background },
 }));

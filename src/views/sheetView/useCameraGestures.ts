@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -74,8 +75,12 @@ export function useCameraGestures(
     },
   });
 
+  // A pinch leaves the midpoint of the fingers still, so it would pass for a tap unless it won.
+  const movements = useSimultaneousGestures(pinch, pan);
+  const taps = useSimultaneousGestures(doubleTap, tap);
+
   return {
-    gesture: useSimultaneousGestures(pinch, pan, doubleTap, tap),
+    gesture: useCompetingGestures(movements, taps),
     cameraStyle: useAnimatedStyle(() => ({ transform: getCameraTransform(camera.get(), limits) })),
     settledCamera,
     animateCamera,
