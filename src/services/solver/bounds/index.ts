@@ -1,0 +1,2 @@
+export { computeBounds } from './computeBounds';
+export { tightenBounds } from './tightenBounds';

@@ -1,0 +1,74 @@
+import type { ProofCondition } from '../../../types';
+import { toCostBound } from '../bounds/capacityConstraint';
+import { isPatternAllowed } from '../model/blocks';
+import { countNewStock, getCost, scoreSolution } from '../model/solution';
+import type { Incumbent, Problem, SearchControl, Solution } from '../model/types';
+import { findBestPartition } from './partition';
+import { createPatternFinder } from './patternFinder';
+import { createSubsets } from './subsets';
+
+/**
+ * Offers the best solution of a sheet problem, and raises the bounds to the least cost and the least
+ * count. Returns false if `control` stopped it. Its time grows as 3 to the number of instances.
+ */
+export function searchSheetsExactly(
+  problem: Problem,
+  incumbent: Incumbent,
+  control: SearchControl,
+): boolean {
+  // Bounds that hold without the first cut and the stage limit come first, as they need no caveat.
+  const freeProblem = { ...problem, firstAxis: null, maxStageCount: Infinity };
+  const hasConditions = listConditions(problem).length > 0;
+  for (const variant of hasConditions ? [freeProblem, problem] : [problem]) {
+    const optima = findOptima(variant, incumbent, control);
+    if (control.shouldStop()) return false;
+
+    const { cheapest, fewest } = optima;
+    if (scoreSolution(problem, cheapest).unplacedArea === 0) {
+      incumbent.raiseBounds({
+        stockCount: countNewStock(fewest),
+        cost: toCostBound(getCost(cheapest)),
+        conditions: listConditions(variant),
+      });
+    }
+    if (cheapest.every(pattern => isPatternAllowed(problem, pattern))) {
+      incumbent.offerSolution(cheapest);
+      break;
+    }
+  }
+  return true;
+}
+
+function listConditions({ firstAxis, maxStageCount }: Problem): ProofCondition[] {
+  const conditions: ProofCondition[] = [];
+  if (firstAxis !== null) conditions.push('first-cut');
+  if (maxStageCount < Infinity) conditions.push('stage-limit');
+  return conditions;
+}
+
+function findOptima(
+  problem: Problem,
+  incumbent: Incumbent,
+  control: SearchControl,
+): { cheapest: Solution; fewest: Solution } {
+  const subsets = createSubsets(problem);
+  const stockPatterns = problem.stocks.map(stock => ({
+    stock,
+    findPattern: createPatternFinder(problem, stock, subsets, control),
+  }));
+  const cheapest = findBestPartition(subsets, stockPatterns, control);
+  if (countNewStock(cheapest) <= incumbent.getBounds().stockCount || hasOneCost(problem)) {
+    return { cheapest, fewest: cheapest };
+  }
+  const unitCostPatterns = stockPatterns.map(({ stock, findPattern }) => ({
+    stock: { ...stock, cost: stock.isOffcut ? 0 : 1, tieBreakCost: 0 },
+    findPattern,
+  }));
+  return { cheapest, fewest: findBestPartition(subsets, unitCostPatterns, control) };
+}
+
+/** When all new stock has the same positive cost, the cheapest solution also has the least count. */
+function hasOneCost({ stocks }: Problem): boolean {
+  const costs = stocks.filter(stock => !stock.isOffcut).map(stock => stock.cost);
+  return costs.every(cost => cost > 0 && cost === costs[0]);
+}

@@ -1,0 +1,1 @@
+export { searchLinear } from './searchLinear';

@@ -1,0 +1,99 @@
+import { countInstances, getDemandArea, sumBy } from '../model/solution';
+import type { Demand, Problem, SearchControl, Solution, Stock } from '../model/types';
+import { createLinearPattern } from './knapsack';
+
+export interface PackingRequest {
+  /** At most 50 instances, so that each subset has an exact numeric key. */
+  demand: Demand;
+  /** The least item length to take from offcuts. It must not exceed the length of all items. */
+  minOffcutItemLength: number;
+  maxNodeCount: number;
+}
+
+export type PackingOutcome = Solution | 'infeasible' | 'undecided';
+
+const NODES_PER_STOP_CHECK = 2000;
+
+/**
+ * Decides whether all of `demand` fits on its stock, by filling one length after another. It tries
+ * only fills to which no item could be added, and only while the waste so far can be afforded.
+ */
+export function packLengths(
+  problem: Problem,
+  { demand, minOffcutItemLength, maxNodeCount }: PackingRequest,
+  control: SearchControl,
+): PackingOutcome {
+  const items = problem.items.filter(item => demand.quantities[item.index] > 0);
+  const remaining = items.map(item => demand.quantities[item.index]);
+  const lengths = listLengths(problem, demand);
+  const spareLength = sumBy(lengths, stock => stock.width) - getDemandArea(problem, demand);
+  const spareOffcutLength = Math.min(
+    sumBy(lengths, stock => (stock.isOffcut ? stock.width : 0)) - minOffcutItemLength,
+    spareLength,
+  );
+  const fills = lengths.map(() => items.map(() => 0));
+  const firstFailureByKey = new Map<number, number>();
+  let nodeCount = 0;
+  let isAborted = false;
+
+  function packFrom(lengthIndex: number, waste: number): boolean {
+    const largestIndex = remaining.findIndex(count => count > 0);
+    if (largestIndex < 0) return true;
+    const key = items.reduce(
+      (sum, item, index) => sum * (demand.quantities[item.index] + 1) + remaining[index],
+      0,
+    );
+    if (lengthIndex >= (firstFailureByKey.get(key) ?? lengths.length)) return false;
+    const stock = lengths[lengthIndex];
+    const fill = fills[lengthIndex];
+    const maxRoom = (stock.isOffcut ? spareOffcutLength : spareLength) - waste;
+    // Among equal lengths, the largest item may as well go on the first.
+    const requiredIndex = stock === lengths[lengths.length - 1] ? largestIndex : -1;
+
+    /** `available` is the length of the items from `index` on. The fill must leave below `limit`. */
+    function fillFrom(index: number, room: number, available: number, limit: number): boolean {
+      if (++nodeCount % NODES_PER_STOP_CHECK === 0) {
+        isAborted = nodeCount >= maxNodeCount || control.shouldStop();
+      }
+      if (isAborted || room - available >= limit) return false;
+      if (index === items.length) return packFrom(lengthIndex + 1, waste + room);
+      const { width } = items[index];
+      const quantity = remaining[index];
+      const minCount = index === requiredIndex ? 1 : 0;
+      for (let count = Math.min(quantity, Math.floor(room / width)); count >= minCount; count--) {
+        fill[index] = count;
+        remaining[index] = quantity - count;
+        const nextLimit = count < quantity && width < limit ? width : limit;
+        if (fillFrom(index + 1, room - count * width, available - quantity * width, nextLimit)) {
+          return true;
+        }
+      }
+      fill[index] = 0;
+      remaining[index] = quantity;
+      return false;
+    }
+
+    const available = sumBy(items, (item, index) => item.width * remaining[index]);
+    if (maxRoom >= 0 && fillFrom(largestIndex, stock.width, available, maxRoom + 1)) return true;
+    firstFailureByKey.set(key, lengthIndex);
+    return false;
+  }
+
+  if (!packFrom(0, 0)) return isAborted ? 'undecided' : 'infeasible';
+  return lengths.flatMap((stock, index) =>
+    fills[index].some(count => count > 0)
+      ? [{ ...createLinearPattern(stock, items, fills[index]), repeatCount: 1 }]
+      : [],
+  );
+}
+
+/** One entry per piece of stock: offcuts first, and short before long. */
+function listLengths(problem: Problem, demand: Demand): Stock[] {
+  const instanceCount = countInstances(demand);
+  return problem.stocks
+    .slice()
+    .sort((a, b) => +b.isOffcut - +a.isOffcut || a.width - b.width || a.index - b.index)
+    .flatMap(stock =>
+      new Array<Stock>(Math.min(demand.stockCounts[stock.index], instanceCount)).fill(stock),
+    );
+}
