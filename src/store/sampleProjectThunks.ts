@@ -1,4 +1,5 @@
 import type { BandEdge, PartGrain, Project } from '../types';
+import { BAND_EDGES } from '../utils/bandEdges';
 import {
   convertInchesToMm,
   getDefaultStockGrain,
@@ -27,24 +28,24 @@ interface SamplePart {
 
 interface SampleMaterial extends Pick<MaterialValues, 'name' | 'kind' | 'hasGrain'> {
   thickness?: Dimension;
+  priceMinor: number;
   parts: SamplePart[];
 }
 
-const ALL_EDGES: BandEdge[] = ['L1', 'L2', 'W1', 'W2'];
-
-/** Three 600 mm (24") base cabinets, each with two doors and a shelf, on a timber plinth. */
+/** Four 600 mm (24") base cabinets, each with two doors and a shelf, on a timber plinth. */
 const SAMPLE_MATERIALS: SampleMaterial[] = [
   {
     name: 'Birch plywood',
     kind: 'sheet',
     hasGrain: true,
     thickness: [18, 0.75],
+    priceMinor: 6800,
     parts: [
-      { name: 'Side', length: [720, 30.5], width: [560, 23], quantity: 6, edges: ['L1'] },
-      { name: 'Shelf', length: [562, 22.375], width: [500, 20], quantity: 3, edges: ['L1'] },
-      { name: 'Rail', length: [564, 22.5], width: [100, 4], quantity: 6, grain: 'free' },
-      { name: 'Bottom', length: [564, 22.5], width: [560, 23], quantity: 3, edges: ['L1'] },
-      { name: 'Door', length: [716, 30.25], width: [296, 11.875], quantity: 6, edges: ALL_EDGES },
+      { name: 'Side', length: [720, 30.5], width: [560, 23], quantity: 8, edges: ['L1'] },
+      { name: 'Shelf', length: [562, 22.375], width: [500, 20], quantity: 4, edges: ['L1'] },
+      { name: 'Rail', length: [564, 22.5], width: [100, 4], quantity: 8, grain: 'free' },
+      { name: 'Bottom', length: [564, 22.5], width: [560, 23], quantity: 4, edges: ['L1'] },
+      { name: 'Door', length: [716, 30.25], width: [296, 11.875], quantity: 8, edges: BAND_EDGES },
     ],
   },
   {
@@ -52,15 +53,17 @@ const SAMPLE_MATERIALS: SampleMaterial[] = [
     kind: 'sheet',
     hasGrain: false,
     thickness: [6, 0.25],
-    parts: [{ name: 'Back', length: [720, 30.5], width: [582, 23.25], quantity: 3, grain: 'free' }],
+    priceMinor: 1900,
+    parts: [{ name: 'Back', length: [720, 30.5], width: [582, 23.25], quantity: 4, grain: 'free' }],
   },
   {
     name: 'Plinth timber',
     kind: 'linear',
     hasGrain: false,
+    priceMinor: 650,
     parts: [
-      { name: 'Plinth rail', length: [1800, 72], quantity: 2 },
-      { name: 'Plinth spacer', length: [420, 17], quantity: 4 },
+      { name: 'Plinth rail', length: [2360, 94.5], quantity: 2 },
+      { name: 'Plinth spacer', length: [420, 17], quantity: 5 },
     ],
   },
 ];
@@ -93,7 +96,7 @@ function addSampleMaterial(project: Project, sample: SampleMaterial): AppThunk {
         materialId: material.id,
         grain: getDefaultStockGrain(material),
         count: null,
-        priceMinor: null,
+        priceMinor: sample.priceMinor,
       }),
     );
   };

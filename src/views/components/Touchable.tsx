@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,8 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { useDoubleTapDetector } from './useDoubleTapDetector';
 
 export interface PressProps {
   onPress: () => void;
@@ -30,14 +28,10 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps) {
-  const lastPressTimeMs = useRef(-Infinity);
+  const detectDoubleTap = useDoubleTapDetector();
 
   function handlePress() {
-    const timeMs = Date.now();
-    const isDoubleTap = Math.abs(timeMs - lastPressTimeMs.current) < DOUBLE_TAP_INTERVAL_MS;
-    if (shouldIgnoreDoubleTap && isDoubleTap) return;
-    lastPressTimeMs.current = timeMs;
-    onPress();
+    if (!(shouldIgnoreDoubleTap && detectDoubleTap())) onPress();
   }
 
   return (

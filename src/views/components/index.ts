@@ -49,3 +49,4 @@ export { FormSizeFields } from './form/FormSizeFields';
 export { createSizeDraft, parseSizeDraft } from './form/sizeDraft';
 export { ChoiceSection, type Choice } from './ChoiceSection';
 export { LengthSettingRow } from './form/LengthSettingRow';
+export { useDoubleTapDetector } from './useDoubleTapDetector';

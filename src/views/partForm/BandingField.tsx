@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import type { BandEdge, DisplayFormat, EdgeBand } from '../../types';
+import { BAND_EDGES } from '../../utils/bandEdges';
 import { hasSawSize } from '../../utils/jobs';
 import { formatBandTypeName, formatSize } from '../../utils/length';
 import { ActionRow, FieldFrame, RowCard, Text, ValueRow } from '../components';
 import { NO_BAND_TYPE_LABEL, useBandTypePicker } from '../materials/useBandTypePicker';
 import { EdgeSelector } from './EdgeSelector';
 import { getDraftSizes, type PartDraft, type PartDraftContext } from './partDraft';
-
-const EDGES: BandEdge[] = ['L1', 'L2', 'W1', 'W2'];
 
 function SawSizeNote({ context }: { context: PartDraftContext }) {
   const form = useFormContext<PartDraft>();
@@ -44,7 +43,9 @@ export function BandingField({ context, format, defaultBandTypeId }: BandingFiel
     const bandTypeId = bands.length > 0 ? bands[0].bandTypeId : defaultBandTypeId;
     const addedBands = otherBands.length === bands.length ? [{ edge, bandTypeId }] : [];
     field.onChange(
-      [...otherBands, ...addedBands].sort((a, b) => EDGES.indexOf(a.edge) - EDGES.indexOf(b.edge)),
+      [...otherBands, ...addedBands].sort(
+        (a, b) => BAND_EDGES.indexOf(a.edge) - BAND_EDGES.indexOf(b.edge),
+      ),
     );
   }
 

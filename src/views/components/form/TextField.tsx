@@ -72,7 +72,7 @@ export function TextField({
           }}
           style={[
             styles.input,
-            isFigure && styles.figure,
+            isFigure && inputProps.value !== '' && styles.figure,
             suffix !== undefined && styles.inputBeforeSuffix,
             leading !== undefined && styles.inputBetweenControls,
           ]}
