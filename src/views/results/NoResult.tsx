@@ -4,7 +4,7 @@ import { selectParts } from '../../store/partsSlice';
 import { selectIsResultDamaged } from '../../store/projectLoadsSlice';
 import { sumBy } from '../../utils/collections';
 import { formatCount } from '../../utils/text';
-import { BottomBar, Button, EmptyState } from '../components';
+import { BottomBar, Button, EmptyState, SheetIllustration } from '../components';
 import { OptimizeButton } from '../project/OptimizeButton';
 import type { ProjectTabProps } from '../project/projectTab';
 
@@ -44,7 +44,7 @@ export function NoResult({ projectId, onShowTab }: ProjectTabProps) {
         />
       ) : (
         <EmptyState
-          illustration="view-quilt-outline"
+          illustration={<SheetIllustration />}
           title="Ready to optimize"
           message={`Ripwise lays out your ${partCount} on the least stock that it can, and numbers every cut.`}
         />

@@ -37,7 +37,7 @@ export function useOptimize(
       return showDialog<OptimizeOptions>({
         title: 'Did you cut this plan?',
         message:
-          `You saved its offcuts. If it was not cut, they come off the rack, and any offcuts that it used go back on. ${loss}`.trim(),
+          `Its offcuts are on your rack. If you did not cut it, the rack goes back to how it was. ${loss}`.trim(),
         choices: [
           { label: 'Yes, it was cut', value: { shouldReverseSave: false } },
           { label: 'No, it was not cut', value: { shouldReverseSave: true }, variant: 'outlined' },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectCutProgress } from '../../../store/cutProgressSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { sumBy } from '../../../utils/collections';
+import { countCheckedSteps } from '../../../utils/cutSteps';
 import { formatStockCount, type ReportLayout } from '../../../utils/report';
 import { formatCount, formatInteger } from '../../../utils/text';
 import { Icon, Text } from '../../components';
@@ -10,16 +11,14 @@ import { Icon, Text } from '../../components';
 export function LayoutProgress({ projectId, layout }: { projectId: string; layout: ReportLayout }) {
   const progress = useAppSelector(state => selectCutProgress(state, projectId));
   const { cuts, repeatCount } = layout.layout;
-  const copies = progress.filter(({ layoutId }) => layoutId === layout.id);
-  const checkedCount = sumBy(copies, copy => copy.checkedStepNumbers.length);
+  const checkedCounts = [...countCheckedSteps(layout.id, progress).values()];
+  const checkedCount = sumBy(checkedCounts, count => count);
   if (checkedCount === 0) {
     return null;
   }
   const stepCount = cuts.length * repeatCount;
   const isFinished = checkedCount === stepCount;
-  const finishedCount = copies.filter(
-    copy => copy.checkedStepNumbers.length === cuts.length,
-  ).length;
+  const finishedCount = checkedCounts.filter(count => count === cuts.length).length;
   const stepsText = `${formatInteger(checkedCount)} of ${formatCount(stepCount, 'cut')} done`;
   const copiesText =
     finishedCount > 0 ? ` · ${formatStockCount(finishedCount, layout.job.kind)} finished` : '';

@@ -31,18 +31,30 @@ function describeProgress(job: Job, progress: JobProgress | null): string {
     : `Best so far ${stock}`;
 }
 
-export function JobProgressRow({ name, job, progress, isActive }: JobProgressRowProps) {
+function StatusIcon({ progress, isActive }: Pick<JobProgressRowProps, 'progress' | 'isActive'>) {
   const { colors } = useTheme();
-  const isFinished = progress?.isFinished ?? false;
+  if (progress?.isFinished) {
+    return progress.newStockCount + progress.offcutStockCount > 0 ? (
+      <Icon name="check-circle" color="success" size={24} />
+    ) : (
+      <Icon name="alert-outline" color="warning" size={24} />
+    );
+  }
+  return isActive ? (
+    <ActivityIndicator aria-hidden color={colors.primary} />
+  ) : (
+    <Icon name="clock-outline" color="textSecondary" />
+  );
+}
+
+export function JobProgressRow({ name, job, progress, isActive }: JobProgressRowProps) {
   const badge = progress?.isFinished && getBadge(job, progress.proof, progress.newStockCount);
   const hasBadge = badge && badge.isProven && badge.condition === null;
 
   return (
     <View style={ROW_STYLE}>
       <View style={styles.status}>
-        {isFinished && <Icon name="check-circle" color="success" size={24} />}
-        {!isFinished && isActive && <ActivityIndicator aria-hidden color={colors.primary} />}
-        {!isFinished && !isActive && <Icon name="clock-outline" color="textSecondary" />}
+        <StatusIcon progress={progress} isActive={isActive} />
       </View>
       <View style={styles.content}>
         <View style={styles.texts}>

@@ -21,7 +21,7 @@ interface SummaryBreakdownProps {
 
 /** Lists only what the headline and the figures cannot say. */
 function listLines(
-  { job, newStock, rackOffcutsUsed, banding }: MaterialReport,
+  { job, layouts, newStock, rackOffcutsUsed, banding }: MaterialReport,
   format: DisplayFormat,
 ): BreakdownLine[] {
   const lines: BreakdownLine[] = [];
@@ -37,6 +37,11 @@ function listLines(
       'offcut',
     );
     lines.push({ label: 'From your rack', amount, costMinor: null });
+  }
+  const recutCount = layouts.filter(({ recut }) => recut !== null).length;
+  if (recutCount > 0) {
+    const amount = formatCount(recutCount, 'piece');
+    lines.push({ label: 'Spoiled and recut', amount, costMinor: null });
   }
   if (banding.some(({ bandType }) => bandType !== null)) {
     for (const { bandType, lengthMm, costMinor } of banding) {

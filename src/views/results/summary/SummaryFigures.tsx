@@ -11,7 +11,7 @@ import { USAGE_COLORS } from './UsageBar';
 
 /** The narrowest window, in points at the default text size, that holds three columns. */
 const THREE_COLUMN_WIDTH = 360;
-const THREE_COLUMN_STYLES = [{ width: '28%' }, { width: '48%' }, { width: '24%' }] as const;
+const THREE_COLUMN_STYLES = [{ width: '27%' }, { width: '48%' }, { width: '25%' }] as const;
 const TWO_COLUMN_STYLES = [{ width: '40%' }, { width: '60%' }] as const;
 
 interface Figure {
