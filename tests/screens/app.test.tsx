@@ -95,13 +95,18 @@ it('recovers from a rendering error with the project intact', async () => {
   const services = createTestServices();
   render(<App services={services} />);
   await createProject('Cabinet');
-  const clock = jest.spyOn(services, 'getCurrentDate').mockReturnValue(undefined);
-  await leaveForeground();
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  const { locale } = services;
+  const getLocale = jest.fn(() => locale);
+  Object.defineProperty(services, 'locale', { get: getLocale });
+  getLocale.mockImplementation(() => {
+    throw new Error('injected rendering fault');
+  });
+  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await screen.findByText('This screen could not be shown');
 
-  clock.mockRestore();
+  getLocale.mockImplementation(() => locale);
   await userEvent.press(screen.getByRole('button', { name: 'Back to projects' }));
   expect(await screen.findByText('Cabinet')).toBeOnTheScreen();
+  await leaveForeground();
   consoleError.mockRestore();
 });
