@@ -70,6 +70,21 @@ export function findCheapestMix(
     return extraCost + sumBy(options, (option, index) => option.cost * counts[index]);
   }
 
+  /** The least count at `depth` with which the later stock, taken in full, meets each constraint. */
+  function getLeastCount(depth: number): number {
+    const index = order[depth];
+    return constraints.reduce((leastCount, { totalValue, capacities }) => {
+      let shortfall = totalValue;
+      for (let other = 0; other < counts.length; other++) {
+        if (other === index) continue;
+        const count = depths[other] > depth ? options[other].maxCount : counts[other];
+        shortfall -= count * capacities[other];
+      }
+      if (shortfall <= 0 || capacities[index] === 0) return leastCount;
+      return Math.max(leastCount, Math.ceil(shortfall / capacities[index]));
+    }, options[index].minCount);
+  }
+
   function roundCost(cost: number): number {
     return hasIntegerCosts ? Math.ceil(cost) : cost;
   }
@@ -82,6 +97,7 @@ export function findCheapestMix(
     const index = order[depth];
     const { minCount, maxCount } = options[index];
     let previousBound = Infinity;
+    counts[index] = getLeastCount(depth);
     for (; counts[index] <= maxCount && nodeCount < MAX_NODE_COUNT; counts[index]++) {
       nodeCount++;
       const childBound = boundCost(depth + 1);

@@ -2,7 +2,7 @@ import { toCostBound, type CapacityConstraint } from '../bounds/capacityConstrai
 import { findCheapestMix, listStockOptions, type StockOption } from '../bounds/cheapestMix';
 import { refuteMix, type MixRefuter } from '../bounds/refuteMix';
 import { scoreSolution, sumBy } from '../model/solution';
-import type { Incumbent, Problem, Stock } from '../model/types';
+import type { Incumbent, Problem, Solution } from '../model/types';
 import type { PackingOutcome } from './packLengths';
 
 export interface MixSearch {
@@ -10,18 +10,26 @@ export interface MixSearch {
   incumbent: Incumbent;
   /** The known constraints. The search adds those that it finds. */
   constraints: CapacityConstraint[];
-  /** The counts to consider, by stock index. Null means all, so that failures prove a bound. */
-  countRanges: Pick<StockOption, 'minCount' | 'maxCount'>[] | null;
+  options: StockOption[];
+  /** True when `options` allow every mix, so that the cheapest untried one is a lower bound. */
+  isExhaustive: boolean;
   maxRefutationCount: number;
   maxPackingCount: number;
   packMix(stockCounts: number[]): PackingOutcome;
 }
 
-/** Returns the cost of a stock plus a fraction, so small that it only ever breaks ties. */
-function createCostFunction(problem: Problem): (stock: Stock) => number {
+/** Returns options whose costs include a fraction so small that it only ever breaks ties. */
+export function listTieBreakingOptions(problem: Problem): StockOption[] {
   const tieBreakOptions = listStockOptions(problem, stock => stock.tieBreakCost);
-  const maxTieBreakCost = sumBy(tieBreakOptions, option => option.cost * option.maxCount);
-  return stock => stock.cost + stock.tieBreakCost / (2 * maxTieBreakCost + 1);
+  const maxSum = sumBy(tieBreakOptions, option => option.cost * option.maxCount);
+  return listStockOptions(problem, stock => stock.cost + stock.tieBreakCost / (2 * maxSum + 1));
+}
+
+/** By stock index. */
+export function countUsedStock(problem: Problem, solution: Solution): number[] {
+  return problem.stocks.map(({ index }) =>
+    sumBy(solution, ({ stock, repeatCount }) => (stock.index === index ? repeatCount : 0)),
+  );
 }
 
 /**
@@ -29,15 +37,10 @@ function createCostFunction(problem: Problem): (stock: Stock) => number {
  * incumbent. Only a mix that the linear programme cannot refute goes to `packMix`.
  */
 export function searchMixes(search: MixSearch): void {
-  const { refuter, incumbent, constraints, countRanges } = search;
+  const { refuter, incumbent, constraints, options } = search;
   const { problem, control } = refuter;
-  const getCost = createCostFunction(problem);
-  const options = listStockOptions(problem, getCost).map((option, index) => ({
-    ...option,
-    ...countRanges?.[index],
-  }));
   const failedMixes: number[][] = [];
-  let isExhaustive = countRanges === null;
+  let { isExhaustive } = search;
   let refutationCount = 0;
 
   function isWithinFailedMix(stockCounts: number[]): boolean {

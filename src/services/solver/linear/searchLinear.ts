@@ -1,16 +1,16 @@
 import { createConstraint, getTotalValue } from '../bounds/capacityConstraint';
-import { listStockOptions } from '../bounds/cheapestMix';
+import { listStockOptions, type StockOption } from '../bounds/cheapestMix';
 import { deriveBounds, listQuickConstraints } from '../bounds/computeBounds';
 import type { MixRefuter } from '../bounds/refuteMix';
 import { diveToSolution } from '../columns/dive';
 import { solveRelaxation } from '../columns/relaxation';
-import type { ColumnSearch, Relaxation } from '../columns/types';
+import type { ColumnSearch } from '../columns/types';
 import { constructSolution } from '../construct/constructSolution';
-import { countInstances, getFullDemand, sumBy } from '../model/solution';
+import { countInstances, getFullDemand } from '../model/solution';
 import type { Incumbent, Pattern, Problem, SearchControl } from '../model/types';
+import { diveWithinMix } from './diveWithinMix';
 import { solveLinearKnapsack } from './knapsack';
-import { searchMixes, type MixSearch } from './mixSearch';
-import { packLengths, type PackingOutcome } from './packLengths';
+import { countUsedStock, listTieBreakingOptions, searchMixes } from './mixSearch';
 import { searchSmallProblem } from './smallProblem';
 
 const MAX_EXACT_INSTANCE_COUNT = 20;
@@ -18,12 +18,10 @@ const MAX_ROW_COUNT = 200;
 const MAX_ROUND_COUNT = 500;
 const PRICING_NODE_COUNT = 3_000;
 const BOUNDING_NODE_COUNT = 50_000;
-/** How far the count of a stock may differ from its amount in the relaxation. */
+/** How far the count of a stock may differ from that of the incumbent when breaking ties. */
 const MAX_COUNT_DEVIATION = 6;
 const MAX_REFUTATION_COUNT = 40;
 const MAX_DIVE_COUNT = 8;
-const RESIDUAL_INSTANCE_COUNT = 30;
-const RESIDUAL_NODE_COUNT = 100_000;
 
 /** Improves the incumbent of a linear problem, and raises its bounds. */
 export function searchLinear(problem: Problem, incumbent: Incumbent, control: SearchControl): void {
@@ -52,14 +50,21 @@ export function searchLinear(problem: Problem, incumbent: Incumbent, control: Se
     searchSmallProblem(refuter, incumbent, constraints);
     return;
   }
-  searchMixes({
+  const mixSearch = {
     refuter,
     incumbent,
     constraints,
-    countRanges: listCountRanges(problem, root),
     maxRefutationCount: MAX_REFUTATION_COUNT,
     maxPackingCount: MAX_DIVE_COUNT,
-    packMix: stockCounts => diveWithinMix(search, stockCounts, refuter.patterns),
+    packMix: (stockCounts: number[]) => diveWithinMix(search, stockCounts, refuter.patterns),
+  };
+  const options = listStockOptions(problem, stock => stock.cost);
+  searchMixes({ ...mixSearch, options, isExhaustive: true });
+  // Too many mixes tie on cost to rank them all, so ties are broken near the incumbent only.
+  searchMixes({
+    ...mixSearch,
+    options: listNearbyOptions(problem, incumbent),
+    isExhaustive: false,
   });
   incumbent.raiseBounds(deriveBounds(problem, constraints));
 }
@@ -87,41 +92,11 @@ function createRefuter(problem: Problem, control: SearchControl, patterns: Patte
   };
 }
 
-function listCountRanges(problem: Problem, { columns }: Relaxation): MixSearch['countRanges'] {
-  return listStockOptions(problem, stock => stock.cost).map(({ maxCount }, index) => {
-    const amount = sumBy(columns, column =>
-      column.pattern.stock.index === index ? column.amount : 0,
-    );
-    return {
-      minCount: Math.max(0, Math.floor(amount) - MAX_COUNT_DEVIATION),
-      maxCount: Math.min(maxCount, Math.ceil(amount) + MAX_COUNT_DEVIATION),
-    };
-  });
-}
-
-/** Dives with the stock limited to `stockCounts`, and packs the last instances exhaustively. */
-function diveWithinMix(
-  { problem, control, ...fields }: ColumnSearch,
-  stockCounts: number[],
-  patterns: Pattern[],
-): PackingOutcome {
-  const stocks = problem.stocks.map(stock => ({ ...stock, count: stockCounts[stock.index] }));
-  const search = { ...fields, control, problem: { ...problem, stocks } };
-  const rebind = <Value extends Pattern>(pattern: Value): Value => ({
-    ...pattern,
-    stock: problem.stocks[pattern.stock.index],
-  });
-  const root = solveRelaxation(search, getFullDemand(search.problem), patterns.map(rebind));
-  let isPacked = true;
-  const solution = diveToSolution(search, root, {
-    residualInstanceCount: RESIDUAL_INSTANCE_COUNT,
-    solveResidual(demand) {
-      const request = { demand, minOffcutItemLength: 0, maxNodeCount: RESIDUAL_NODE_COUNT };
-      const outcome =
-        countInstances(demand) <= RESIDUAL_INSTANCE_COUNT && packLengths(problem, request, control);
-      isPacked = Array.isArray(outcome);
-      return Array.isArray(outcome) ? outcome : [];
-    },
-  });
-  return isPacked ? solution.map(rebind) : 'undecided';
+function listNearbyOptions(problem: Problem, incumbent: Incumbent): StockOption[] {
+  const usedCounts = countUsedStock(problem, incumbent.getSolution());
+  return listTieBreakingOptions(problem).map(({ cost, maxCount }, index) => ({
+    cost,
+    minCount: Math.max(0, usedCounts[index] - MAX_COUNT_DEVIATION),
+    maxCount: cost > 0 ? Math.min(maxCount, usedCounts[index] + MAX_COUNT_DEVIATION) : maxCount,
+  }));
 }

@@ -8,7 +8,7 @@ import {
   sumBy,
 } from '../model/solution';
 import type { Incumbent, Problem, SearchControl } from '../model/types';
-import { searchMixes } from './mixSearch';
+import { countUsedStock, listTieBreakingOptions, searchMixes } from './mixSearch';
 import { packLengths, type PackingOutcome } from './packLengths';
 
 const MAX_MIX_COUNT = 500;
@@ -25,7 +25,8 @@ export function searchSmallProblem(
     refuter,
     incumbent,
     constraints,
-    countRanges: null,
+    options: listTieBreakingOptions(problem),
+    isExhaustive: true,
     maxRefutationCount: MAX_MIX_COUNT,
     maxPackingCount: MAX_MIX_COUNT,
     packMix: stockCounts => packExactly(problem, stockCounts, control),
@@ -64,10 +65,9 @@ function proveStockCount(problem: Problem, incumbent: Incumbent, control: Search
 
 /** Bisects on the item length that the offcuts take, keeping the new stock of the incumbent. */
 function maximizeOffcutUse(problem: Problem, incumbent: Incumbent, control: SearchControl): void {
+  const usedCounts = countUsedStock(problem, incumbent.getSolution());
   const stockCounts = problem.stocks.map(stock =>
-    stock.isOffcut
-      ? stock.count
-      : sumBy(incumbent.getSolution(), used => (used.stock === stock ? used.repeatCount : 0)),
+    stock.isOffcut ? stock.count : usedCounts[stock.index],
   );
   const demand = { ...getFullDemand(problem), stockCounts };
   const offcutLength = sumBy(problem.stocks, stock =>
