@@ -7,7 +7,7 @@ import { addParts, deleteParts } from './partThunks';
 import type { AppThunk } from './types';
 
 /** Everything that one import created. */
-export interface ImportReceipt {
+interface ImportReceipt {
   projectId: string;
   partIds: string[];
   materialIds: string[];

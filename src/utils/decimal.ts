@@ -3,7 +3,7 @@ import type { Locale } from '../types';
 export type DecimalSeparator = Locale['decimalSeparator'];
 
 /** The values that a number has under each decimal separator, or null where it is malformed. */
-export type DecimalReadings = Record<DecimalSeparator, number | null>;
+type DecimalReadings = Record<DecimalSeparator, number | null>;
 
 const PATTERN_BY_SEPARATOR: Record<DecimalSeparator, RegExp> = {
   '.': /^(\d{0,12}|[1-9]\d{0,2}(?:[, ']\d{3}){1,3})(?:\.(\d{0,20}))?$/,

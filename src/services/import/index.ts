@@ -10,5 +10,5 @@ export { decodeUtf8 } from './decodeText';
 export { readPartList } from './parts/readPartList';
 export type { MaterialChoices, MaterialGroup } from './records/matchMaterials';
 export { planImport, type ImportPlan, type ImportTarget } from './records/planImport';
-export { DELIMITERS, readTable } from './table/readTable';
+export { readTable } from './table/readTable';
 export type * from './types';

@@ -17,7 +17,6 @@ export {
 } from './formatNames';
 export { applyFractionKey, FRACTION_KEYS, type FractionKey } from './fractionKeys';
 export {
-  getLengthNotation,
   normalizeLengthText,
   parseLength,
   parseLengthInNotation,

@@ -104,11 +104,10 @@ export function parseLengthInNotation(text: string, notation: LengthNotation): P
     : rest;
 }
 
-export function getLengthNotation(format: LengthFormat): LengthNotation {
-  return { defaultUnit: getDefaultUnit(format.units), decimalSeparator: format.decimalSeparator };
-}
-
 /** Reads a form field. A typed unit overrides the unit of `format`. */
 export function parseLength(text: string, format: LengthFormat): Parsed<number> {
-  return parseLengthInNotation(text, getLengthNotation(format));
+  return parseLengthInNotation(text, {
+    defaultUnit: getDefaultUnit(format.units),
+    decimalSeparator: format.decimalSeparator,
+  });
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { getDataRows, type InvalidRow, type MaterialGroup } from '../../services/import';
 import type { LengthFormat } from '../../types';
-import { formatMaterialName } from '../../utils/length';
+import { formatMaterialName, formatThickness } from '../../utils/length';
 import { formatCount, formatInteger } from '../../utils/text';
 import { CardSegment, Icon, ListRow, SectionHeader, Tag, Text, VirtualList } from '../components';
 import { createThemedStyles } from '../theme';
@@ -61,8 +61,11 @@ function listItems(groups: MaterialGroup[], laterInvalidRows: InvalidRow[]): Lis
 function describeGroup(group: MaterialGroup, format: LengthFormat): string {
   const { name, thicknessMm, material } = group;
   const rows = formatCount(group.rowCount, group.kind === 'linear' ? 'linear row' : 'row');
-  const listedName = formatMaterialName({ name: name ?? 'no material', thicknessMm }, format);
-  return listedName === formatMaterialName(material, format) ? rows : `${rows} with ${listedName}`;
+  if (name === null) {
+    return thicknessMm === null ? rows : `${rows}, ${formatThickness(thicknessMm, format)} thick`;
+  }
+  const listedName = formatMaterialName({ name, thicknessMm }, format);
+  return listedName === formatMaterialName(material, format) ? rows : `${rows} of ${listedName}`;
 }
 
 function describeCounts(readyCount: number, invalidCount: number): string {

@@ -47,7 +47,7 @@ export function MappingSettings({ draft, delimiterControl, format }: MappingSett
       title: 'Decimal mark',
       message: 'This decides whether 1,200 or 1.200 is twelve hundred.',
       options: listMenuOptions(DECIMAL_SEPARATOR_LABELS),
-      selectedValue: mapping.decimalSeparator ?? undefined,
+      selectedValue: mapping.decimalSeparator,
     });
     if (decimalSeparator !== null) changeMapping({ decimalSeparator });
   }

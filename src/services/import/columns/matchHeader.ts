@@ -1,7 +1,7 @@
 import { findUnitByName, normalizeLengthText, type LengthUnit } from '../../../utils/length';
 import { HEADER_SYNONYMS, type HeaderMeaning } from './headerSynonyms';
 
-export interface HeaderMatch {
+interface HeaderMatch {
   meaning: HeaderMeaning;
   /** Among columns with one meaning, the lowest rank is the best match. */
   rank: number;

@@ -4,7 +4,7 @@ import { isUnbanded, readBandType, readEdgeCount, readEdgeList } from '../cells/
 import type { ImportedBand, ImportedBandType, Row } from '../types';
 import { getCell, getNotation, type RowFormat } from './rowFormat';
 
-export interface RowBands {
+interface RowBands {
   bands: ImportedBand[];
   /** A cell that asks for banding without saying on which edges. */
   unclearCell: string | null;

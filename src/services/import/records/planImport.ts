@@ -21,7 +21,7 @@ export interface ImportTarget extends MaterialLibrary {
   bandTypes: BandType[];
 }
 
-export interface SawSizeMismatch {
+interface SawSizeMismatch {
   lineNumber: number;
   statedSize: ImportedSize;
   computedSize: SawSize;

@@ -9,7 +9,7 @@ import type { Delimiter, Table } from '../types';
 import { splitRows } from './splitRows';
 
 /** In order of preference: a comma is the most likely to occur inside a cell. */
-export const DELIMITERS: Delimiter[] = ['\t', ';', '|', ','];
+const DELIMITERS: Delimiter[] = ['\t', ';', '|', ','];
 
 const SAMPLE_CHARACTER_COUNT = 8_000;
 const SAMPLE_ROW_COUNT = 30;
