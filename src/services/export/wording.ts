@@ -1,5 +1,6 @@
 /** Wording that the PDF, the labels and the text export share. */
-import type { BandEdge, DisplayFormat, Job } from '../../types';
+import type { DisplayFormat, Job } from '../../types';
+import { BAND_EDGES } from '../../utils/bandEdges';
 import { groupBy } from '../../utils/collections';
 import { describeUnplacedPart } from '../../utils/jobs';
 import {
@@ -16,8 +17,6 @@ import {
 } from '../../utils/report';
 import type { MaterialReport, Report, ReportLayout, ReportPart } from '../../utils/report';
 import { formatCount, formatPartLabel } from '../../utils/text';
-
-const BAND_EDGES: BandEdge[] = ['L1', 'L2', 'W1', 'W2'];
 
 /** What every export is built from. */
 export interface ExportSource {

@@ -46,6 +46,11 @@ export function ShoppingRow({ line, cost, onEditPrice }: ShoppingRowProps) {
             </Text>
           )}
         </View>
+        {line.id === null && (
+          <Text variant="caption" color="textSecondary" style={styles.hint}>
+            Give these edges a band type to price them.
+          </Text>
+        )}
       </View>
     </>
   );
@@ -72,4 +77,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   detail: { flexShrink: 1 },
+  hint: { marginTop: 4 },
 });

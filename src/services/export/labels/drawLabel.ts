@@ -5,7 +5,7 @@ import { BAND_COLOR, getPartFill } from '../../../utils/diagram/partFills';
 import { CAP_HEIGHT } from '../../../utils/diagram/textMetrics';
 import { formatMaterialName, formatSize } from '../../../utils/length';
 import type { Canvas } from '../pdf/Canvas';
-import { COLOURS, TEXT, type Span, type TextStyle } from '../pdf/styles';
+import { COLORS, TEXT, type Span, type TextStyle } from '../pdf/styles';
 import { measureSpan, truncateSpan } from '../pdf/textLayout';
 import { describeBands, formatLayoutName, hasDistinctSawSize, type ExportSource } from '../wording';
 import type { Label } from './listLabels';
@@ -59,10 +59,10 @@ export function drawLabel(
   drawLine(describeOrigin(label, source), { ...TEXT.caption, size: 7 }, 0, DESIGN_SIZE.height - 1);
 }
 
-/** The part with its length across the label: its number, its colour and its banded edges. */
+/** The part with its length across the label: its number, its color and its banded edges. */
 function drawSwatch(canvas: Canvas, { part }: Label, swatch: Rectangle, scale: number): void {
   const { stripes, labelBox } = layOutBands(swatch, part.bands, 0);
-  canvas.drawRectangle(swatch, { fill: getPartFill(part.partNumber), stroke: COLOURS.kerf });
+  canvas.drawRectangle(swatch, { fill: getPartFill(part.partNumber), stroke: COLORS.kerf });
   canvas.drawRectangles(stripes, { fill: BAND_COLOR });
   const text = `#${part.partNumber}`;
   const unitWidth = canvas.typefaces.semiBold.measureText(text, 1);

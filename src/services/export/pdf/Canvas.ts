@@ -1,15 +1,15 @@
 import type { Rectangle } from '../../../types';
 import type { Line } from '../../../utils/diagram/types';
-import type { Colour, Span } from './styles';
+import type { Color, Span } from './styles';
 import { measureLine, type Typefaces } from './textLayout';
 
-export interface Paint {
-  fill?: Colour;
-  stroke?: Colour;
+interface Paint {
+  fill?: Color;
+  stroke?: Color;
   strokeWidth?: number;
 }
 
-export interface TextOptions {
+interface TextOptions {
   align?: 'left' | 'centre' | 'right';
   /** Turns the text a quarter turn, so that it reads from bottom to top. */
   isVertical?: boolean;
@@ -20,7 +20,7 @@ const ALIGNMENT_SHIFTS = { left: 0, centre: 0.5, right: 1 };
 /** The distance of a Bézier control point from its corner, as a fraction of the radius. */
 const CORNER_CONTROL = 0.448;
 
-const operandsByColour = new Map<Colour, string>();
+const operandsByColor = new Map<Color, string>();
 
 /**
  * The content stream of one page, in points from the top left corner. It writes operators as
@@ -62,15 +62,15 @@ export class Canvas {
     this.paintPath(path.join(' '), paint);
   }
 
-  drawLines(lines: Line[], stroke: Colour, strokeWidth: number): void {
+  drawLines(lines: Line[], stroke: Color, strokeWidth: number): void {
     const path = lines.map(
       ({ start, end }) => `${toPair(start.x, start.y)} m ${toPair(end.x, end.y)} l`,
     );
     this.paintPath(path.join(' '), { stroke, strokeWidth });
   }
 
-  drawRule(x: number, y: number, width: number, colour: Colour, thickness = 0.5): void {
-    this.drawRectangle({ x, y: y - thickness / 2, width, height: thickness }, { fill: colour });
+  drawRule(x: number, y: number, width: number, color: Color, thickness = 0.5): void {
+    this.drawRectangle({ x, y: y - thickness / 2, width, height: thickness }, { fill: color });
   }
 
   /** Draws one line of text with its baseline through (`x`, `y`). */
@@ -84,7 +84,7 @@ export class Canvas {
     for (const { text, style } of spans) {
       const font = `/${style.weight} ${toUnits(style.size)} Tf`;
       const hexCodes = this.typefaces[style.weight].encodeText(text);
-      operator += ` ${font} ${encodeColour(style.colour)} rg <${hexCodes}> Tj`;
+      operator += ` ${font} ${encodeColor(style.color)} rg <${hexCodes}> Tj`;
     }
     this.operators.push(`${operator} ET`);
   }
@@ -102,8 +102,8 @@ export class Canvas {
 
   private paintPath(path: string, { fill, stroke, strokeWidth = 0.5 }: Paint): void {
     if (path === '') return;
-    const fillState = fill ? `${encodeColour(fill)} rg ` : '';
-    const strokeState = stroke ? `${encodeColour(stroke)} RG ${toUnits(strokeWidth)} w ` : '';
+    const fillState = fill ? `${encodeColor(fill)} rg ` : '';
+    const strokeState = stroke ? `${encodeColor(stroke)} RG ${toUnits(strokeWidth)} w ` : '';
     const strokeOperator = fill ? 'B' : 'S';
     this.operators.push(`${fillState}${strokeState}${path} ${stroke ? strokeOperator : 'f'}`);
   }
@@ -121,12 +121,12 @@ function traceRectangle({ x, y, width, height }: Rectangle): string {
   return `${toPair(x, y)} ${toPair(width, height)} re`;
 }
 
-function encodeColour(colour: Colour): string {
-  let operands = operandsByColour.get(colour);
+function encodeColor(color: Color): string {
+  let operands = operandsByColor.get(color);
   if (!operands) {
-    const channels = [1, 3, 5].map(index => parseInt(colour.slice(index, index + 2), 16));
+    const channels = [1, 3, 5].map(index => parseInt(color.slice(index, index + 2), 16));
     operands = channels.map(channel => (channel / 255).toFixed(3)).join(' ');
-    operandsByColour.set(colour, operands);
+    operandsByColor.set(color, operands);
   }
   return operands;
 }

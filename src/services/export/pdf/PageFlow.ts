@@ -2,7 +2,7 @@ import type { Rectangle } from '../../../types';
 import type { ExportTask } from '../exportTask';
 import type { Canvas } from './Canvas';
 import type { PdfFile } from './PdfFile';
-import { COLOURS, getLineHeight, TEXT, type Span } from './styles';
+import { COLORS, getLineHeight, TEXT, type Span } from './styles';
 import { truncateSpan, wrapSpans, type Typefaces } from './textLayout';
 
 const MARGIN = 36;
@@ -86,7 +86,7 @@ export class PageFlow {
     const { x, y, width, height } = this.frame;
     const { pages } = this.file;
     const baseline = y + height + FOOTER_HEIGHT;
-    const brand = { text: 'Ripwise  ', style: { ...TEXT.captionStrong, colour: COLOURS.primary } };
+    const brand = { text: 'Ripwise  ', style: { ...TEXT.captionStrong, color: COLORS.primary } };
     const name = truncateSpan(
       this.typefaces,
       { text: projectName, style: TEXT.caption },

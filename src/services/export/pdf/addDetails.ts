@@ -7,7 +7,7 @@ import { countLayoutParts, type ExportSource } from '../wording';
 import { drawDiagram } from './drawDiagram';
 import type { PageFlow } from './PageFlow';
 import { planDetails, type Enlargement } from './planDetails';
-import { COLOURS, TEXT } from './styles';
+import { COLORS, TEXT } from './styles';
 
 const FONT_SIZES = [9, 7.5, 6.5];
 const LABEL_FONT_SIZE = FONT_SIZES[FONT_SIZES.length - 1];
@@ -140,8 +140,8 @@ function drawLocator(
     width: viewport.width * ratio,
     height: stock.widthMm === null ? height : viewport.height * ratio,
   });
-  canvas.drawRectangle(outline, { fill: COLOURS.sheet, stroke: COLOURS.kerf });
-  if (marker) canvas.drawRectangle(marker, { fill: COLOURS.primary, stroke: COLOURS.primary });
+  canvas.drawRectangle(outline, { fill: COLORS.sheet, stroke: COLORS.kerf });
+  if (marker) canvas.drawRectangle(marker, { fill: COLORS.primary, stroke: COLORS.primary });
   canvas.drawText([{ text: 'Position', style: TEXT.caption }], outline.x - 5, detailTop - 6, {
     align: 'right',
   });

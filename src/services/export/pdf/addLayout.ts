@@ -14,7 +14,7 @@ import { drawDiagram } from './drawDiagram';
 import { createCutTable, createKeyTable } from './layoutTables';
 import { LINE_HEIGHT, measureTable, type MeasuredTable } from './measureTable';
 import type { PageFlow } from './PageFlow';
-import { COLOURS, TEXT } from './styles';
+import { COLORS, TEXT } from './styles';
 import { addMeasuredTable, getTableHeight } from './table';
 
 const FONT_SIZES = [9, 7.5, 6];
@@ -99,7 +99,7 @@ function addHeading(flow: PageFlow, layout: ReportLayout, source: ExportSource):
   const copies = `  cut ${formatStockCount(repeatCount, layout.job.kind)} this way`;
   flow.addParagraph([
     { text: formatLayoutName(layout), style: TEXT.heading },
-    { text: `  ×${repeatCount}`, style: { ...TEXT.heading, colour: COLOURS.primary } },
+    { text: `  ×${repeatCount}`, style: { ...TEXT.heading, color: COLORS.primary } },
     { text: repeatCount > 1 ? copies : '', style: TEXT.secondary },
   ]);
   const job = layout.stock.isOffcut ? { ...layout.job, trimMm: 0 } : layout.job;

@@ -14,14 +14,14 @@ import {
 } from '../wording';
 import { addShoppingList } from './addShoppingList';
 import type { PageFlow } from './PageFlow';
-import { COLOURS, getLineHeight, TEXT } from './styles';
+import { COLORS, getLineHeight, TEXT } from './styles';
 import { addTable } from './table';
 import { wrapSpans } from './textLayout';
 
 const READING_GUIDE =
-  'Each cut gives the size of the piece to remove, measured from the top or left edge as drawn; ' +
-  'the kerf falls outside it. Letters beside a drawing name its strips. A dark stripe inside a ' +
-  'part marks a banded edge, and hatching marks an offcut to keep.';
+  'A trim gives the size that is left. Every other cut gives the size of the piece to remove, ' +
+  'measured from the top or left edge as drawn, with the kerf outside it. Letters beside a ' +
+  'drawing name its strips. A dark stripe marks a banded edge, and hatching an offcut to keep.';
 
 const CARD_PADDING = 12;
 const FIGURES_HEIGHT = 52;
@@ -54,7 +54,7 @@ function addTitle(flow: PageFlow, { report, format }: ExportSource, date: Date):
     }),
   ];
   flow.addParagraph([
-    { text: 'Cutting plan', style: { ...TEXT.subheading, colour: COLOURS.primary } },
+    { text: 'Cutting plan', style: { ...TEXT.subheading, color: COLORS.primary } },
   ]);
   flow.addParagraph([{ text: report.project.name, style: TEXT.title }]);
   flow.addParagraph([{ text: facts.join(' · '), style: TEXT.secondary }]);
@@ -79,7 +79,7 @@ function addMaterialCard(flow: PageFlow, material: MaterialReport, format: Displ
   const { canvas, frame, y: top } = flow;
   const left = frame.x + CARD_PADDING;
   canvas.drawRoundedRectangle({ ...frame, y: top, height }, 8, {
-    stroke: COLOURS.rule,
+    stroke: COLORS.rule,
     strokeWidth: 0.75,
   });
   headerLines.forEach((line, index) => {
@@ -103,16 +103,16 @@ function addMaterialCard(flow: PageFlow, material: MaterialReport, format: Displ
 function drawUsageBar({ canvas, frame }: PageFlow, material: MaterialReport, y: number): void {
   if (material.stockArea === 0) return;
   const segments = [
-    { area: material.partArea, fill: COLOURS.success },
-    { area: material.offcutArea, fill: COLOURS.hatch },
-    { area: material.wasteArea, fill: COLOURS.rule },
+    { area: material.partArea, fill: COLORS.success },
+    { area: material.offcutArea, fill: COLORS.hatch },
+    { area: material.wasteArea, fill: COLORS.rule },
   ];
   let x = frame.x + CARD_PADDING;
   for (const { area, fill } of segments) {
     const width = ((frame.width - 2 * CARD_PADDING) * area) / material.stockArea;
     canvas.drawRectangle(
       { x, y, width, height: 5 },
-      { fill, stroke: COLOURS.paper, strokeWidth: 1 },
+      { fill, stroke: COLORS.paper, strokeWidth: 1 },
     );
     x += width;
   }

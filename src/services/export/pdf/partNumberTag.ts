@@ -1,6 +1,6 @@
 import { getPartFill } from '../../../utils/diagram/partFills';
 import { CAP_HEIGHT } from '../../../utils/diagram/textMetrics';
-import { COLOURS, TEXT } from './styles';
+import { COLORS, TEXT } from './styles';
 import type { CellDrawer } from './measureTable';
 
 export const PART_NUMBER_TAG_WIDTH = 27;
@@ -12,7 +12,7 @@ export function createPartNumberTag(partNumber: number): CellDrawer {
   return (canvas, x, centreY) => {
     canvas.drawRectangle(
       { x, y: centreY - TAG_HEIGHT / 2, width: PART_NUMBER_TAG_WIDTH, height: TAG_HEIGHT },
-      { fill: getPartFill(partNumber), stroke: COLOURS.kerf, strokeWidth: 0.3 },
+      { fill: getPartFill(partNumber), stroke: COLORS.kerf, strokeWidth: 0.3 },
     );
     canvas.drawText(
       [{ text: `#${partNumber}`, style: TAG_TEXT }],

@@ -1,13 +1,13 @@
 import type { FontWeight } from '../../types';
 
 /** A `#RRGGBB` value. */
-export type Colour = string;
+export type Color = string;
 
 /** Sizes are points. */
 export interface TextStyle {
   weight: FontWeight;
   size: number;
-  colour: Colour;
+  color: Color;
 }
 
 export interface Span {
@@ -15,7 +15,7 @@ export interface Span {
   style: TextStyle;
 }
 
-export const COLOURS = {
+export const COLORS = {
   text: '#1F1B16',
   textSecondary: '#5C554B',
   primary: '#C2410C',
@@ -28,15 +28,15 @@ export const COLOURS = {
 } as const;
 
 export const TEXT = {
-  title: { weight: 'semiBold', size: 24, colour: COLOURS.text },
-  heading: { weight: 'semiBold', size: 15, colour: COLOURS.text },
-  subheading: { weight: 'semiBold', size: 11, colour: COLOURS.text },
-  body: { weight: 'regular', size: 9, colour: COLOURS.text },
-  strong: { weight: 'semiBold', size: 9, colour: COLOURS.text },
-  secondary: { weight: 'regular', size: 9, colour: COLOURS.textSecondary },
-  small: { weight: 'regular', size: 7.5, colour: COLOURS.text },
-  caption: { weight: 'regular', size: 7.5, colour: COLOURS.textSecondary },
-  captionStrong: { weight: 'semiBold', size: 7.5, colour: COLOURS.textSecondary },
+  title: { weight: 'semiBold', size: 24, color: COLORS.text },
+  heading: { weight: 'semiBold', size: 15, color: COLORS.text },
+  subheading: { weight: 'semiBold', size: 11, color: COLORS.text },
+  body: { weight: 'regular', size: 9, color: COLORS.text },
+  strong: { weight: 'semiBold', size: 9, color: COLORS.text },
+  secondary: { weight: 'regular', size: 9, color: COLORS.textSecondary },
+  small: { weight: 'regular', size: 7.5, color: COLORS.text },
+  caption: { weight: 'regular', size: 7.5, color: COLORS.textSecondary },
+  captionStrong: { weight: 'semiBold', size: 7.5, color: COLORS.textSecondary },
 } as const satisfies Record<string, TextStyle>;
 
 export function getLineHeight(style: TextStyle): number {

@@ -3,7 +3,7 @@ import type { Canvas } from './Canvas';
 import { COLUMN_GAP, LINE_HEIGHT, measureTable, PANEL_GAP, ROW_PADDING } from './measureTable';
 import type { MeasuredRow, MeasuredTable, Table } from './measureTable';
 import type { PageFlow } from './PageFlow';
-import { COLOURS, TEXT } from './styles';
+import { COLORS, TEXT } from './styles';
 
 const HEADER_HEIGHT = 15;
 
@@ -58,11 +58,11 @@ function drawPanel(canvas: Canvas, table: MeasuredTable, left: number, top: numb
   const titles = table.columns.map(({ title }) => [[{ text: title, style: TEXT.captionStrong }]]);
   drawCells(canvas, table, titles, left, top);
   let y = top + HEADER_HEIGHT;
-  canvas.drawRule(left, y, table.panelWidth, COLOURS.text, 0.75);
+  canvas.drawRule(left, y, table.panelWidth, COLORS.text, 0.75);
   for (const row of table.rows) {
     drawCells(canvas, table, row.cells, left, y + ROW_PADDING);
     y += row.height;
-    canvas.drawRule(left, y, table.panelWidth, COLOURS.rule);
+    canvas.drawRule(left, y, table.panelWidth, COLORS.rule);
   }
   return y;
 }

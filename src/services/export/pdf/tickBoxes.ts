@@ -1,4 +1,4 @@
-import { COLOURS } from './styles';
+import { COLORS } from './styles';
 import type { CellDrawer } from './measureTable';
 
 const BOX_SIZE = 8;
@@ -15,7 +15,7 @@ export function createTickBoxes(count: number): CellDrawer {
     for (let index = 0; index < count; index++) {
       canvas.drawRectangle(
         { x: x + index * BOX_PITCH + 0.5, y, width: BOX_SIZE, height: BOX_SIZE },
-        { stroke: COLOURS.text, strokeWidth: 0.6 },
+        { stroke: COLORS.text, strokeWidth: 0.6 },
       );
     }
   };
