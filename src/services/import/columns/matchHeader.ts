@@ -33,7 +33,6 @@ function findMatch(words: string[]): HeaderMatch | undefined {
 
 function splitWords(header: string): string[] {
   const spacedHeader = header
-    .normalize('NFC')
     .replace(/([a-z])(In)$/, '$1 $2')
     .replace(/([a-z])([mc]m)$/i, '$1 $2')
     .replace(/×/g, 'x');

@@ -29,6 +29,10 @@ it.each(['\n', '\r\n', '\r'])('counts physical lines that end in %j', lineEnd =>
   expect(getValue(readTable(text)).rows.map(row => row.lineNumber)).toEqual([2, 5]);
 });
 
+it('composes accents, so that names from macOS match typed ones', () => {
+  expect(readCells('Che\u0302ne,720')).toEqual([['Ch\u00eane', '720']]);
+});
+
 it('reads a quoted cell after a space', () => {
   expect(readCells('720, "Shelf, upper", 2')).toEqual([['720', 'Shelf, upper', '2']]);
 });

@@ -52,7 +52,10 @@ function detectDelimiter(text: string): Delimiter {
 
 /** Splits pasted or decoded text into rows. The delimiter is detected unless one is given. */
 export function readTable(text: string, chosenDelimiter: Delimiter | null = null): Parsed<Table> {
-  const normalizedText = text.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  const normalizedText = text
+    .replace(/^\ufeff/, '')
+    .replace(/\r\n?/g, '\n')
+    .normalize('NFC');
   const declaration = DELIMITER_DECLARATION.exec(normalizedText);
   const body = removeTrailingBlankLines(normalizedText.slice(declaration?.[0].length ?? 0));
   if (body.split('\n', MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) {
