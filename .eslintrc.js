@@ -57,6 +57,14 @@ const hermesRules = {
     { property: 'toSorted', message: 'Hermes does not provide it. Sort a copy.' },
     { object: 'Object', property: 'groupBy', message: 'Hermes does not provide it.' },
     { object: 'Map', property: 'groupBy', message: 'Hermes does not provide it.' },
+    ...[
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ].map(property => ({ object: 'Intl', property, message: 'Hermes does not provide it.' })),
   ],
   'no-restricted-syntax': [
     'error',
