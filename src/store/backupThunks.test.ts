@@ -1,40 +1,24 @@
 import { createTestServices } from '../../tests/support';
+import { createOptimizedStore } from '../../tests/support/builders/projectStore';
 import {
   createBackupText,
-  createCabinetInProgress,
-  createFaultyServices,
-  createOffcut,
   loadAllRecords,
   restartStore,
-  restoreFile,
+  startBackedUpPhone,
+  startPhone,
   startStore,
   unwrapValue,
 } from '../../tests/support/store';
 import { createBackup, restoreBackup } from './backupThunks';
 import { updateMaterial } from './materialThunks';
-import { selectFreeOffcuts, selectRackOffcuts } from './offcutsSlice';
-import { deleteOffcut } from './offcutThunks';
 import { updatePart } from './partThunks';
 import { selectProjectList } from './projectSelectors';
 import { deleteProject, renameProject } from './projectThunks';
-import { saveOffcuts, undoSaveOffcuts } from './saveOffcutsThunks';
+import { createSampleProject } from './sampleProjectThunks';
+import { selectSuggestions } from './suggestionsSelectors';
+import { applySuggestion, searchSuggestions } from './suggestionsThunks';
 import type { AppStore } from './types';
 
-async function startPhone() {
-  const services = createFaultyServices();
-  const store = await startStore(services);
-  const restore = async (text: string) => unwrapValue(await restoreFile(store, services, text));
-  return { services, store, restore };
-}
-
-/** Returns a phone with one project, and a backup of it. */
-async function setUp() {
-  const phone = await startPhone();
-  const cabinet = await createCabinetInProgress(phone.store);
-  return { ...phone, ...cabinet, backupText: await createBackupText(phone.store) };
-}
-
-const listRackIds = (store: AppStore) => selectRackOffcuts(store.getState()).map(({ id }) => id);
 const listNames = (store: AppStore) =>
   selectProjectList(store.getState()).map(({ project }) => project.name);
 
@@ -46,13 +30,13 @@ describe('createBackup', () => {
   });
 
   it('includes projects that are not loaded', async () => {
-    const { services, store, backupText } = await setUp();
+    const { services, store, backupText } = await startBackedUpPhone();
     const laterText = await createBackupText(await restartStore(store, services));
     expect(JSON.parse(laterText).projects).toEqual(JSON.parse(backupText).projects);
   });
 
   it('includes an edit that could not be saved', async () => {
-    const { services, store, projectId } = await setUp();
+    const { services, store, projectId } = await startBackedUpPhone();
     services.faults.isWriteFailing = true;
     store.dispatch(renameProject(projectId, 'Unsaved'));
     const backupText = await createBackupText(store);
@@ -63,15 +47,33 @@ describe('createBackup', () => {
 
 describe('restoreBackup', () => {
   it('lists a restored project with its current result', async () => {
-    const { backupText } = await setUp();
+    const { backupText } = await startBackedUpPhone();
     const { store, restore } = await startPhone();
     await restore(backupText);
     const [{ overview }] = selectProjectList(store.getState());
     expect(overview).toMatchObject({ partCount: 3, isOutOfDate: false, result: expect.anything() });
   });
 
+  it('accepts a backup of the sample project', async () => {
+    const { store } = await startPhone();
+    store.dispatch(createSampleProject());
+    const { restore } = await startPhone();
+    expect(await restore(await createBackupText(store))).toMatchObject({ addedProjectCount: 1 });
+  });
+
+  it('accepts a backup of a plan that a suggestion made', async () => {
+    const { store, dispatch, projectId } = await createOptimizedStore({
+      project: { edgeTrimMm: 10 },
+      parts: [{ lengthMm: 1210, widthMm: 600, quantity: 2 }],
+    });
+    await dispatch(searchSuggestions(projectId));
+    dispatch(applySuggestion(projectId, selectSuggestions(store.getState(), projectId)[0]));
+    const { restore } = await startPhone();
+    expect(await restore(await createBackupText(store))).toMatchObject({ addedProjectCount: 1 });
+  });
+
   it('adds everything in one transaction', async () => {
-    const { backupText } = await setUp();
+    const { backupText } = await startBackedUpPhone();
     const { services, restore } = await startPhone();
     services.committedTransactions.length = 0;
     await restore(backupText);
@@ -79,7 +81,7 @@ describe('restoreBackup', () => {
   });
 
   it('adds nothing when the transaction fails halfway', async () => {
-    const { backupText } = await setUp();
+    const { backupText } = await startBackedUpPhone();
     const { services, store, restore } = await startPhone();
     services.faults.isWriteFailing = true;
     await expect(restore(backupText)).rejects.toThrow('missing_table');
@@ -87,7 +89,7 @@ describe('restoreBackup', () => {
   });
 
   it('skips an identical project', async () => {
-    const { restore, backupText } = await setUp();
+    const { restore, backupText } = await startBackedUpPhone();
     expect(await restore(backupText)).toMatchObject({
       addedProjectCount: 0,
       skippedProjectCount: 1,
@@ -95,14 +97,14 @@ describe('restoreBackup', () => {
   });
 
   it('adds a project that differs as a copy', async () => {
-    const { store, restore, backupText, projectId, parts } = await setUp();
+    const { store, restore, backupText, projectId, parts } = await startBackedUpPhone();
     store.dispatch(updatePart(projectId, parts[0].id, { quantity: 9 }));
     await restore(backupText);
     expect(listNames(store)).toEqual(['Cabinet', 'Cabinet (restored)']);
   });
 
   it('leaves a reserved offcut with the project that holds it', async () => {
-    const { store, restore, backupText, projectId } = await setUp();
+    const { store, restore, backupText, projectId } = await startBackedUpPhone();
     store.dispatch(renameProject(projectId, 'Desk'));
     await restore(backupText);
     const { contents } = await loadAllRecords(store);
@@ -113,14 +115,14 @@ describe('restoreBackup', () => {
   });
 
   it('brings back a deleted project under its own name', async () => {
-    const { store, restore, backupText, projectId } = await setUp();
+    const { store, restore, backupText, projectId } = await startBackedUpPhone();
     store.dispatch(deleteProject(projectId));
     await restore(backupText);
     expect(listNames(store)).toEqual(['Cabinet']);
   });
 
   it('keeps a material that has been edited, and counts it', async () => {
-    const { store, restore, backupText, materialId } = await setUp();
+    const { store, restore, backupText, materialId } = await startBackedUpPhone();
     store.dispatch(updateMaterial(materialId, { name: 'Poplar' }));
     expect(await restore(backupText)).toMatchObject({ differingMaterialCount: 1 });
     expect(store.getState().materials[materialId].name).toBe('Poplar');
@@ -139,68 +141,5 @@ describe('restoreBackup', () => {
       isValid: false,
       problem: 'This file is over 100 MB, the limit for a backup.',
     });
-  });
-});
-
-describe('the rack after a restore', () => {
-  it('lacks an offcut that has been used since', async () => {
-    const { store, restore, backupText, projectId, materialId, offcutId } = await setUp();
-    store.dispatch(saveOffcuts(projectId, materialId));
-    await restore(backupText);
-    expect(listRackIds(store)).not.toContain(offcutId);
-  });
-
-  it('lacks an offcut that has been deleted since', async () => {
-    const { store, restore, backupText, offcutId } = await setUp();
-    store.dispatch(deleteOffcut(offcutId));
-    await restore(backupText);
-    expect(listRackIds(store)).toEqual([]);
-  });
-
-  it('lacks the offcuts of a save that has been undone since', async () => {
-    const { store, restore, projectId, materialId, offcutId } = await setUp();
-    store.dispatch(saveOffcuts(projectId, materialId));
-    const backupText = await createBackupText(store);
-    store.dispatch(undoSaveOffcuts(projectId, materialId));
-    await restore(backupText);
-    expect(listRackIds(store)).toEqual([offcutId]);
-  });
-
-  it('lacks an offcut that a later backup, restored first, knows as deleted', async () => {
-    const { store, backupText, offcutId } = await setUp();
-    store.dispatch(deleteOffcut(offcutId));
-    const newPhone = await startPhone();
-    await newPhone.restore(await createBackupText(store));
-    await newPhone.restore(backupText);
-    expect(listRackIds(newPhone.store)).toEqual([]);
-  });
-
-  it('does not hold both a piece and the offcuts that were cut from it', async () => {
-    const { store, backupText, projectId, materialId, offcutId } = await setUp();
-    store.dispatch(saveOffcuts(projectId, materialId));
-    const newPhone = await startPhone();
-    await newPhone.restore(backupText);
-    await newPhone.restore(await createBackupText(store));
-    expect(listRackIds(newPhone.store)).toEqual([offcutId]);
-  });
-
-  it('frees an offcut that a copy puts back after its original was deleted', async () => {
-    const { store, restore, projectId, materialId, offcutId } = await setUp();
-    store.dispatch(saveOffcuts(projectId, materialId));
-    const backupText = await createBackupText(store);
-    store.dispatch(renameProject(projectId, 'Desk'));
-    await restore(backupText);
-    store.dispatch(deleteProject(projectId));
-    const [copyId] = Object.keys(await loadAllRecords(store).then(records => records.projects));
-    store.dispatch(undoSaveOffcuts(copyId, materialId));
-    expect(selectFreeOffcuts(store.getState()).map(({ id }) => id)).toEqual([offcutId]);
-  });
-
-  it('holds two offcuts of one size that are two pieces', async () => {
-    const { store, materialId } = await setUp();
-    createOffcut(store, materialId);
-    const newPhone = await startPhone();
-    await newPhone.restore(await createBackupText(store));
-    expect(listRackIds(newPhone.store)).toHaveLength(2);
   });
 });

@@ -9,7 +9,7 @@ import { selectProject } from './projectsSlice';
 import { partsChanged } from './recordActions';
 import type { AppThunk, RootState } from './types';
 
-export interface DeletedPart {
+interface DeletedPart {
   part: Part;
   index: number;
 }

@@ -14,7 +14,7 @@ import { selectLocale, selectSettings } from './settingsSlice';
 import { selectStock } from './stockSlice';
 import type { RootState } from './types';
 
-export interface ProjectListItem {
+interface ProjectListItem {
   project: Project;
   overview: ProjectOverview;
 }

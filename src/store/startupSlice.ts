@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from './types';
 
-export type Startup =
+type Startup =
   | { status: 'loading' }
   | { status: 'ready' }
   | { status: 'failed'; cause: 'newer-version' | 'unreadable'; detail: string };

@@ -8,7 +8,7 @@ import { offcutsChanged, stockChanged } from './recordActions';
 import { selectStock, selectStockItem, type StockValues } from './stockSlice';
 import type { AppThunk } from './types';
 
-export interface DeletedStockItem {
+interface DeletedStockItem {
   stockItem: StockItem;
   index: number;
 }

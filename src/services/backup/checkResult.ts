@@ -37,17 +37,13 @@ function isValidRecut(recut: Recut, layouts: LayoutsById): boolean {
   const hasSource =
     source.kind !== 'plan-offcut' ||
     findLayoutOfCopy(layouts, source)?.layout.remainders[source.remainderIndex] !== undefined;
-  const expectedJob = {
-    ...spoiled?.job,
-    parts: [{ ...part, quantity: 1 }],
-    stock: recut.job.stock,
-  };
   return (
     hasSource &&
     !layouts.has(recut.id) &&
     recut.materialId === spoiled?.materialId &&
     recut.plan.layouts.length === 1 &&
-    isDeepEqual(recut.job, expectedJob)
+    recut.job.kerfMm === spoiled.job.kerfMm &&
+    isDeepEqual(recut.job.parts, [{ ...part, quantity: 1 }])
   );
 }
 

@@ -13,7 +13,7 @@ interface Message {
   message: string;
 }
 
-export interface BackupActions {
+interface BackupActions {
   backUp(): Promise<void>;
   restore(): Promise<void>;
   /** While this is true, both actions ignore a call. */

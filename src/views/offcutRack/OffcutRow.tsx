@@ -5,6 +5,7 @@ import type { DisplayFormat, Offcut } from '../../types';
 import { formatRecentDate } from '../../utils/date';
 import { formatSize } from '../../utils/length';
 import { IconButton, ListRow, StockSwatch } from '../components';
+import { useIsCompactWindow } from '../components/useIsCompactWindow';
 import { useServices } from '../ServicesContext';
 import { STOCK_GRAIN_LABELS } from '../stock/stockLabels';
 
@@ -28,13 +29,17 @@ function describeAddition(createdAt: string, now: Date, format: DisplayFormat): 
 export function OffcutRow({ offcut, format, onDelete }: OffcutRowProps) {
   const services = useServices();
   const projectText = useAppSelector(state => selectProjectText(state, offcut));
+  // An inch size needs the room: wrapped at its hyphen, it reads as a different size.
+  const hasSwatch = !useIsCompactWindow();
   const { lengthMm, widthMm, grain, createdAt } = offcut;
   const size = formatSize(lengthMm, widthMm, format);
   const origin = projectText ?? describeAddition(createdAt, services.getCurrentDate(), format);
 
   return (
     <ListRow
-      leading={<StockSwatch lengthMm={lengthMm} widthMm={widthMm} grain={grain} isOffcut />}
+      leading={
+        hasSwatch && <StockSwatch lengthMm={lengthMm} widthMm={widthMm} grain={grain} isOffcut />
+      }
       title={size}
       subtitle={widthMm === null ? origin : `${STOCK_GRAIN_LABELS[grain]} · ${origin}`}
       action={

@@ -11,7 +11,7 @@ const SHELF_THICKNESS = 8;
 const BOARDS = [
   { x: 22, width: 64, height: 120, angle: 0 },
   { x: 92, width: 42, height: 88, angle: 0 },
-  { x: 168, width: 20, height: 100, angle: -21 },
+  { x: 171, width: 20, height: 100, angle: -21 },
 ];
 
 /** Offcuts standing on a shelf. */

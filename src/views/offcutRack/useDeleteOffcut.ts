@@ -24,8 +24,8 @@ export function useDeleteOffcut(format: LengthFormat): (offcut: Offcut) => Promi
       return;
     }
     const isConfirmed = await requestConfirmation({
-      title: 'Delete this offcut?',
-      message: `“${holder.name}” is holding this ${size} offcut. If you delete it, that project will need optimizing again.`,
+      title: `Delete ${size}?`,
+      message: `“${holder.name}” is holding this offcut. If you delete it, that project will need optimizing again.`,
       confirmLabel: 'Delete offcut',
       isDestructive: true,
     });

@@ -7,7 +7,8 @@ import { recutPiece } from '../../../src/store/recutThunks';
 import type { AppStore } from '../../../src/store/types';
 import { buildBands, buildBandType } from '../builders/records';
 import type { TestServices } from '../createTestServices';
-import { unwrapValue } from './lifecycle';
+import { createFaultyServices } from './faults';
+import { startStore, unwrapValue } from './lifecycle';
 import { createCabinet, createOffcut } from './projects';
 
 export async function createBackupText(store: AppStore): Promise<string> {
@@ -30,4 +31,18 @@ export async function createCabinetInProgress(store: AppStore) {
   unwrapValue(await store.dispatch(recutPiece(projectId, { ...copy, placementIndex: 0 })));
   store.dispatch(setStepChecked({ projectId, ...copy, stepNumber: 1, isChecked: true }));
   return { projectId, materialId, offcutId, parts };
+}
+
+export async function startPhone() {
+  const services = createFaultyServices();
+  const store = await startStore(services);
+  const restore = async (text: string) => unwrapValue(await restoreFile(store, services, text));
+  return { services, store, restore };
+}
+
+/** Returns a phone with one project, and a backup of it. */
+export async function startBackedUpPhone() {
+  const phone = await startPhone();
+  const cabinet = await createCabinetInProgress(phone.store);
+  return { ...phone, ...cabinet, backupText: await createBackupText(phone.store) };
 }

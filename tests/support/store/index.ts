@@ -1,4 +1,10 @@
-export { createBackupText, createCabinetInProgress, restoreFile } from './backups';
+export {
+  createBackupText,
+  createCabinetInProgress,
+  restoreFile,
+  startBackedUpPhone,
+  startPhone,
+} from './backups';
 export { createFaultyServices } from './faults';
 export { loadAllRecords, restartStore, startStore, unwrapValue } from './lifecycle';
 export { buildPartValues, createCabinet, createOffcut } from './projects';

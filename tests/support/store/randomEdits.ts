@@ -114,7 +114,12 @@ export const RANDOM_EDITS: Record<string, Edit> = {
   duplicateProject: withItem(listProjectIds, duplicateProject),
   deleteProject: withItem(listProjectIds, deleteProject),
   changeSettings: withItem(openProject, (id, { choice }) =>
-    updateProject(id, { kerfMm: (choice % 4) * 1.5875, currency: choice % 2 ? 'JPY' : 'EUR' }),
+    updateProject(id, {
+      kerfMm: (choice % 4) * 1.5875,
+      edgeTrimMm: choice % 11,
+      maxStageCount: choice % 3 ? null : 2,
+      currency: choice % 2 ? 'JPY' : 'EUR',
+    }),
   ),
   addPart: withItem(listPartsOfSmallProject, ({ projectId, materialId }, { choice }) =>
     addPart(projectId, buildPartValues(materialId, { lengthMm: 100.05 + choice })),
