@@ -42,8 +42,8 @@ test.describe('a sheet with three parts', () => {
     const label = await getCentre(getDrawing(page).getByText('#1 Side').first());
     await tapLabel(page, '#1 Side');
 
-    await expect(getDetails(page)).toContainText('720 × 560 mm');
-    await expect(getDetails(page)).toContainText('3 on this sheet · band L1');
+    await expect(getDetails(page)).toContainText('720 × 560 mm · band L1');
+    await expect(getDetails(page)).toContainText('3 on this sheet · strip A');
     const outline = await getCentre(page.getByTestId('selection'));
     expect(Math.hypot(outline.x - label.x, outline.y - label.y)).toBeLessThan(16);
   });
@@ -61,6 +61,12 @@ test.describe('a sheet with three parts', () => {
     await expect
       .poll(async () => (await zoomedLabel.boundingBox())?.width)
       .toBeCloseTo(fittedLabel!.width, 0);
+  });
+
+  test('a pinch does not count as a tap', async ({ page }) => {
+    await pinchElement(getDrawing(page), 3);
+    await expect(getZoomedDrawing(page)).toBeVisible();
+    await expect(page.getByTestId('selection')).toBeHidden();
   });
 
   test('a double tap zooms in, and another zooms out', async ({ page }) => {

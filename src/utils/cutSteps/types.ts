@@ -21,7 +21,7 @@ export interface FreedPart {
   rectangle: Rectangle;
 }
 
-export interface FreedRemainder {
+interface FreedRemainder {
   kind: 'offcut' | 'waste';
   rectangle: Rectangle;
 }

@@ -4,7 +4,7 @@ import type { Workpiece } from './types';
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** A to Z, then AA, AB and so on. `index` is counted from 0. */
-export function getStripLetter(index: number): string {
+function getStripLetter(index: number): string {
   const prefix =
     index < ALPHABET.length ? '' : getStripLetter(Math.floor(index / ALPHABET.length) - 1);
   return prefix + ALPHABET[index % ALPHABET.length];

@@ -139,7 +139,7 @@ describe('labels', () => {
 
   it('shortens a long name to keep the size', () => {
     const built = buildCornerPart(300, 200, { name: 'Left-hand upper cabinet side panel' });
-    expect(listTexts(drawLayout(built), 'part')).toEqual(['#1 Left-hand up…', '300 × 200']);
+    expect(listTexts(drawLayout(built), 'part')).toEqual(['#1 Left-han…', '300 × 200']);
   });
 
   it('runs the label along a tall, narrow part', () => {

@@ -10,7 +10,9 @@ import { getPartFill } from './partFills';
 import { createProjection, projectRectangle, type Projection } from './projection';
 import type { Diagram, DiagramOptions } from './types';
 
-const HAIRLINE_WIDTH = 0.75;
+const MAX_HAIRLINE_WIDTH = 0.75;
+/** The share of a typical part's size that a hairline may cover. */
+const MAX_HAIRLINE_SHARE = 0.08;
 const HATCH_SPACING = 8;
 /** Shapes are clipped this far outside the frame, so that no outline shows along the clip. */
 const CLIP_MARGIN = 1;
@@ -36,8 +38,9 @@ export function buildDiagram(source: LayoutSource, options: DiagramOptions): Dia
   const trims = steps
     .filter(step => step.kind === 'trim')
     .map(step => projectRectangle(projection, step.gives.rectangle));
+  const hairlineWidth = getHairlineWidth(scene);
   const kerfs = steps.map(step =>
-    ensureMinimumSize(projectRectangle(projection, step.kerf), HAIRLINE_WIDTH),
+    ensureMinimumSize(projectRectangle(projection, step.kerf), hairlineWidth),
   );
   return {
     isTurned: projection.isTurned,
@@ -51,6 +54,12 @@ export function buildDiagram(source: LayoutSource, options: DiagramOptions): Dia
     captionLines: captions.lines,
     texts: [...partTexts, ...offcutTexts, ...captions.texts],
   };
+}
+
+/** Thinner on a crowded sheet, whose parts would otherwise vanish under their kerf lines. */
+function getHairlineWidth({ source, projection: { stock } }: Scene): number {
+  const typicalSize = Math.sqrt((stock.width * stock.height) / source.layout.placements.length);
+  return Math.min(MAX_HAIRLINE_WIDTH, typicalSize * MAX_HAIRLINE_SHARE);
 }
 
 function layOutParts(scene: Scene): Pick<Diagram, 'parts' | 'bands' | 'texts'> {

@@ -17,7 +17,7 @@ const ARROW_HEAD_SIZE = 3;
 
 type CaptionSide = 'right' | 'bottom';
 
-export interface Captions {
+interface Captions {
   lines: Line[];
   texts: DiagramText[];
 }
@@ -87,7 +87,7 @@ function buildStripLetters(
     const [start, end] = side === 'right' ? [y, y + height] : [x, x + width];
     const middle = (start + end) / 2;
     const letter = stripLetter ?? '';
-    const pitch = side === 'right' ? fontSize : estimateTextWidth(`${letter}  `, fontSize);
+    const pitch = side === 'right' ? fontSize : estimateTextWidth(`${letter} `, fontSize);
     if (Math.abs(middle - previousMiddle) < pitch) continue;
     previousMiddle = middle;
     const gap = Math.min(BRACKET_GAP, (end - start) / 4);

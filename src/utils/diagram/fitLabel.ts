@@ -21,6 +21,11 @@ export interface Label {
   texts: DiagramText[];
 }
 
+interface LabelFit {
+  lines: TextRun[][];
+  fontSize: number;
+}
+
 interface LabelStyle {
   fontSize: number;
   isVertical: boolean;
@@ -58,16 +63,16 @@ function findLargestFit(
   space: Size,
   { tier, arrangements }: LabelVariant,
   fontSizes: number[],
-): { lines: TextRun[][]; fontSize: number } | null {
+): LabelFit | null {
   const paddingEm = tier === 'number' ? 0 : WORD_PADDING_EM;
-  for (const fontSize of fontSizes) {
-    for (const lines of arrangements) {
-      const { width, height } = measureLines(lines, fontSize);
-      const isFitting = width + 2 * paddingEm * fontSize <= space.width && height <= space.height;
-      if (isFitting) return { lines, fontSize };
-    }
+  let best: LabelFit | null = null;
+  for (const lines of arrangements) {
+    const { width, height } = measureLines(lines, 1);
+    const limit = Math.min(space.width / (width + 2 * paddingEm), space.height / height);
+    const fontSize = fontSizes.find(size => size <= limit) ?? 0;
+    if (fontSize > (best?.fontSize ?? 0)) best = { lines, fontSize };
   }
-  return null;
+  return best;
 }
 
 function measureLines(lines: TextRun[][], fontSize: number): Size {

@@ -1,5 +1,5 @@
 /** The same in both themes and in print. */
-export const PART_FILLS = [
+const PART_FILLS = [
   '#EBC98F',
   '#B9D3B0',
   '#A9C8DE',
@@ -10,7 +10,6 @@ export const PART_FILLS = [
   '#E6B8C8',
 ] as const;
 
-export const PART_TEXT_COLOR = '#1F1B16';
 export const BAND_COLOR = '#1D4E89';
 
 /** `partNumber` is counted from 1. */

@@ -3,7 +3,7 @@ import { describeCutStep, describeEdge, listFreedParts, type CutStep } from '../
 import { formatCount, formatInteger } from '../../utils/text';
 import { Card, Text } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
-import { formatPartSizes, isSawnUndersize } from '../layout/wording';
+import { describeStock, formatPartSizes, isSawnUndersize } from '../layout/wording';
 import { TYPOGRAPHY } from '../theme';
 import { CutDrawing } from './CutDrawing';
 import { Measurement } from './Measurement';
@@ -23,6 +23,7 @@ export function CurrentStepCard({ maxDrawingHeight, ...props }: CurrentStepCardP
     .map(({ partId }) => report.partsById[partId])
     .filter(isSawnUndersize);
   const sentences = [
+    step.stepNumber === 1 && `Start with ${describeStock(reportLayout, format)}.`,
     `Gives ${gives}${leaves ? ` and leaves ${leaves}` : ''}.`,
     ...new Set(undersizeParts.map(part => `${formatPartSizes(part, format)}.`)),
     describeMarking(step),

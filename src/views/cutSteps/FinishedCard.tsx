@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { LayoutCopy } from '../../types';
 import { getStockNoun, listOffcuts } from '../../utils/cutSteps';
-import { formatMaterialName, formatSize } from '../../utils/length';
 import { formatCount } from '../../utils/text';
 import { Card, Icon, Text } from '../components';
 import { LayoutDrawing } from '../drawing/LayoutDrawing';
 import type { OpenLayout } from '../layout/LayoutGate';
-import { formatCopyName } from '../layout/wording';
+import { describeStock, formatCopyName } from '../layout/wording';
 
 interface FinishedCardProps extends OpenLayout {
   copyIndex: number;
@@ -62,10 +61,9 @@ function describeNextCopy({ report, reportLayout, format, nextCopy }: FinishedCa
     const hasOffcuts = report.materials.some(material => material.offcuts.length > 0);
     return hasOffcuts ? 'Save the offcuts to your rack from Results.' : 'No cuts are left.';
   }
-  const noun = getStockNoun(next.stock);
-  if (next === reportLayout) return `Next: the same cuts on another ${noun}.`;
-  const size = formatSize(next.stock.lengthMm, next.stock.widthMm, format);
-  return `Next: Layout ${next.layoutNumber}, on the ${size} ${noun} of ${formatMaterialName(next.material, format)}.`;
+  return next === reportLayout
+    ? `Next: the same cuts on another ${getStockNoun(next.stock)}.`
+    : `Next: Layout ${next.layoutNumber}, on ${describeStock(next, format)}.`;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { LengthFormat } from '../../types';
 import { capitalize } from '../../utils/capitalize';
 import { getStockNoun } from '../../utils/cutSteps';
-import { formatSize, formatSizeValue } from '../../utils/length';
+import { formatMaterialName, formatSize, formatSizeValue } from '../../utils/length';
 import type { ReportLayout, ReportPart } from '../../utils/report';
 import { formatInteger } from '../../utils/text';
 
@@ -9,6 +9,12 @@ import { formatInteger } from '../../utils/text';
 export function formatCopyName({ stock, layout }: ReportLayout, copyIndex: number): string {
   const noun = capitalize(getStockNoun(stock));
   return `${noun} ${formatInteger(copyIndex + 1)} of ${formatInteger(layout.repeatCount)}`;
+}
+
+/** "the 2440 × 1220 mm sheet of Plywood · 18 mm". */
+export function describeStock({ stock, material }: ReportLayout, format: LengthFormat): string {
+  const size = formatSize(stock.lengthMm, stock.widthMm, format);
+  return `the ${size} ${getStockNoun(stock)} of ${formatMaterialName(material, format)}`;
 }
 
 export function formatPartName({ name, partNumber }: ReportPart): string {

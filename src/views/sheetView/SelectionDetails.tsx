@@ -1,4 +1,9 @@
-import { buildCutSteps, getStockNoun, listFreedParts } from '../../utils/cutSteps';
+import {
+  buildCutSteps,
+  getStockNoun,
+  listFreedParts,
+  type LayoutSource,
+} from '../../utils/cutSteps';
 import { getPieceRectangle, type PieceReference } from '../../utils/diagram';
 import { formatMaterialName, formatSize } from '../../utils/length';
 import { describeRecutSource, findRecutOfPiece, formatPercent } from '../../utils/report';
@@ -69,18 +74,9 @@ function PartDetails({
   const pickCopy = useCopyPicker(reportLayout);
   const showPieceMenu = useSpoiledPieceMenu(openLayout, onShowLayout);
   const { placements, repeatCount } = reportLayout.layout;
-  const { partId, isRotated } = placements[placementIndex];
-  const part = report.partsById[partId];
-  const count = placements.filter(placement => placement.partId === partId).length;
-  const step = buildCutSteps(reportLayout).find(candidate =>
-    listFreedParts(candidate).some(freed => freed.placementIndex === placementIndex),
-  );
-  const facts = [
-    `${formatInteger(count)} on this ${getStockNoun(reportLayout.stock)}`,
-    part.bands.length > 0 && `band ${part.bands.map(band => band.edge).join(' ')}`,
-    isRotated && 'rotated',
-    step && `step ${formatInteger(step.stepNumber)}`,
-  ];
+  const part = report.partsById[placements[placementIndex].partId];
+  const edges = part.bands.map(band => band.edge).join(' ');
+  const sizes = formatPartSizes(part, format);
 
   function getPiece(copyIndex: number) {
     return { layoutId: reportLayout.id, copyIndex, placementIndex };
@@ -98,7 +94,10 @@ function PartDetails({
     <DetailsPanel
       swatch={<PartSwatch part={part} />}
       title={formatPartName(part)}
-      lines={[formatPartSizes(part, format), facts.filter(Boolean).join(' · ')]}
+      lines={[
+        edges ? `${sizes} · band ${edges}` : sizes,
+        describePlacement(reportLayout, placementIndex),
+      ]}
       action={
         <Button
           label={isSpoiled ? 'Spoiled' : 'Spoiled?'}
@@ -110,4 +109,21 @@ function PartDetails({
       }
     />
   );
+}
+
+/** "3 on this sheet · strip B · step 12". */
+function describePlacement(source: LayoutSource, placementIndex: number): string {
+  const { placements } = source.layout;
+  const { partId, isRotated } = placements[placementIndex];
+  const count = placements.filter(placement => placement.partId === partId).length;
+  const step = buildCutSteps(source).find(candidate =>
+    listFreedParts(candidate).some(part => part.placementIndex === placementIndex),
+  );
+  const facts = [
+    `${formatInteger(count)} on this ${getStockNoun(source.stock)}`,
+    isRotated && 'rotated',
+    step?.source.stripLetter && `strip ${step.source.stripLetter}`,
+    step && `step ${step.stepNumber}`,
+  ];
+  return facts.filter(Boolean).join(' · ');
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState, type Ref } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { PieceReference } from '../../utils/diagram';
 import { useMeasuredSize } from '../drawing/useMeasuredSize';
 import type { OpenLayout } from '../layout/LayoutGate';
@@ -70,14 +70,18 @@ export function SheetViewBody({ drawingRef, onShowLayout, ...openLayout }: Sheet
       <View
         style={isStacked ? [styles.bottomPanel, { minHeight: detailsHeight }] : styles.sidePanel}
       >
-        <View style={COLUMN_STYLE}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.details}
+        >
           <SelectionDetails
             {...openLayout}
             piece={selectedPiece}
             spoiledPlacementIndexes={spoiledPlacementIndexes}
             onShowLayout={onShowLayout}
           />
-        </View>
+        </ScrollView>
       </View>
     </View>
   );
@@ -94,10 +98,12 @@ const useStyles = createThemedStyles(colors => ({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingTop: 11,
+    maxHeight: '60%',
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  scroll: { flexGrow: 0 },
+  details: { ...COLUMN_STYLE, paddingTop: 11 },
   sidePanel: { width: '40%', justifyContent: 'center' },
 }));
