@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
+import { applyScenario } from './demo/applyScenario';
 import { isDesktopWindow, showPhoneFrame } from './phoneFrame';
 import { createBrowserServices } from './standIns/createBrowserServices';
 
@@ -8,5 +9,7 @@ const container = document.getElementById('root')!;
 if (isDesktopWindow()) {
   showPhoneFrame(container);
 } else {
-  createRoot(container).render(<App services={createBrowserServices()} />);
+  applyScenario(createBrowserServices(), new URLSearchParams(window.location.search)).then(
+    services => createRoot(container).render(<App services={services} />),
+  );
 }
