@@ -17,8 +17,8 @@ const FIRST_STEP = { layoutId: '0-0', copyIndex: 0, stepNumber: 1, isChecked: tr
 async function startFirstRun() {
   const { runs, startSolver } = createManualSolver();
   const project = await createProjectStore({ parts: [{ quantity: 2 }] }, { startSolver });
-  const optimize = () => project.dispatch(optimizeProject(project.projectId));
-  return { ...project, runs, optimize, outcome: optimize() };
+  const startRun = () => project.dispatch(optimizeProject(project.projectId));
+  return { ...project, runs, startRun, outcome: startRun() };
 }
 
 /** The same project with a result, and a second run pending. */
@@ -26,7 +26,7 @@ async function startSecondRun(createFirstOutcome?: typeof solveWastefully) {
   const project = await startFirstRun();
   project.runs[0].finish(await createFirstOutcome?.(project.runs[0].request));
   await project.outcome;
-  return { ...project, firstResult: project.getResult(), outcome: project.optimize() };
+  return { ...project, firstResult: project.getResult(), outcome: project.startRun() };
 }
 
 /** Returns a valid plan that cuts each of the two shelves from its own sheet. */
@@ -53,8 +53,8 @@ describe('a run', () => {
   });
 
   it('is not started twice by a double tap', async () => {
-    const { runs, optimize } = await startFirstRun();
-    expect(await optimize()).toBe('not-started');
+    const { runs, startRun } = await startFirstRun();
+    expect(await startRun()).toBe('not-started');
     expect(runs).toHaveLength(1);
   });
 
@@ -104,9 +104,9 @@ describe('Cancel', () => {
   });
 
   it('keeps late messages of the cancelled run out of the next run', async () => {
-    const { runs, outcome, optimize, dispatch, getState, projectId } = await startFirstRun();
+    const { runs, outcome, startRun, dispatch, getState, projectId } = await startFirstRun();
     dispatch(endRun(projectId));
-    optimize();
+    startRun();
     runs[0].reportProgress(PROGRESS);
     runs[0].finish();
     await outcome;
@@ -140,10 +140,10 @@ describe('a fault', () => {
   });
 
   it('is cleared by the next run', async () => {
-    const { runs, outcome, optimize, getState, projectId } = await startFirstRun();
+    const { runs, outcome, startRun, getState, projectId } = await startFirstRun();
     runs[0].fail(new Error('out of memory'));
     await outcome;
-    optimize();
+    startRun();
     expect(selectRunFailure(getState(), projectId)).toBeNull();
   });
 });

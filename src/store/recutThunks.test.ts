@@ -26,9 +26,10 @@ async function createPlan(overrides: InputOverrides) {
   const { dispatch, projectId, materialId } = project;
   return {
     ...project,
-    recut: (piece = PIECE) => dispatch(recutPiece(projectId, piece)),
-    undo: (index = 0) => dispatch(undoRecut(projectId, project.getReport().recuts[index].id)),
-    save: () => dispatch(saveOffcuts(projectId, materialId)),
+    markSpoiled: (piece = PIECE) => dispatch(recutPiece(projectId, piece)),
+    removeRecut: (index = 0) =>
+      dispatch(undoRecut(projectId, project.getReport().recuts[index].id)),
+    savePlanOffcuts: () => dispatch(saveOffcuts(projectId, materialId)),
     getSummary: () => project.getReport().materials[0],
     getSources: () => project.getReport().recuts.map(({ source }) => source),
     getRackWidths: () => project.getRack().map(offcut => offcut.widthMm),
@@ -39,82 +40,85 @@ async function createPlan(overrides: InputOverrides) {
 
 describe('the source of a replacement', () => {
   it('is an offcut of the plan before one on the rack', async () => {
-    const { recut, addRackOffcut, getSources } = await createPlan(NARROW_PANEL);
+    const { markSpoiled, addRackOffcut, getSources } = await createPlan(NARROW_PANEL);
     addRackOffcut({ lengthMm: 2440, widthMm: 400 });
-    await recut();
+    await markSpoiled();
     expect(getSources()).toMatchObject([{ kind: 'plan-offcut' }]);
   });
 
   it('is the smallest rack offcut that holds it, before new stock', async () => {
-    const { recut, addRackOffcut, getSources } = await createPlan(WIDE_PANEL);
+    const { markSpoiled, addRackOffcut, getSources } = await createPlan(WIDE_PANEL);
     addRackOffcut(LARGE_OFFCUT);
     const { id } = addRackOffcut({ lengthMm: 2440, widthMm: 800 });
-    await recut();
+    await markSpoiled();
     expect(getSources()).toEqual([{ kind: 'rack-offcut', offcutId: id }]);
   });
 
   it('is never an offcut with the wrong grain', async () => {
-    const { recut, addRackOffcut, getSources } = await createPlan(WIDE_PANEL);
+    const { markSpoiled, addRackOffcut, getSources } = await createPlan(WIDE_PANEL);
     addRackOffcut({ ...LARGE_OFFCUT, grain: 'width' });
-    await recut();
+    await markSpoiled();
     expect(getSources()).toMatchObject([{ kind: 'new-stock' }]);
   });
 
   it('is never an offcut that another project has reserved', async () => {
-    const { recut, addRackOffcut, reserveElsewhere, getSources } = await createPlan(WIDE_PANEL);
+    const { markSpoiled, addRackOffcut, reserveElsewhere, getSources } =
+      await createPlan(WIDE_PANEL);
     reserveElsewhere(addRackOffcut(LARGE_OFFCUT).id);
-    await recut();
+    await markSpoiled();
     expect(getSources()).toMatchObject([{ kind: 'new-stock' }]);
   });
 
   it('is never a saved offcut of the plan that another project has reserved', async () => {
-    const { recut, save, getRack, reserveElsewhere, getSources } = await createPlan(NARROW_PANEL);
-    save();
+    const { markSpoiled, savePlanOffcuts, getRack, reserveElsewhere, getSources } =
+      await createPlan(NARROW_PANEL);
+    savePlanOffcuts();
     reserveElsewhere(getRack()[0].id);
-    await recut();
+    await markSpoiled();
     expect(getSources()).toMatchObject([{ kind: 'new-stock' }]);
   });
 
   it('is never the source of an earlier recut', async () => {
     const project = await createPlan({ parts: [{ lengthMm: 2440, widthMm: 800, quantity: 2 }] });
     project.addRackOffcut(LARGE_OFFCUT);
-    await project.recut();
-    await project.recut({ ...PIECE, copyIndex: 1 });
+    await project.markSpoiled();
+    await project.markSpoiled({ ...PIECE, copyIndex: 1 });
     expect(project.getSources()).toMatchObject([{ kind: 'rack-offcut' }, { kind: 'new-stock' }]);
   });
 
   it('is never more stock than its count', async () => {
-    const { recut, getReport } = await createPlan({ ...WIDE_PANEL, stock: [{ count: 2 }] });
-    await recut();
-    expect(await recut({ ...PIECE, layoutId: getReport().recuts[0].id })).toMatchObject({
+    const { markSpoiled, getReport } = await createPlan({ ...WIDE_PANEL, stock: [{ count: 2 }] });
+    await markSpoiled();
+    expect(await markSpoiled({ ...PIECE, layoutId: getReport().recuts[0].id })).toMatchObject({
       isValid: false,
       problem: expect.stringContaining('#1 Shelf'),
     });
   });
 
   it('can be an offcut of a length', async () => {
-    const { recut, getSummary } = await createPlan({
+    const { markSpoiled, getSummary } = await createPlan({
       parts: [{ lengthMm: 800, widthMm: null }],
       stock: [{ widthMm: null }],
     });
-    await recut();
+    await markSpoiled();
     expect(getSummary()).toMatchObject({ newStockCount: 1, offcuts: [{ lengthMm: 794 }] });
   });
 });
 
 describe('a recut', () => {
   it('passes the checker as a job of its own', async () => {
-    const { recut, getReport } = await createPlan(NARROW_PANEL);
-    await recut();
+    const { markSpoiled, getReport } = await createPlan(NARROW_PANEL);
+    await markSpoiled();
     const [{ job, plan }] = getReport().recuts;
     expect(checkPlan(job, plan)).toEqual([]);
   });
 
   it('leaves the result current, with its layouts and checked steps', async () => {
-    const { recut, dispatch, getReport, getState, projectId } = await createPlan(NARROW_PANEL);
+    const { markSpoiled, dispatch, getReport, getState, projectId } =
+      await createPlan(NARROW_PANEL);
     const { layout } = getReport().layouts[0];
     dispatch(setStepChecked({ projectId, ...PIECE, stepNumber: 1, isChecked: true }));
-    await recut();
+    await markSpoiled();
     expect(getReport()).toMatchObject({
       isCurrent: true,
       layouts: [{ layout }, { layoutNumber: 2 }],
@@ -123,8 +127,8 @@ describe('a recut', () => {
   });
 
   it('turns the spoiled piece into waste and shrinks the offcut', async () => {
-    const { recut, getSummary } = await createPlan(NARROW_PANEL);
-    await recut();
+    const { markSpoiled, getSummary } = await createPlan(NARROW_PANEL);
+    await markSpoiled();
     expect(getSummary()).toMatchObject({
       newStockCount: 1,
       offcuts: [{ widthMm: 414 }],
@@ -133,38 +137,38 @@ describe('a recut', () => {
   });
 
   it('on new stock adds to the count and cost, and withdraws the badge', async () => {
-    const { recut, getSummary } = await createPlan({
+    const { markSpoiled, getSummary } = await createPlan({
       ...WIDE_PANEL,
       stock: [{ priceMinor: 6800 }],
     });
-    await recut();
+    await markSpoiled();
     expect(getSummary()).toMatchObject({ newStockCount: 2, stockCostMinor: 13600, badge: null });
   });
 
   it('reserves its rack offcut', async () => {
-    const { recut, addRackOffcut, getRack, projectId } = await createPlan(WIDE_PANEL);
+    const { markSpoiled, addRackOffcut, getRack, projectId } = await createPlan(WIDE_PANEL);
     addRackOffcut(LARGE_OFFCUT);
-    await recut();
+    await markSpoiled();
     expect(getRack()).toMatchObject([{ reservedByProjectId: projectId }]);
   });
 
   it('is out of date once its rack offcut is deleted', async () => {
-    const { recut, addRackOffcut, dispatch, getReport } = await createPlan(WIDE_PANEL);
+    const { markSpoiled, addRackOffcut, dispatch, getReport } = await createPlan(WIDE_PANEL);
     const { id } = addRackOffcut(LARGE_OFFCUT);
-    await recut();
+    await markSpoiled();
     dispatch(deleteOffcut(id));
     expect(getReport().isCurrent).toBe(false);
   });
 
   it('is added once by a double tap', async () => {
-    const { recut, getSources } = await createPlan(NARROW_PANEL);
-    await Promise.all([recut(), recut()]);
+    const { markSpoiled, getSources } = await createPlan(NARROW_PANEL);
+    await Promise.all([markSpoiled(), markSpoiled()]);
     expect(getSources()).toHaveLength(1);
   });
 
   it('is refused when the project is edited while it is solved', async () => {
-    const { recut, dispatch, projectId, partIds } = await createPlan(NARROW_PANEL);
-    const outcome = recut();
+    const { markSpoiled, dispatch, projectId, partIds } = await createPlan(NARROW_PANEL);
+    const outcome = markSpoiled();
     dispatch(updatePart(projectId, partIds[0], { quantity: 2 }));
     expect((await outcome).isValid).toBe(false);
   });
@@ -202,11 +206,11 @@ describe.each([
   { source: 'new stock', overrides: WIDE_PANEL, rack: [], before: [417], after: [417, 417] },
 ])('the rack, with a recut from $source', ({ overrides, rack, before, after }) => {
   it.each([
-    [['recut', 'save'], after],
-    [['save', 'recut'], after],
-    [['recut', 'undo', 'save'], before],
-    [['recut', 'save', 'undo'], before],
-    [['save', 'recut', 'undo'], before],
+    [['markSpoiled', 'savePlanOffcuts'], after],
+    [['savePlanOffcuts', 'markSpoiled'], after],
+    [['markSpoiled', 'removeRecut', 'savePlanOffcuts'], before],
+    [['markSpoiled', 'savePlanOffcuts', 'removeRecut'], before],
+    [['savePlanOffcuts', 'markSpoiled', 'removeRecut'], before],
   ] as const)('follows %j', async (steps, expectedWidths) => {
     const project = await createPlan(overrides);
     rack.forEach(project.addRackOffcut);
@@ -220,25 +224,26 @@ describe.each([
 
 describe('undoRecut', () => {
   it('restores the summary', async () => {
-    const { recut, undo, getSummary } = await createPlan(WIDE_PANEL);
+    const { markSpoiled, removeRecut, getSummary } = await createPlan(WIDE_PANEL);
     const summary = getSummary();
-    await recut();
-    undo();
+    await markSpoiled();
+    removeRecut();
     expect(getSummary()).toEqual(summary);
   });
 
   it('is refused while a later recut depends on it', async () => {
-    const { recut, undo, getReport } = await createPlan(NARROW_PANEL);
-    await recut();
-    await recut({ ...PIECE, layoutId: getReport().recuts[0].id });
-    expect(undo(0).isValid).toBe(false);
+    const { markSpoiled, removeRecut, getReport } = await createPlan(NARROW_PANEL);
+    await markSpoiled();
+    await markSpoiled({ ...PIECE, layoutId: getReport().recuts[0].id });
+    expect(removeRecut(0).isValid).toBe(false);
   });
 
   it("is refused once another project has reserved the recut's offcut", async () => {
-    const { recut, undo, save, getRack, reserveElsewhere } = await createPlan(NARROW_PANEL);
-    await recut();
-    save();
+    const { markSpoiled, removeRecut, savePlanOffcuts, getRack, reserveElsewhere } =
+      await createPlan(NARROW_PANEL);
+    await markSpoiled();
+    savePlanOffcuts();
     reserveElsewhere(getRack()[0].id);
-    expect(undo().isValid).toBe(false);
+    expect(removeRecut().isValid).toBe(false);
   });
 });

@@ -17,7 +17,7 @@ async function createPlanOnRackOffcut() {
   const { dispatch, projectId, materialId } = project;
   dispatch(reserveOffcut(projectId, project.addRackOffcut().id));
   await dispatch(optimizeProject(projectId));
-  return { ...project, save: () => dispatch(saveOffcuts(projectId, materialId)) };
+  return { ...project, savePlanOffcuts: () => dispatch(saveOffcuts(projectId, materialId)) };
 }
 
 function getRackWidths({ getRack }: ProjectStore) {
@@ -26,8 +26,8 @@ function getRackWidths({ getRack }: ProjectStore) {
 
 describe('saveOffcuts', () => {
   it('adds the new offcuts and takes the used ones off the rack', async () => {
-    const { save, getRack, getResult } = await createPlanOnRackOffcut();
-    save();
+    const { savePlanOffcuts, getRack, getResult } = await createPlanOnRackOffcut();
+    savePlanOffcuts();
     expect(getRack()).toMatchObject([
       { lengthMm: 900, widthMm: 297, grain: 'length', sourceResultId: getResult()?.id },
     ]);
@@ -35,13 +35,13 @@ describe('saveOffcuts', () => {
 
   it('adds nothing twice', async () => {
     const project = await createPlanOnRackOffcut();
-    expect([project.save(), project.save()]).toEqual([true, false]);
+    expect([project.savePlanOffcuts(), project.savePlanOffcuts()]).toEqual([true, false]);
     expect(getRackWidths(project)).toEqual([297]);
   });
 
   it('leaves the result current', async () => {
-    const { save, getReport } = await createPlanOnRackOffcut();
-    save();
+    const { savePlanOffcuts, getReport } = await createPlanOnRackOffcut();
+    savePlanOffcuts();
     expect(getReport().isCurrent).toBe(true);
   });
 
@@ -55,14 +55,14 @@ describe('saveOffcuts', () => {
   });
 
   it('refuses an out-of-date result', async () => {
-    const { save, dispatch, projectId, partIds } = await createPlanOnRackOffcut();
+    const { savePlanOffcuts, dispatch, projectId, partIds } = await createPlanOnRackOffcut();
     dispatch(updatePart(projectId, partIds[0], { quantity: 2 }));
-    expect(save()).toBe(false);
+    expect(savePlanOffcuts()).toBe(false);
   });
 
   it('survives a restart', async () => {
-    const { save, dispatch, services, getRack } = await createPlanOnRackOffcut();
-    save();
+    const { savePlanOffcuts, dispatch, services, getRack } = await createPlanOnRackOffcut();
+    savePlanOffcuts();
     await dispatch(flushChanges());
     const restarted = createStore(services);
     await restarted.dispatch(startApp());
@@ -72,16 +72,18 @@ describe('saveOffcuts', () => {
 
 describe('undoSaveOffcuts', () => {
   it('restores the rack', async () => {
-    const { save, dispatch, getRack, projectId, materialId } = await createPlanOnRackOffcut();
+    const { savePlanOffcuts, dispatch, getRack, projectId, materialId } =
+      await createPlanOnRackOffcut();
     const rackBefore = getRack();
-    save();
+    savePlanOffcuts();
     dispatch(undoSaveOffcuts(projectId, materialId));
     expect(getRack()).toEqual(rackBefore);
   });
 
   it('is refused once another project has reserved a new offcut', async () => {
-    const { save, dispatch, getRack, projectId, materialId } = await createPlanOnRackOffcut();
-    save();
+    const { savePlanOffcuts, dispatch, getRack, projectId, materialId } =
+      await createPlanOnRackOffcut();
+    savePlanOffcuts();
     dispatch(reserveOffcut(dispatch(createProject('Bookcase')).id, getRack()[0].id));
     expect(dispatch(undoSaveOffcuts(projectId, materialId)).isValid).toBe(false);
   });
@@ -90,7 +92,7 @@ describe('undoSaveOffcuts', () => {
 describe('replacing a result whose offcuts were saved', () => {
   it('does not use a consumed offcut again if the plan was cut', async () => {
     const project = await createPlanOnRackOffcut();
-    project.save();
+    project.savePlanOffcuts();
     await project.dispatch(optimizeProject(project.projectId));
     expect(project.getReport()).toMatchObject({
       isCurrent: true,
@@ -101,7 +103,7 @@ describe('replacing a result whose offcuts were saved', () => {
 
   it('reverses the save and uses the offcut again if the plan was not cut', async () => {
     const project = await createPlanOnRackOffcut();
-    project.save();
+    project.savePlanOffcuts();
     await project.dispatch(optimizeProject(project.projectId, { shouldReverseSave: true }));
     expect(project.getReport()).toMatchObject({
       isCurrent: true,
@@ -111,9 +113,9 @@ describe('replacing a result whose offcuts were saved', () => {
   });
 
   it('does not plan on an offcut that the reversal removes', async () => {
-    const { save, dispatch, getRack, getReport, getState, projectId, partIds } =
+    const { savePlanOffcuts, dispatch, getRack, getReport, getState, projectId, partIds } =
       await createPlanOnRackOffcut();
-    save();
+    savePlanOffcuts();
     dispatch(reserveOffcut(projectId, getRack()[0].id));
     dispatch(updatePart(projectId, partIds[0], { widthMm: 290 }));
     await dispatch(optimizeProject(projectId, { shouldReverseSave: true }));
@@ -123,7 +125,7 @@ describe('replacing a result whose offcuts were saved', () => {
 
   it('reverses nothing if the run is cancelled', async () => {
     const project = await createPlanOnRackOffcut();
-    project.save();
+    project.savePlanOffcuts();
     const outcome = project.dispatch(
       optimizeProject(project.projectId, { shouldReverseSave: true }),
     );

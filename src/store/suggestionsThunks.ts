@@ -31,7 +31,7 @@ export function searchSuggestions(projectId: string): AppThunk<Promise<void>> {
     function isStopped({ suggestions }: RootState): boolean {
       return suggestions.searchId !== searchId || suggestions.status !== 'searching';
     }
-    const solve: SolveFunction = async (job, timeLimitMs) => {
+    const solveJob: SolveFunction = async (job, timeLimitMs) => {
       if (isStopped(getState())) {
         return null;
       }
@@ -43,7 +43,7 @@ export function searchSuggestions(projectId: string): AppThunk<Promise<void>> {
     };
 
     dispatch(startSuggestionSearch({ searchId, resultId: result.id }));
-    await findSuggestions(input, result.materialPlans, solve, suggestion =>
+    await findSuggestions(input, result.materialPlans, solveJob, suggestion =>
       dispatch(addSuggestion(skipDeepFreeze(suggestion))),
     );
     if (!isStopped(getState())) {

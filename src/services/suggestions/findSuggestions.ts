@@ -19,7 +19,7 @@ interface Search {
   baselines: MaterialPlan[];
   /** The index in `baselines` of the material to save. */
   targetIndex: number;
-  solve: SolveFunction;
+  solveJob: SolveFunction;
 }
 
 interface Saving {
@@ -29,7 +29,9 @@ interface Saving {
 
 async function findSavingPlan(job: Job, search: Search): Promise<Plan | null> {
   const baseline = search.baselines[search.targetIndex];
-  const plan = isSameJob(job, baseline.job) ? null : await search.solve(job, TRIAL_TIME_LIMIT_MS);
+  const plan = isSameJob(job, baseline.job)
+    ? null
+    : await search.solveJob(job, TRIAL_TIME_LIMIT_MS);
   return plan !== null && countSavedStock(plan, baseline) > 0 ? plan : null;
 }
 
@@ -84,7 +86,7 @@ async function completeSuggestion(saving: Saving, search: Search): Promise<Sugge
     if (index === targetIndex) {
       plan = saving.plan;
     } else if (!isSameJob(job, baselines[index].job)) {
-      plan = await search.solve(job, REPLAN_TIME_LIMIT_MS);
+      plan = await search.solveJob(job, REPLAN_TIME_LIMIT_MS);
     }
     if (plan === null || !isNoWorse(plan, baselines[index])) {
       return null;
@@ -109,15 +111,16 @@ async function completeSuggestion(saving: Saving, search: Search): Promise<Sugge
 export async function findSuggestions(
   input: ProjectInput,
   baselines: MaterialPlan[],
-  solve: SolveFunction,
+  solveJob: SolveFunction,
   onSuggestion: (suggestion: Suggestion) => void,
 ): Promise<void> {
   for (const [targetIndex, baseline] of baselines.entries()) {
-    if (!canSaveStock(baseline)) {
+    // After a search that was cut short, a saving may owe nothing to the relaxation.
+    if (baseline.plan.status === 'partial' || !canSaveStock(baseline)) {
       continue;
     }
     const { job } = baseline;
-    const search: Search = { input, baselines, targetIndex, solve };
+    const search: Search = { input, baselines, targetIndex, solveJob };
     const trials = [
       () => findTrimSaving(job, search),
       ...listSettingRelaxations(job).map(relaxation => () => tryRelaxation(relaxation, search)),

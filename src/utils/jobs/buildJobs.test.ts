@@ -61,7 +61,7 @@ describe('computeInputHash', () => {
     project: { edgeTrimMm: 10 },
     bandTypes: [buildBandType({ thicknessMm: 0 }), buildBandType({ id: 'thick', thicknessMm: 2 })],
   };
-  function hashWith(changes: InputOverrides): string {
+  function computeHashWith(changes: InputOverrides): string {
     const project = { ...BASE.project, ...changes.project };
     return computeInputHash(buildProjectInput({ ...BASE, ...changes, project }));
   }
@@ -80,7 +80,7 @@ describe('computeInputHash', () => {
     ['the stage limit', { project: { maxStageCount: 2 } }],
     ['the objective', { project: { objective: 'cost' } }],
   ])('changes with %s', (_name, changes) => {
-    expect(hashWith(changes)).not.toBe(hashWith({}));
+    expect(computeHashWith(changes)).not.toBe(computeHashWith({}));
   });
 
   it.each<[string, InputOverrides]>([
@@ -96,7 +96,7 @@ describe('computeInputHash', () => {
     ['the end trim of a project without lengths', { project: { endTrimMm: 5 } }],
     ['stock of a material without parts', { stock: [{}, { widthMm: null }] }],
   ])('ignores %s', (_name, changes) => {
-    expect(hashWith(changes)).toBe(hashWith({}));
+    expect(computeHashWith(changes)).toBe(computeHashWith({}));
   });
 
   it('ignores the order of parts and stock', () => {

@@ -11,7 +11,9 @@ type PartShape = Pick<JobPart, 'lengthMm' | 'widthMm' | 'grain'>;
 /** Returns the size of `stock` after trim, which is zero where the trim consumes it. */
 export function getUsableSize(stock: JobStock, job: Job): Pick<JobStock, 'lengthMm' | 'widthMm'> {
   function deductTrim(sizeMm: number, edges: SheetEdge[]): number {
-    const edgeCount = stock.isOffcut ? 0 : edges.filter(e => job.trimmedEdges.includes(e)).length;
+    const edgeCount = stock.isOffcut
+      ? 0
+      : edges.filter(edge => job.trimmedEdges.includes(edge)).length;
     return toMillimetres(
       Math.max(0, toLengthUnits(sizeMm) - edgeCount * toLengthUnits(job.trimMm)),
     );

@@ -44,15 +44,16 @@ export function isOffcut(
   kind: MaterialKind,
   minimum: MinimumOffcutSize,
 ): boolean {
-  function covers(lengthMm: number, widthMm: number): boolean {
+  function coversSize(lengthMm: number, widthMm: number): boolean {
     return (
       toLengthUnits(remainder.width) >= toLengthUnits(lengthMm) &&
       toLengthUnits(remainder.height) >= toLengthUnits(widthMm)
     );
   }
   return kind === 'linear'
-    ? covers(minimum.linearLengthMm, 0)
-    : covers(minimum.lengthMm, minimum.widthMm) || covers(minimum.widthMm, minimum.lengthMm);
+    ? coversSize(minimum.linearLengthMm, 0)
+    : coversSize(minimum.lengthMm, minimum.widthMm) ||
+        coversSize(minimum.widthMm, minimum.lengthMm);
 }
 
 /** Returns every layout of `result`, numbered from 1, with recuts last. */

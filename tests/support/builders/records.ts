@@ -3,7 +3,6 @@ import type {
   DisplayFormat,
   EdgeBand,
   Material,
-  Offcut,
   Part,
   Project,
   ProjectInput,
@@ -107,7 +106,7 @@ export function buildPart(overrides: Partial<Part> = {}): Part {
 }
 
 /** Unlimited 2440 × 1220 plywood, or 2400 timber when `widthMm` is null. */
-export function buildStockItem(overrides: Partial<StockItem> = {}): StockItem {
+function buildStockItem(overrides: Partial<StockItem> = {}): StockItem {
   const isLinear = overrides.widthMm === null;
   return {
     id: 'stock-1',
@@ -119,22 +118,6 @@ export function buildStockItem(overrides: Partial<StockItem> = {}): StockItem {
     count: null,
     priceMinor: null,
     offcutId: null,
-    ...overrides,
-  };
-}
-
-export function buildOffcut(overrides: Partial<Offcut> = {}): Offcut {
-  return {
-    id: 'offcut',
-    materialId: PLYWOOD.id,
-    lengthMm: 900,
-    widthMm: 600,
-    grain: 'length',
-    sourceProjectId: null,
-    sourceResultId: null,
-    reservedByProjectId: null,
-    consumedByResultId: null,
-    createdAt: CREATED_AT,
     ...overrides,
   };
 }

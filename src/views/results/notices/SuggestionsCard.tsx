@@ -27,7 +27,7 @@ export function SuggestionsCard({ report, suggestions, format }: SuggestionsCard
   const saving =
     mostSaved === 1 ? `a ${STOCK_NOUNS[job.kind]}` : formatStockCount(mostSaved, job.kind);
 
-  function apply(suggestion: Suggestion): void {
+  function applyAndAnnounce(suggestion: Suggestion): void {
     if (dispatch(applySuggestion(report.project.id, suggestion))) {
       showToast(`Applied. That saves ${formatStockCount(suggestion.savedStockCount, job.kind)}`);
     }
@@ -53,7 +53,7 @@ export function SuggestionsCard({ report, suggestions, format }: SuggestionsCard
               accessibilityLabel={`Apply: ${description}`}
               variant="outlined"
               size="small"
-              onPress={() => apply(suggestion)}
+              onPress={() => applyAndAnnounce(suggestion)}
             />
           </View>
         );

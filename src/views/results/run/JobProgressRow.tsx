@@ -26,7 +26,7 @@ function describeProgress(job: Job, progress: JobProgress | null): string {
   if (isFinished) {
     return stock;
   }
-  return proof.lowerBound < newStockCount
+  return proof.lowerBound > 0 && proof.lowerBound < newStockCount
     ? `Best so far ${stock} · at least ${formatInteger(proof.lowerBound)} needed`
     : `Best so far ${stock}`;
 }

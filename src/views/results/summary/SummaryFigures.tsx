@@ -26,19 +26,20 @@ interface SummaryFiguresProps {
   format: DisplayFormat;
 }
 
-function listFigures(materialReport: MaterialReport, format: DisplayFormat): Figure[] {
-  const { job, offcuts, banding, stockCostMinor } = materialReport;
-  const offcutAmount = formatMaterialAmount(materialReport.offcutArea, job.kind, format);
+/** In reading order, with the long values (offcuts and banding) in the wide second column. */
+function listFigures(
+  materialReport: MaterialReport,
+  format: DisplayFormat,
+  columnCount: number,
+): Figure[] {
+  const { job, offcuts, offcutArea, wasteArea, banding, stockCostMinor } = materialReport;
+  const offcutAmount = formatMaterialAmount(offcutArea, job.kind, format);
   const edgeCount = sumBy(banding, total => total.edgeCount);
   const bandingLength = formatLongLength(
     sumBy(banding, total => total.lengthMm),
     format,
   );
-  const bandingFigure = {
-    label: 'Banding',
-    value: edgeCount > 0 ? `${bandingLength} · ${formatCount(edgeCount, 'edge')}` : 'None',
-  };
-  return [
+  const figures: Figure[] = [
     {
       label: 'Yield',
       value: formatPercent(materialReport.yieldPercent),
@@ -51,16 +52,20 @@ function listFigures(materialReport: MaterialReport, format: DisplayFormat): Fig
     },
     {
       label: 'Waste',
-      value: formatMaterialAmount(materialReport.wasteArea, job.kind, format),
+      value: formatMaterialAmount(wasteArea, job.kind, format),
       color: USAGE_COLORS.waste,
     },
     {
       label: 'Cost',
       value: stockCostMinor === null ? 'No price' : formatMoney(stockCostMinor, format),
     },
-    ...(job.kind === 'sheet' ? [bandingFigure] : []),
     { label: 'Cuts', value: formatInteger(materialReport.cutCount) },
   ];
+  if (job.kind === 'sheet') {
+    const value = edgeCount > 0 ? `${bandingLength} · ${formatCount(edgeCount, 'edge')}` : 'None';
+    figures.splice(columnCount + 1, 0, { label: 'Banding', value });
+  }
+  return figures;
 }
 
 export function SummaryFigures({ materialReport, format }: SummaryFiguresProps) {
@@ -70,17 +75,19 @@ export function SummaryFigures({ materialReport, format }: SummaryFiguresProps) 
     width / fontScale >= THREE_COLUMN_WIDTH ? THREE_COLUMN_STYLES : TWO_COLUMN_STYLES;
   return (
     <View style={styles.grid}>
-      {listFigures(materialReport, format).map(({ label, value, color }, index) => (
-        <View key={label} accessible style={columnStyles[index % columnStyles.length]}>
-          <View style={styles.label}>
-            {color && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
+      {listFigures(materialReport, format, columnStyles.length).map(
+        ({ label, value, color }, index) => (
+          <View key={label} accessible style={columnStyles[index % columnStyles.length]}>
+            <View style={styles.label}>
+              {color && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}
+              <Text variant="caption" color="textSecondary">
+                {label}
+              </Text>
+            </View>
+            <Text weight="semiBold">{value}</Text>
           </View>
-          <Text weight="semiBold">{value}</Text>
-        </View>
-      ))}
+        ),
+      )}
     </View>
   );
 }
