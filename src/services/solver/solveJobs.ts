@@ -1,11 +1,14 @@
 import type { Job, Plan } from '../../types';
+import { computeBounds } from './bounds';
 import { constructSolution } from './construct/constructSolution';
-import { findQuickBounds, improveSolution, isSmallProblem, tidyIncumbent } from './improveSolution';
+import { improveSolution, isSmallProblem } from './improveSolution';
 import { buildProblem } from './model/buildProblem';
 import { createIncumbent } from './model/incumbent';
 import { countInstances, getFullDemand, sumBy } from './model/solution';
 import type { Incumbent, Problem, SearchControl } from './model/types';
+import { createPacker } from './packing/packer';
 import { createPlanCache } from './plan/planCache';
+import { tidySolution } from './tidy/tidySolution';
 
 export interface SolveProgress {
   /** From 0 to 1, never decreasing. */
@@ -46,7 +49,7 @@ function startSearch(job: Job, jobIndex: number): JobSearch {
   const demand = getFullDemand(problem);
   const incumbent = createIncumbent(problem);
   incumbent.offerSolution(constructSolution(problem, demand));
-  incumbent.raiseBounds(findQuickBounds(problem));
+  incumbent.raiseBounds(computeBounds(problem));
   const getCachedPlan = createPlanCache(problem, incumbent);
   const search: JobSearch = {
     jobIndex,
@@ -96,8 +99,14 @@ export function solveJobs(jobs: Job[], options: SolveOptions): Plan[] {
         },
       };
     }
-    improveSolution(search.problem, search.incumbent, createControl(MATERIAL_TIME_SHARE));
-    tidyIncumbent(search.problem, search.incumbent, createControl(1));
+    const { problem, incumbent } = search;
+    if (problem.items.length > 0) {
+      const packer = createPacker(problem, createControl(MATERIAL_TIME_SHARE));
+      improveSolution(packer, incumbent);
+      incumbent.offerTidiedSolution(
+        tidySolution({ ...packer, control: createControl(1) }, incumbent.getSolution()),
+      );
+    }
     search.status = wasStopped ? 'partial' : 'ok';
     search.isFinished = true;
     reportProgress(search.jobIndex, (finishedCount + 1) / jobs.length);

@@ -8,7 +8,7 @@ export interface DiveOptions {
   /** The dive ends when at most this many instances are left. */
   residualInstanceCount: number;
   /** Places what the dive leaves, which can be more after a stop request. */
-  solveResidual(demand: Demand): Solution;
+  solveResidual(demand: Demand, fixed: Solution): Solution;
 }
 
 const AMOUNT_TOLERANCE = 1e-4;
@@ -26,7 +26,7 @@ export function truncatePattern(
   return isPatternAllowed(problem, truncated) ? truncated : null;
 }
 
-function fitToDemand(
+export function fitToDemand(
   problem: Problem,
   pattern: Pattern,
   maxRepeatCount: number,
@@ -78,7 +78,7 @@ export function diveToSolution(
       instanceCount <= residualInstanceCount ||
       search.control.shouldStop()
     ) {
-      return solution.concat(solveResidual(demand));
+      return solution.concat(solveResidual(demand, solution));
     }
     relaxation = solveRelaxation(search, demand, relaxation.patterns);
   }

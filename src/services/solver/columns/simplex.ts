@@ -9,10 +9,10 @@ export interface Column {
 export interface Simplex<BasisColumn extends Column> {
   basis: BasisColumn[];
   /** The value of each basis column. */
-  amounts: number[];
-  duals: number[];
+  amounts: Float64Array;
+  duals: Float64Array;
   /** The dense inverse of the basis matrix, by row. */
-  inverse: number[][];
+  inverse: Float64Array[];
 }
 
 const PIVOT_TOLERANCE = 1e-7;
@@ -25,17 +25,17 @@ export function createSimplex<BasisColumn extends Column>(
 ): Simplex<BasisColumn> {
   return {
     basis: unitColumns.slice(),
-    amounts: rightHandSide.slice(),
-    duals: unitColumns.map(column => column.cost),
+    amounts: new Float64Array(rightHandSide),
+    duals: new Float64Array(unitColumns.map(column => column.cost)),
     inverse: unitColumns.map((_, row) => {
-      const values = new Array<number>(unitColumns.length).fill(0);
+      const values = new Float64Array(unitColumns.length);
       values[row] = 1;
       return values;
     }),
   };
 }
 
-function multiplyByColumn(vector: number[], { rows, coefficients }: Column): number {
+function multiplyByColumn(vector: Float64Array, { rows, coefficients }: Column): number {
   let sum = 0;
   for (let index = 0; index < rows.length; index++)
     sum += vector[rows[index]] * coefficients[index];
@@ -46,7 +46,7 @@ export function getReducedCost(simplex: Simplex<Column>, column: Column): number
   return column.cost - multiplyByColumn(simplex.duals, column);
 }
 
-function findLeavingRow(amounts: number[], direction: number[]): number | null {
+function findLeavingRow(amounts: Float64Array, direction: number[]): number | null {
   let leavingRow: number | null = null;
   let minRatio = Infinity;
   for (let row = 0; row < direction.length; row++) {

@@ -12,6 +12,8 @@ export interface PricingRequest {
   basisPatterns: Pattern[];
 }
 
+export type SampleRequest = Omit<PricingRequest, 'minValue'>;
+
 /** Patterns that do not improve the relaxation are ignored. */
 export type PricingFunction = (request: PricingRequest) => Pattern[];
 

@@ -3,7 +3,7 @@ import {
   getOtherAxis,
   getSizeAlong,
   joinBlocks,
-  listOrientations,
+  listGrainOrientations,
 } from '../model/blocks';
 import { sumBy } from '../model/solution';
 import type { Axis, Block, Demand, Item, Pattern, Problem, Solution, Stock } from '../model/types';
@@ -27,7 +27,7 @@ interface Trial {
   costPerArea: number;
 }
 
-const MAX_STAGE_COUNT = 4;
+const MAX_STAGE_COUNT = 3;
 /** The last winning option is reused without trying the others while it fills this well. */
 const MIN_RELATIVE_FILL = 0.97;
 
@@ -38,8 +38,7 @@ function listOptions(problem: Problem, demand: Demand): Option[] {
   return [true, false].flatMap(hasGrain => {
     const stocks = problem.stocks.filter(stock => stock.hasGrain === hasGrain);
     if (stocks.length === 0) return [];
-    const unboundedStock = { ...stocks[0], width: Infinity, height: Infinity };
-    const blocks = items.flatMap(item => listOrientations(problem, item, unboundedStock));
+    const blocks = items.flatMap(item => listGrainOrientations(problem, item, hasGrain));
     return axes.flatMap(axis => {
       const candidates = createCandidateIndex(blocks, axis);
       return stocks.map(stock => ({ stock, candidates }));

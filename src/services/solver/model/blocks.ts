@@ -14,41 +14,72 @@ export function createItemBlock(item: Item, isRotated: boolean): ItemBlock {
   return { axis: null, width, height, item };
 }
 
-/** Returns the distinct orientations of `item` that the grain of `stock` allows and that fit. */
-export function listOrientations(problem: Problem, item: Item, stock: Stock): ItemBlock[] {
+/** Returns the distinct orientations that `item` may have on stock with or without grain. */
+export function listGrainOrientations(
+  problem: Problem,
+  item: Item,
+  hasGrain: boolean,
+): ItemBlock[] {
   const canRotate =
-    problem.job.kind === 'sheet' &&
-    item.width !== item.height &&
-    !(item.isGrainFixed && stock.hasGrain);
-  return (canRotate ? [false, true] : [false])
-    .map(isRotated => createItemBlock(item, isRotated))
-    .filter(block => block.width <= stock.width && block.height <= stock.height);
+    problem.job.kind === 'sheet' && item.width !== item.height && !(item.isGrainFixed && hasGrain);
+  return (canRotate ? [false, true] : [false]).map(isRotated => createItemBlock(item, isRotated));
 }
 
-/** Puts `blocks`, which must not be empty, side by side along `axis`. */
-export function joinBlocks(axis: Axis, blocks: Block[]): Block {
-  if (blocks.length === 1) return blocks[0];
+export function fitsOnStock(block: Block, stock: Stock): boolean {
+  return block.width <= stock.width && block.height <= stock.height;
+}
+
+/** Returns the distinct orientations in which `item` can be placed on `stock`. */
+export function listOrientations(problem: Problem, item: Item, stock: Stock): ItemBlock[] {
+  return listGrainOrientations(problem, item, stock.hasGrain).filter(block =>
+    fitsOnStock(block, stock),
+  );
+}
+
+function listChildrenAlong(axis: Axis, blocks: Block[]): Block[] {
   const children: Block[] = [];
-  let width = 0;
-  let height = 0;
   for (let index = 0; index < blocks.length; index++) {
     const block = blocks[index];
-    if (block.axis === axis) {
-      for (let childIndex = 0; childIndex < block.children.length; childIndex++) {
-        children.push(block.children[childIndex]);
-      }
-    } else {
-      children.push(block);
-    }
-    if (axis === 'x') {
-      width += block.width;
-      if (block.height > height) height = block.height;
-    } else {
-      height += block.height;
-      if (block.width > width) width = block.width;
-    }
+    if (block.axis === axis) children.push(...block.children);
+    else children.push(block);
   }
-  return { axis, width, height, children };
+  return children;
+}
+
+/** Like `joinBlocks`, but reorders and keeps `children`, which saves the searches an allocation. */
+export function joinBlocksInPlace(axis: Axis, children: Block[]): Block {
+  const childCount = children.length;
+  if (childCount === 1) return children[0];
+  const isRow = axis === 'x';
+  let size = 0;
+  let minCrossSize = Infinity;
+  for (let count = 0; count < childCount; count++) {
+    const child = children[count];
+    if (child.axis === axis) return joinBlocksInPlace(axis, listChildrenAlong(axis, children));
+    size += isRow ? child.width : child.height;
+    const crossSize = isRow ? child.height : child.width;
+    if (crossSize <= minCrossSize) {
+      minCrossSize = crossSize;
+      continue;
+    }
+    let index = count;
+    for (
+      ;
+      index > 0 && (isRow ? children[index - 1].height : children[index - 1].width) < crossSize;
+      index--
+    ) {
+      children[index] = children[index - 1];
+    }
+    children[index] = child;
+  }
+  return isRow
+    ? { axis, width: size, height: children[0].height, children }
+    : { axis, width: children[0].width, height: size, children };
+}
+
+/** Puts `blocks`, which must not be empty, side by side along `axis`, the longest across it first. */
+export function joinBlocks(axis: Axis, blocks: Block[]): Block {
+  return joinBlocksInPlace(axis, blocks.slice());
 }
 
 export function repeatBlock(axis: Axis, block: Block, count: number): Block {
@@ -87,7 +118,7 @@ export function filterLeaves(block: Block, shouldKeep: (leaf: ItemBlock) => bool
     if (child !== null) children.push(child);
   }
   if (!isChanged) return block;
-  return children.length === 0 ? null : joinBlocks(block.axis, children);
+  return children.length === 0 ? null : joinBlocksInPlace(block.axis, children);
 }
 
 /** Returns the nesting depth of groups, which is 0 for a single item. */

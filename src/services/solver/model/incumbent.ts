@@ -7,16 +7,21 @@ export function createIncumbent(problem: Problem): Incumbent {
   let bestScore = scoreSolution(problem, best);
   let bounds: Bounds = { stockCount: 0, cost: 0n, conditions: [] };
 
+  function keepSolution(solution: Solution, shouldWinTie: boolean): boolean {
+    if (solution === best) return false;
+    const score = scoreSolution(problem, solution);
+    const order = compareScores(score, bestScore);
+    if (order > 0 || (order === 0 && !shouldWinTie)) return false;
+    best = solution;
+    bestScore = score;
+    return true;
+  }
+
   return {
     getSolution: () => best,
     getBounds: () => bounds,
-    offerSolution(solution) {
-      const score = scoreSolution(problem, solution);
-      if (compareScores(score, bestScore) >= 0) return false;
-      best = solution;
-      bestScore = score;
-      return true;
-    },
+    offerSolution: solution => keepSolution(solution, false),
+    offerTidiedSolution: solution => keepSolution(solution, true),
     raiseBounds({ stockCount, cost, conditions }) {
       if (stockCount <= bounds.stockCount && cost <= bounds.cost) return;
       bounds = {
@@ -25,6 +30,7 @@ export function createIncumbent(problem: Problem): Incumbent {
         conditions: [...new Set([...bounds.conditions, ...conditions])],
       };
     },
+    isComplete: () => bestScore.unplacedArea === 0,
     isCostProven() {
       const cost = best.reduce(
         (sum, { stock, repeatCount }) => sum + stock.exactCost * BigInt(repeatCount),

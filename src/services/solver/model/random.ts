@@ -1,19 +1,35 @@
 /** Returns a number from 0 up to but excluding 1. */
 export type Random = () => number;
 
-const MODULUS = 2 ** 31 - 1;
-const MULTIPLIER = 48_271;
 const SEED = 20_220_914;
+const STATE_COUNT = 2 ** 32;
 
-/** The Park-Miller generator. Its products stay below 2^53, so every engine gives one sequence. */
+/** A seeded xorshift generator, which gives the same sequence on every engine. */
 export function createRandom(): Random {
   let state = SEED;
   return () => {
-    state = (state * MULTIPLIER) % MODULUS;
-    return state / MODULUS;
+    let bits = state ^ (state << 13);
+    bits ^= bits >>> 17;
+    state = bits ^ (bits << 5);
+    return (state >>> 0) / STATE_COUNT;
   };
 }
 
+/** Returns an integer from 0 up to but excluding `count`. */
+export function pickIndex(count: number, random: Random): number {
+  return Math.floor(random() * count);
+}
+
 export function pickRandom<Value>(values: Value[], random: Random): Value {
-  return values[Math.floor(random() * values.length)];
+  return values[pickIndex(values.length, random)];
+}
+
+export function shuffle<Value>(values: Value[], random: Random): Value[] {
+  const shuffled: Value[] = [];
+  values.forEach((value, count) => {
+    const index = pickIndex(count + 1, random);
+    shuffled[count] = shuffled[index];
+    shuffled[index] = value;
+  });
+  return shuffled;
 }

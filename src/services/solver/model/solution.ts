@@ -38,12 +38,23 @@ export function countInstances(demand: Demand): number {
   return sumBy(demand.quantities, quantity => quantity);
 }
 
+export function getMeanQuantity(problem: Problem): number {
+  return countInstances(getFullDemand(problem)) / problem.items.length;
+}
+
 export function getDemandArea(problem: Problem, demand: Demand): number {
   return sumBy(problem.items, item => item.area * demand.quantities[item.index]);
 }
 
 export function countNewStock(solution: Solution): number {
   return sumBy(solution, ({ stock, repeatCount }) => (stock.isOffcut ? 0 : repeatCount));
+}
+
+/** Returns the number of pieces of each stock that `solution` uses, by stock index. */
+export function getMix(problem: Problem, solution: Solution): number[] {
+  const mix = problem.stocks.map(() => 0);
+  solution.forEach(({ stock, repeatCount }) => (mix[stock.index] += repeatCount));
+  return mix;
 }
 
 export function getCost(solution: Solution): number {

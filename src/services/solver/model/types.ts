@@ -118,8 +118,12 @@ export interface Incumbent {
   getBounds(): Bounds;
   /** Keeps `solution` and returns true if it ranks above the current one. */
   offerSolution(solution: Solution): boolean;
+  /** Keeps `solution` unless it ranks below the current one. */
+  offerTidiedSolution(solution: Solution): void;
   /** Keeps whichever of `bounds.stockCount` and `bounds.cost` is higher than the current one. */
   raiseBounds(bounds: Bounds): void;
+  /** True when all items are placed. */
+  isComplete(): boolean;
   /** True when all items are placed at the cost of the lower bound. */
   isCostProven(): boolean;
 }

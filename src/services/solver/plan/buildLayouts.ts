@@ -2,10 +2,11 @@ import type { JobPart, Layout, Placement, Plan, Rectangle } from '../../../types
 import { countItems, listLeaves } from '../model/blocks';
 import { toUnits } from '../model/lengthUnits';
 import { sumBy } from '../model/solution';
-import type { Problem, RepeatedPattern, Solution, Stock } from '../model/types';
+import type { Axis, Problem, RepeatedPattern, Solution, Stock } from '../model/types';
 import { arrangeSolution } from './arrangeBlocks';
 import { createPartStacks, findRepeatCount, takePart, type PartStacks } from './assignParts';
 import { cutPattern } from './cutPattern';
+import { createEffortMeasure } from './sawingEffort';
 
 function createPlacement(part: JobPart, stock: Stock, rectangle: Rectangle): Placement {
   const { x, y, width, height } = rectangle;
@@ -19,10 +20,11 @@ function createPlacement(part: JobPart, stock: Stock, rectangle: Rectangle): Pla
 function buildPatternLayouts(
   problem: Problem,
   pattern: RepeatedPattern,
+  firstAxis: Axis,
   stacks: PartStacks,
 ): Layout[] {
   const { stock, root } = pattern;
-  const { cuts, remainders, placedLeaves } = cutPattern(problem, pattern);
+  const { cuts, remainders, placedLeaves } = cutPattern(problem, pattern, firstAxis);
   const layouts: Layout[] = [];
   const counts = countItems(root);
   for (let copyCount = pattern.repeatCount; copyCount > 0;) {
@@ -58,9 +60,10 @@ export function buildLayouts(
   problem: Problem,
   solution: Solution,
 ): Pick<Plan, 'layouts' | 'unplacedParts'> {
+  const measureEffort = createEffortMeasure(problem);
   const stacks = createPartStacks(problem);
   const layouts = sortPatterns(arrangeSolution(solution)).flatMap(pattern =>
-    buildPatternLayouts(problem, pattern, stacks),
+    buildPatternLayouts(problem, pattern, measureEffort(pattern).firstAxis, stacks),
   );
   const partsWithoutStock = stacks.flat().map(({ part, quantity }) => ({
     partId: part.id,

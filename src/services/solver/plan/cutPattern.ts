@@ -3,7 +3,6 @@ import { getOtherAxis, getSizeAlong } from '../model/blocks';
 import { toMillimetres, toUnits } from '../model/lengthUnits';
 import type { Axis, Block, ItemBlock, Pattern, Problem, Stock } from '../model/types';
 import { getTrimUnits, getUsableArea } from '../model/usableArea';
-import { chooseFirstAxis } from './sawingEffort';
 
 /** A numbered piece of stock, in model lengths from the corner of the usable area. */
 interface Piece extends Rectangle {
@@ -28,7 +27,7 @@ function listTrimCuts({ job }: Problem, { source }: Stock): TrimCut[] {
 }
 
 /** Converts a pattern to millimetres and numbered cuts: all strips first, then strip by strip. */
-export function cutPattern(problem: Problem, pattern: Pattern): CutPattern {
+export function cutPattern(problem: Problem, pattern: Pattern, firstAxis: Axis): CutPattern {
   const { job, lengthScale } = problem;
   const { stock, root } = pattern;
   const usableArea = getUsableArea(job, stock.source);
@@ -98,6 +97,6 @@ export function cutPattern(problem: Problem, pattern: Pattern): CutPattern {
   }
 
   const usablePiece = { x: 0, y: 0, width: stock.width, height: stock.height, pieceNumber: 0 };
-  cutBlock(usablePiece, root, chooseFirstAxis(problem, pattern));
+  cutBlock(usablePiece, root, firstAxis);
   return result;
 }

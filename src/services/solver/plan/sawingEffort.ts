@@ -1,13 +1,106 @@
-import { getDepth, getFirstAxis } from '../model/blocks';
-import type { Axis, Pattern, Problem } from '../model/types';
+import { getFirstAxis, getOtherAxis, getSizeAlong } from '../model/blocks';
+import { toUnits } from '../model/lengthUnits';
+import type { Axis, Block, Pattern, Problem } from '../model/types';
 
-/** Returns the axis to cut first. Where it is not the root's, the root comes off as one strip. */
-export function chooseFirstAxis(problem: Problem, pattern: Pattern): Axis {
-  const { stock, root } = pattern;
-  if (problem.firstAxis !== null) return getFirstAxis(problem, pattern);
-  const rightArea = (stock.width - root.width) * stock.height;
-  const bottomArea = (stock.height - root.height) * stock.width;
-  const axis = rightArea > bottomArea ? 'x' : 'y';
-  if (root.axis === null || getDepth(root) < problem.maxStageCount) return axis;
-  return root.axis;
+export interface SawingEffort {
+  /** The work of sawing a pattern, less the worth of its remainders. */
+  effort: number;
+  /** The axis of the first stage that gives the least effort. */
+  firstAxis: Axis;
+}
+
+export type EffortMeasure = (pattern: Pattern) => SawingEffort;
+
+/** Effort is counted in cuts. These are the equivalents of everything else that a sawyer minds. */
+const SETTING_EFFORT = 1;
+const DISTINCT_ITEM_EFFORT = 1.5;
+const LATE_GROUP_EFFORT = 1;
+const LATE_STAGE_EFFORT = 2;
+const EASY_STAGE_COUNT = 2;
+/** The worth of a remainder as large as the largest stock. It grows faster than the area. */
+const WHOLE_REMAINDER_WORTH = 60;
+/** The worth of an empty piece of stock, which draws the free area to the last piece. */
+const EMPTY_STOCK_WORTH = 20;
+/** A remainder that is narrower than this is worth proportionally less. */
+const USEFUL_WIDTH_MM = 200;
+
+function hasEarlierSetting(children: Block[], index: number, isRow: boolean): boolean {
+  const { width, height } = children[index];
+  for (let earlier = index - 1; earlier >= 0; earlier--) {
+    if (isRow ? children[earlier].width === width : children[earlier].height === height)
+      return true;
+  }
+  return false;
+}
+
+export function createEffortMeasure(problem: Problem): EffortMeasure {
+  const maxStockArea = Math.max(...problem.stocks.map(stock => stock.area));
+  const usefulWidth =
+    problem.job.kind === 'sheet' ? toUnits(USEFUL_WIDTH_MM) / problem.lengthScale : 1;
+  /** The last call of the measure that met each item. */
+  const lastVisits = problem.items.map(() => 0);
+  let visitNumber = 0;
+  let stageCount = 0;
+  let itemArea = 0;
+
+  function getRemainderWorth(width: number, height: number): number {
+    const share = (width * height) / maxStockArea;
+    const usefulness = Math.min(width, height, usefulWidth) / usefulWidth;
+    return WHOLE_REMAINDER_WORTH * share * Math.sqrt(share) * usefulness;
+  }
+
+  /** Rates cutting `children` off a piece whose size is `size` along `axis` and `crossSize` across. */
+  function measureGroup(
+    children: Block[],
+    axis: Axis,
+    size: number,
+    crossSize: number,
+    stageNumber: number,
+  ): number {
+    const isRow = axis === 'x';
+    if (stageNumber > stageCount) stageCount = stageNumber;
+    let effort = stageNumber > EASY_STAGE_COUNT ? LATE_GROUP_EFFORT : 0;
+    let restSize = size;
+    for (let index = 0; index < children.length; index++) {
+      const child = children[index];
+      const childSize = isRow ? child.width : child.height;
+      restSize -= childSize;
+      if (restSize > 0) effort++;
+      if (!hasEarlierSetting(children, index, isRow)) effort += SETTING_EFFORT;
+      if (child.axis !== null) {
+        effort += measureGroup(child.children, child.axis, crossSize, childSize, stageNumber + 1);
+        continue;
+      }
+      itemArea += child.item.area;
+      const wasteSize = crossSize - (isRow ? child.height : child.width);
+      if (wasteSize > 0) effort += 1 - getRemainderWorth(childSize, wasteSize);
+      if (lastVisits[child.item.index] !== visitNumber) effort += DISTINCT_ITEM_EFFORT;
+      lastVisits[child.item.index] = visitNumber;
+    }
+    return effort - getRemainderWorth(restSize, crossSize);
+  }
+
+  function measureFirstAxis({ stock, root }: Pattern, firstAxis: Axis): SawingEffort {
+    visitNumber++;
+    itemArea = 0;
+    stageCount = EASY_STAGE_COUNT;
+    const children = root.axis === firstAxis ? root.children : [root];
+    const crossSize = getSizeAlong(stock, getOtherAxis(firstAxis));
+    const effort = measureGroup(children, firstAxis, getSizeAlong(stock, firstAxis), crossSize, 1);
+    const stageEffort = LATE_STAGE_EFFORT * (stageCount - EASY_STAGE_COUNT);
+    const freeShare = (stock.area - itemArea) / maxStockArea;
+    return { firstAxis, effort: effort + stageEffort - EMPTY_STOCK_WORTH * freeShare * freeShare };
+  }
+
+  return pattern => {
+    const direct = measureFirstAxis(pattern, getFirstAxis(problem, pattern));
+    const otherAxis = getOtherAxis(direct.firstAxis);
+    const hasRoom = getSizeAlong(pattern.root, otherAxis) < getSizeAlong(pattern.stock, otherAxis);
+    if (problem.firstAxis !== null || !hasRoom) return direct;
+    // The whole root can come off as one strip, for one more stage.
+    const indirect = measureFirstAxis(pattern, otherAxis);
+    return stageCount <= problem.maxStageCount && indirect.effort < direct.effort
+      ? indirect
+      : direct;
+  };
 }
