@@ -89,6 +89,7 @@ function summarizePlan(job: Job, plan: Plan, isFinished: boolean): JobProgress {
     if (offcutIds.has(stockItemId)) offcutStockCount += repeatCount;
     else newStockCount += repeatCount;
   }
-  const previewLayout = plan.layouts[0] ?? null;
+  const previewLayout =
+    plan.layouts.find(layout => !offcutIds.has(layout.stockItemId)) ?? plan.layouts[0] ?? null;
   return { isFinished, newStockCount, offcutStockCount, proof: plan.proof, previewLayout };
 }

@@ -1,3 +1,4 @@
+import { countNewStock } from '../model/solution';
 import type { Incumbent, Problem, SearchControl } from '../model/types';
 import { findCheapestMix, listStockOptions } from './cheapestMix';
 import { deriveBounds, listQuickConstraints } from './computeBounds';
@@ -36,13 +37,24 @@ export function tightenBounds(
     patterns: incumbent.getSolution(),
   };
 
-  const options = listStockOptions(problem, stock => stock.cost);
   let constraints = listQuickConstraints(problem);
-  for (let round = 0; round < MAX_MIX_COUNT && !incumbent.isCostProven(); round++) {
-    const { stockCounts } = findCheapestMix(constraints, options);
-    const constraint = stockCounts && refuteMix(refuter, stockCounts);
-    if (constraint === null) return;
+  function refute(mix: number[] | null): boolean {
+    const constraint = mix && refuteMix(refuter, mix);
+    if (constraint === null) return false;
     constraints = [constraint, ...constraints];
     incumbent.raiseBounds(deriveBounds(problem, constraints));
+    return true;
   }
+
+  refute(findShortcutMix(problem, incumbent));
+  const options = listStockOptions(problem, stock => stock.cost);
+  for (let round = 0; round < MAX_MIX_COUNT && !incumbent.isCostProven(); round++) {
+    if (!refute(findCheapestMix(constraints, options).stockCounts)) return;
+  }
+}
+
+/** With one stock size, refuting one sheet fewer than the incumbent saves the rounds in between. */
+function findShortcutMix(problem: Problem, incumbent: Incumbent): number[] | null {
+  const count = countNewStock(incumbent.getSolution()) - 1;
+  return problem.stocks.length === 1 && count > incumbent.getBounds().stockCount ? [count] : null;
 }

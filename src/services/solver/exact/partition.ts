@@ -1,6 +1,5 @@
 import { compareScores, type Score } from '../model/solution';
 import type { Pattern, SearchControl, Solution, Stock } from '../model/types';
-import type { PatternFinder } from './patternFinder';
 import type { Subsets } from './subsets';
 
 /** Patterns that place one subset, as a linked list with its totals. */
@@ -12,7 +11,8 @@ interface Partition extends Score {
 export interface StockPatterns {
   /** Its costs are the ones to minimise. */
   stock: Stock;
-  findPattern: PatternFinder;
+  /** By mask. */
+  patterns: (Pattern | null)[];
 }
 
 /**
@@ -35,8 +35,7 @@ export function findBestPartition(
     rest: null,
   };
 
-  for (const { stock, findPattern } of stockPatterns) {
-    const patterns = areas.map((_, mask) => (mask === 0 ? null : findPattern(mask)));
+  for (const { stock, patterns } of stockPatterns) {
     // In ascending order a subset builds on others of the same round, so one round has no limit.
     const isUnlimited = stock.count >= instances.length;
     const masks = areas.map((_, mask) => mask).slice(1);

@@ -2,9 +2,9 @@ import type { ProofCondition } from '../../../types';
 import { toCostBound } from '../bounds/capacityConstraint';
 import { isPatternAllowed } from '../model/blocks';
 import { countNewStock, getCost, scoreSolution } from '../model/solution';
-import type { Incumbent, Problem, SearchControl, Solution } from '../model/types';
+import type { Incumbent, Pattern, Problem, SearchControl, Solution, Stock } from '../model/types';
 import { findBestPartition } from './partition';
-import { createPatternFinder } from './patternFinder';
+import { findSubsetPatterns } from './subsetPatterns';
 import { createSubsets } from './subsets';
 
 /**
@@ -52,19 +52,24 @@ function findOptima(
   control: SearchControl,
 ): { cheapest: Solution; fewest: Solution } {
   const subsets = createSubsets(problem);
-  const stockPatterns = problem.stocks.map(stock => ({
-    stock,
-    findPattern: createPatternFinder(problem, stock, subsets, control),
-  }));
-  const cheapest = findBestPartition(subsets, stockPatterns, control);
+  const patternsByStock: (Pattern | null)[][] = [];
+  function getPatterns(stock: Stock): (Pattern | null)[] {
+    return (patternsByStock[stock.index] ??= findSubsetPatterns(problem, stock, subsets, control));
+  }
+
+  const score = scoreSolution(problem, incumbent.getSolution());
+  const affordableStock = problem.stocks
+    .filter(stock => score.unplacedArea > 0 || stock.cost <= score.cost)
+    .map(stock => ({ stock, patterns: getPatterns(stock) }));
+  const cheapest = findBestPartition(subsets, affordableStock, control);
   if (countNewStock(cheapest) <= incumbent.getBounds().stockCount || hasOneCost(problem)) {
     return { cheapest, fewest: cheapest };
   }
-  const unitCostPatterns = stockPatterns.map(({ stock, findPattern }) => ({
+  const unitCostStock = problem.stocks.map(stock => ({
     stock: { ...stock, cost: stock.isOffcut ? 0 : 1, tieBreakCost: 0 },
-    findPattern,
+    patterns: getPatterns(stock),
   }));
-  return { cheapest, fewest: findBestPartition(subsets, unitCostPatterns, control) };
+  return { cheapest, fewest: findBestPartition(subsets, unitCostStock, control) };
 }
 
 /** When all new stock has the same positive cost, the cheapest solution also has the least count. */

@@ -1,4 +1,4 @@
-import type { Item, Problem } from '../model/types';
+import type { Item, Problem, Stock } from '../model/types';
 
 /** The subsets of the instances of a problem. A subset is a bit mask over `instances`. */
 export interface Subsets {
@@ -14,6 +14,9 @@ export interface Subsets {
    */
   listSplits(mask: number): number[];
 }
+
+/** Areas are inexact above 2^53. */
+const AREA_MARGIN = 1 + 1e-9;
 
 export function createSubsets(problem: Problem): Subsets {
   const instances = problem.items.flatMap(item => new Array<Item>(item.quantity).fill(item));
@@ -31,7 +34,13 @@ export function createSubsets(problem: Problem): Subsets {
     }
   });
 
+  const splitsByMask = new Array<number[] | null>(areas.length).fill(null);
+
   function listSplits(mask: number): number[] {
+    return (splitsByMask[mask] ??= computeSplits(mask));
+  }
+
+  function computeSplits(mask: number): number[] {
     const splitsByImbalance = instances.map((): number[] => []);
     for (let first = (mask - 1) & mask; first > 0; first = (first - 1) & mask) {
       const second = mask ^ first;
@@ -47,4 +56,8 @@ export function createSubsets(problem: Problem): Subsets {
 /** Returns the one instance of `mask`, or null if it has several. */
 export function getSoleInstance({ instances }: Subsets, mask: number): Item | null {
   return (mask & (mask - 1)) === 0 ? instances[31 - Math.clz32(mask)] : null;
+}
+
+export function exceedsArea({ areas }: Subsets, mask: number, stock: Stock): boolean {
+  return areas[mask] > stock.area * AREA_MARGIN;
 }

@@ -2,7 +2,7 @@ import { toCostBound, type CapacityConstraint } from '../bounds/capacityConstrai
 import { findCheapestMix, listStockOptions, type StockOption } from '../bounds/cheapestMix';
 import { refuteMix, type MixRefuter } from '../bounds/refuteMix';
 import { scoreSolution, sumBy } from '../model/solution';
-import type { Incumbent, Problem, Solution } from '../model/types';
+import type { Incumbent, Problem } from '../model/types';
 import type { PackingOutcome } from './packLengths';
 
 export interface MixSearch {
@@ -23,13 +23,6 @@ export function listTieBreakingOptions(problem: Problem): StockOption[] {
   const tieBreakOptions = listStockOptions(problem, stock => stock.tieBreakCost);
   const maxSum = sumBy(tieBreakOptions, option => option.cost * option.maxCount);
   return listStockOptions(problem, stock => stock.cost + stock.tieBreakCost / (2 * maxSum + 1));
-}
-
-/** By stock index. */
-export function countUsedStock(problem: Problem, solution: Solution): number[] {
-  return problem.stocks.map(({ index }) =>
-    sumBy(solution, ({ stock, repeatCount }) => (stock.index === index ? repeatCount : 0)),
-  );
 }
 
 /**

@@ -6,11 +6,11 @@ import { diveToSolution } from '../columns/dive';
 import { solveRelaxation } from '../columns/relaxation';
 import type { ColumnSearch } from '../columns/types';
 import { constructSolution } from '../construct/constructSolution';
-import { countInstances, getFullDemand } from '../model/solution';
+import { countInstances, getFullDemand, getMix } from '../model/solution';
 import type { Incumbent, Pattern, Problem, SearchControl } from '../model/types';
 import { diveWithinMix } from './diveWithinMix';
 import { solveLinearKnapsack } from './knapsack';
-import { countUsedStock, listTieBreakingOptions, searchMixes } from './mixSearch';
+import { listTieBreakingOptions, searchMixes } from './mixSearch';
 import { searchSmallProblem } from './smallProblem';
 
 const MAX_EXACT_INSTANCE_COUNT = 20;
@@ -93,7 +93,7 @@ function createRefuter(problem: Problem, control: SearchControl, patterns: Patte
 }
 
 function listNearbyOptions(problem: Problem, incumbent: Incumbent): StockOption[] {
-  const usedCounts = countUsedStock(problem, incumbent.getSolution());
+  const usedCounts = getMix(problem, incumbent.getSolution());
   return listTieBreakingOptions(problem).map(({ cost, maxCount }, index) => ({
     cost,
     minCount: Math.max(0, usedCounts[index] - MAX_COUNT_DEVIATION),

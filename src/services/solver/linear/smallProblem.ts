@@ -6,9 +6,10 @@ import {
   getFullDemand,
   scoreSolution,
   sumBy,
+  getMix,
 } from '../model/solution';
 import type { Incumbent, Problem, SearchControl } from '../model/types';
-import { countUsedStock, listTieBreakingOptions, searchMixes } from './mixSearch';
+import { listTieBreakingOptions, searchMixes } from './mixSearch';
 import { packLengths, type PackingOutcome } from './packLengths';
 
 const MAX_MIX_COUNT = 500;
@@ -65,7 +66,7 @@ function proveStockCount(problem: Problem, incumbent: Incumbent, control: Search
 
 /** Bisects on the item length that the offcuts take, keeping the new stock of the incumbent. */
 function maximizeOffcutUse(problem: Problem, incumbent: Incumbent, control: SearchControl): void {
-  const usedCounts = countUsedStock(problem, incumbent.getSolution());
+  const usedCounts = getMix(problem, incumbent.getSolution());
   const stockCounts = problem.stocks.map(stock =>
     stock.isOffcut ? stock.count : usedCounts[stock.index],
   );
