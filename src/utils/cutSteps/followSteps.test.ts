@@ -132,3 +132,13 @@ it('trims first, then makes the full-length cuts, then finishes one strip after 
     expect(phases).toEqual([...phases].sort());
   });
 });
+
+it('keeps the full-length cuts of one size next to each other', () => {
+  assertForEveryLayout((_, layout) => {
+    const newSettings = buildCutSteps(layout)
+      .filter(step => step.kind !== 'trim' && step.source.stripLetter === null)
+      .filter(step => !step.isSameSetting)
+      .map(step => step.sizeMm);
+    expect(newSettings).toEqual([...new Set(newSettings)]);
+  });
+});

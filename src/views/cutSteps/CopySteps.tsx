@@ -4,6 +4,7 @@ import { selectCutProgress } from '../../store/cutProgressSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { LayoutCopy } from '../../types';
 import { buildCutSteps, describeCutStep, findNextOpenCopy } from '../../utils/cutSteps';
+import { useMeasuredSize } from '../drawing/useMeasuredSize';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { useSpoiledPieceMenu } from '../layout/useSpoiledPieceMenu';
 import { useRecut } from '../results/useRecut';
@@ -14,9 +15,11 @@ import { FinishedCard } from './FinishedCard';
 import { StepList } from './StepList';
 import { useCutProgress } from './useCutProgress';
 
-/** The height of a window that the header, the card's text and the bottom bar take up. */
-const RESERVED_HEIGHT = 320;
-const MIN_DRAWING_HEIGHT = 72;
+/** The card without its drawing. */
+const CARD_TEXT_HEIGHT = 180;
+const MIN_LIST_HEIGHT = 80;
+const MIN_DRAWING_HEIGHT = 64;
+const GAP = 12;
 
 interface CopyStepsProps extends OpenLayout {
   copyIndex: number;
@@ -36,16 +39,13 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
   );
   const { getSpoiledPlacementIndexes } = useRecut(projectId);
   const window = useWindowDimensions();
+  const [body, measureBody] = useMeasuredSize();
 
   const step = progress.currentStepNumber === null ? null : steps[progress.currentStepNumber - 1];
   const nextCopy = step ? null : findNextOpenCopy(report.layouts, reportLayout.id, planProgress);
   const spoiledPlacementIndexes = getSpoiledPlacementIndexes(copy);
   const isSideBySide = window.width > window.height;
-  const drawingShare = isSideBySide ? 1 : 0.45;
-  const maxDrawingHeight = Math.max(
-    (window.height - RESERVED_HEIGHT) * drawingShare,
-    MIN_DRAWING_HEIGHT,
-  );
+  const maxDrawingHeight = getMaxDrawingHeight((body ?? window).height, isSideBySide);
   const cardProps = { ...openLayout, maxDrawingHeight, spoiledPlacementIndexes };
 
   const announcement =
@@ -56,7 +56,7 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
 
   return (
     <>
-      <View style={[styles.body, isSideBySide ? styles.row : COLUMN_STYLE]}>
+      <View onLayout={measureBody} style={[styles.body, isSideBySide ? styles.row : COLUMN_STYLE]}>
         <ScrollView
           alwaysBounceVertical={false}
           style={isSideBySide ? styles.sideCard : styles.topCard}
@@ -68,7 +68,9 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
           )}
         </ScrollView>
         <View style={styles.list}>
+          {/* Remounted when the window turns, so that it opens at the current step again. */}
           <StepList
+            key={window.width}
             {...openLayout}
             progress={progress}
             spoiledPlacementIndexes={spoiledPlacementIndexes}
@@ -88,11 +90,17 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
   );
 }
 
+/** Above the list, the drawing takes half of the height that the card's text leaves. */
+function getMaxDrawingHeight(bodyHeight: number, isSideBySide: boolean): number {
+  const freeHeight = bodyHeight - CARD_TEXT_HEIGHT - GAP;
+  return Math.max(isSideBySide ? freeHeight : freeHeight / 2, MIN_DRAWING_HEIGHT);
+}
+
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN },
+  body: { flex: 1, gap: GAP, paddingHorizontal: SCREEN_MARGIN },
   row: { flexDirection: 'row' },
   // With large text the card scrolls, so that the list keeps a row or two.
   topCard: { flexGrow: 0, flexShrink: 1 },
   sideCard: { flex: 1.2 },
-  list: { flex: 1, minHeight: 88 },
+  list: { flex: 1, minHeight: MIN_LIST_HEIGHT },
 });
