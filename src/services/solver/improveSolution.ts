@@ -21,7 +21,7 @@ const MODERATE_STAGE_COUNT = 4;
 
 /** The work without a saving that ends a search, per instance and at most. */
 const SHORT_SEARCH = { workPerInstance: 100, maxWork: 8_000 };
-const LONG_SEARCH = { workPerInstance: 1_500, maxWork: 150_000 };
+const LONG_SEARCH = { workPerInstance: 3_000, maxWork: 150_000 };
 const CHUNK_PASS_WORK = 40_000;
 
 type SearchLength = typeof SHORT_SEARCH;

@@ -99,7 +99,12 @@ export function solveJobs(jobs: Job[], options: SolveOptions): Plan[] {
         },
       };
     }
-    const { problem, incumbent } = search;
+    const { problem } = search;
+    // After a stop request the plan on screen is returned as it is, without building another.
+    const incumbent: Incumbent = {
+      ...search.incumbent,
+      offerSolution: solution => !isStopRequested() && search.incumbent.offerSolution(solution),
+    };
     if (problem.items.length > 0) {
       const packer = createPacker(problem, createControl(MATERIAL_TIME_SHARE));
       improveSolution(packer, incumbent);

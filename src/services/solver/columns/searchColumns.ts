@@ -8,11 +8,11 @@ import { createPackingPricer } from './priceByPacking';
 import { solveRelaxation } from './relaxation';
 import type { Relaxation } from './types';
 
-/** Each pass generates more columns and dives again, leaving this many instances to repack. */
-const PASSES = [
-  { relaxationWork: 70_000, residualInstanceCount: 100 },
-  { relaxationWork: 50_000, residualInstanceCount: 50 },
-];
+const FIRST_PASS_WORK = 70_000;
+const LATER_PASS_WORK = 50_000;
+const MAX_PASS_COUNT = 8;
+/** The instances that a dive leaves to ruin and recreate. Passes alternate between these. */
+const RESIDUAL_INSTANCE_COUNTS = [100, 50];
 const MAX_IDLE_PRICING_WORK = 8_000;
 const DIVE_ROUND_COUNT = 8;
 /** Any positive amount gives one sample of patterns per round. */
@@ -21,6 +21,12 @@ const RESIDUAL_WORK = 15_000;
 /** How far better pricing could still lower a relaxation that has converged, and one that has not. */
 const CONVERGED_MARGIN = 0.002;
 const UNCONVERGED_MARGIN = 0.006;
+
+function canSave(incumbent: Incumbent, minCost: number): boolean {
+  if (!incumbent.isComplete()) return true;
+  // Costs are integers, so a saving is at least 1.
+  return !incumbent.isCostProven() && minCost <= getCost(incumbent.getSolution()) - 1;
+}
 
 function relaxProblem(packer: Packer, patterns: Pattern[], maxWork: number) {
   const { problem, control } = packer;
@@ -53,26 +59,28 @@ function diveAndRepack(
 }
 
 /**
- * Improves the incumbent by column generation. Returns the cost below which further search looks
- * hopeless. Pricing is heuristic, so that is an estimate and proves nothing.
+ * Improves the incumbent in passes that each generate more columns and dive again. Returns the cost
+ * below which more search looks hopeless. Pricing is heuristic, so that estimate proves nothing.
  */
 export function searchColumns(packer: Packer, incumbent: Incumbent): number {
-  let patterns: Pattern[] = [];
+  const maxStockCost = Math.max(1, ...packer.problem.stocks.map(stock => stock.cost));
+  let previous: Relaxation | null = null;
   let minCost = 0;
-  for (const { relaxationWork, residualInstanceCount } of PASSES) {
-    const seeds = patterns.concat(incumbent.getSolution());
-    const { relaxation, estimatedMinCost } = relaxProblem(packer, seeds, relaxationWork);
-    ({ patterns } = relaxation);
-    minCost = Math.max(
-      incumbent.isComplete() ? estimatedMinCost : 0,
-      Number(incumbent.getBounds().cost),
+  for (let pass = 0; pass < MAX_PASS_COUNT && canSave(incumbent, minCost); pass++) {
+    const seeds: Pattern[] = [...(previous?.patterns ?? []), ...incumbent.getSolution()];
+    const { relaxation, estimatedMinCost } = relaxProblem(
+      packer,
+      seeds,
+      pass === 0 ? FIRST_PASS_WORK : LATER_PASS_WORK,
     );
-    // Costs are integers.
-    const canSave = () =>
-      !incumbent.isComplete() || minCost <= getCost(incumbent.getSolution()) - 1;
-    if (!canSave()) break;
+    minCost = incumbent.isComplete() ? estimatedMinCost : 0;
+    if (!canSave(incumbent, minCost)) break;
+    const residualInstanceCount = RESIDUAL_INSTANCE_COUNTS[pass % RESIDUAL_INSTANCE_COUNTS.length];
     incumbent.offerSolution(diveAndRepack(packer, relaxation, residualInstanceCount, minCost));
-    if (!canSave() || packer.control.shouldStop()) break;
+
+    const gain = (previous?.cost ?? Infinity) - relaxation.cost;
+    if (packer.control.shouldStop() || gain < maxStockCost) break;
+    previous = relaxation;
   }
   return minCost;
 }

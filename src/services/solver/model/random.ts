@@ -23,13 +23,3 @@ export function pickIndex(count: number, random: Random): number {
 export function pickRandom<Value>(values: Value[], random: Random): Value {
   return values[pickIndex(values.length, random)];
 }
-
-export function shuffle<Value>(values: Value[], random: Random): Value[] {
-  const shuffled: Value[] = [];
-  values.forEach((value, count) => {
-    const index = pickIndex(count + 1, random);
-    shuffled[count] = shuffled[index];
-    shuffled[index] = value;
-  });
-  return shuffled;
-}

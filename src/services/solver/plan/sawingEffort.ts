@@ -16,6 +16,8 @@ const SETTING_EFFORT = 1;
 const DISTINCT_ITEM_EFFORT = 1.5;
 const LATE_GROUP_EFFORT = 1;
 const LATE_STAGE_EFFORT = 2;
+/** Breaks ties in favour of ripping first. */
+const CROSSCUT_FIRST_EFFORT = 0.5;
 const EASY_STAGE_COUNT = 2;
 /** The worth of a remainder as large as the largest stock. It grows faster than the area. */
 const WHOLE_REMAINDER_WORTH = 60;
@@ -89,7 +91,14 @@ export function createEffortMeasure(problem: Problem): EffortMeasure {
     const effort = measureGroup(children, firstAxis, getSizeAlong(stock, firstAxis), crossSize, 1);
     const stageEffort = LATE_STAGE_EFFORT * (stageCount - EASY_STAGE_COUNT);
     const freeShare = (stock.area - itemArea) / maxStockArea;
-    return { firstAxis, effort: effort + stageEffort - EMPTY_STOCK_WORTH * freeShare * freeShare };
+    return {
+      firstAxis,
+      effort:
+        effort +
+        stageEffort +
+        (firstAxis === 'x' ? CROSSCUT_FIRST_EFFORT : 0) -
+        EMPTY_STOCK_WORTH * freeShare * freeShare,
+    };
   }
 
   return pattern => {

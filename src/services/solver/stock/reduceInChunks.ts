@@ -1,31 +1,35 @@
 import { listLeaves } from '../model/blocks';
-import { shuffle } from '../model/random';
-import { getMix } from '../model/solution';
+import { getMix, sumBy } from '../model/solution';
 import type { Solution } from '../model/types';
 import type { Packer } from '../packing/packer';
 import { reduceCost } from './reduceCost';
 
-const CHUNK_INSTANCE_COUNT = 300;
-const CHUNK_PATTERN_COUNT = 40;
-const MIN_CHUNK_WORK = 1500;
+const CHUNK_INSTANCE_COUNT = 1200;
+const CHUNK_PATTERN_COUNT = 120;
+const MIN_CHUNK_WORK = 10_000;
 
-/** Splits `solution` at random into small chunks of patterns with one repeat count, highest first. */
+/** Splits `solution` into small chunks of one repeat count, roughly from the emptiest patterns on. */
 function splitIntoChunks({ random }: Packer, solution: Solution): Solution[] {
+  const entries = solution
+    .map(pattern => {
+      const leaves = listLeaves(pattern.root);
+      const freeArea = pattern.stock.area - sumBy(leaves, leaf => leaf.item.area);
+      return { pattern, leafCount: leaves.length, key: freeArea * random() };
+    })
+    .sort((a, b) => b.pattern.repeatCount - a.pattern.repeatCount || b.key - a.key);
   const chunks: Solution[] = [];
   let chunk: Solution = [];
   let instanceCount = 0;
-  shuffle(solution, random)
-    .sort((a, b) => b.repeatCount - a.repeatCount)
-    .forEach(pattern => {
-      const isFull = instanceCount >= CHUNK_INSTANCE_COUNT || chunk.length >= CHUNK_PATTERN_COUNT;
-      if (isFull || pattern.repeatCount !== chunk[0]?.repeatCount) {
-        chunk = [];
-        chunks.push(chunk);
-        instanceCount = 0;
-      }
-      chunk.push(pattern);
-      instanceCount += listLeaves(pattern.root).length;
-    });
+  entries.forEach(({ pattern, leafCount }) => {
+    const isFull = instanceCount >= CHUNK_INSTANCE_COUNT || chunk.length >= CHUNK_PATTERN_COUNT;
+    if (isFull || pattern.repeatCount !== chunk[0]?.repeatCount) {
+      chunk = [];
+      chunks.push(chunk);
+      instanceCount = 0;
+    }
+    chunk.push(pattern);
+    instanceCount += leafCount;
+  });
   return chunks;
 }
 

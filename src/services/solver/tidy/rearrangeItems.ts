@@ -9,8 +9,8 @@ import type { Slot } from '../packing/slots';
 import { createEffortMeasure } from '../plan/sawingEffort';
 
 const MAX_WINDOW_SIZE = 8;
-const MAX_RUINED_BIN_COUNT = 3;
-const START_TEMPERATURE = 1;
+const MAX_RUINED_BIN_COUNT = 2;
+const START_TEMPERATURE = 2;
 const WHOLE_ITEM_PROBABILITY = 0.6;
 const BEST_FIT_PROBABILITY = 0.15;
 /** Outweighs any effort, so that the use of material never gets worse. */
@@ -36,6 +36,14 @@ function getTidySlotCost(slot: Slot, leaf: ItemBlock, bin: Bin): number {
   return cost + (isFlush ? 0 : TRIMMING_COST) + (children.includes(leaf) ? 0 : 1) + stageNumber - 2;
 }
 
+/** Like items that are inserted one after another tend to land in one strip. */
+const SORTERS: ((packer: Packer, items: Item[]) => void)[] = [
+  (_, items) => items.sort((a, b) => a.index - b.index),
+  (_, items) => items.sort((a, b) => b.height - a.height || b.width - a.width),
+  (_, items) => items.sort((a, b) => b.width - a.width || b.height - a.height),
+  (packer, items) => sortByNoisyArea(packer, items, 2 * packer.random()),
+];
+
 /** Moves some items within `bins`. Returns false if one of them no longer fits. */
 function moveItems(packer: Packer, bins: Bin[]): boolean {
   const { random } = packer;
@@ -48,7 +56,7 @@ function moveItems(packer: Packer, bins: Bin[]): boolean {
     });
   }
   const getSlotCost = random() < BEST_FIT_PROBABILITY ? getGapArea : getTidySlotCost;
-  sortByNoisyArea(packer, removed, random() < 0.5 ? 0 : 2 * random());
+  pickRandom(SORTERS, random)(packer, removed);
   return removed.every(item => insertItem(packer, bins, item, getSlotCost));
 }
 

@@ -17,8 +17,7 @@ import { rearrangeItems } from './rearrangeItems';
 
 const MERGE_WORK_PER_LAYOUT = 1500;
 const MAX_MERGE_WORK = 20_000;
-const REARRANGE_WORK_PER_INSTANCE = 400;
-const MAX_REARRANGE_WORK = 50_000;
+const MAX_REARRANGE_WORK = 55_000;
 /** The effort that is saved by cutting a layout again instead of a new one. */
 const REPEAT_SAVING = 8;
 const MERGED_STAGE_COUNT = 3;
@@ -40,11 +39,16 @@ function listSpareOffcuts(packer: Packer, solution: Solution): Bin[] {
     );
 }
 
+/** Grows quickly over the small jobs, whose every layout is studied, and then slowly. */
+function getRearrangeWork(instanceCount: number): number {
+  return Math.min(100 * instanceCount ** 2, 10_000 + 400 * instanceCount, MAX_REARRANGE_WORK);
+}
+
 /** Items move only between patterns with the same repeat count, which keeps every total. */
 function rearrangeSolution(packer: Packer, solution: Solution): Solution {
   const bins = solution.map(({ stock, root }) => loadBin(packer, stock, root));
   const instanceCount = sumBy(bins, bin => bin.instanceCount);
-  const workPerInstance = Math.min(REARRANGE_WORK_PER_INSTANCE, MAX_REARRANGE_WORK / instanceCount);
+  const workPerInstance = getRearrangeWork(instanceCount) / instanceCount;
   return [...new Set(solution.map(pattern => pattern.repeatCount))].flatMap(repeatCount => {
     const group = bins.filter((_, index) => solution[index].repeatCount === repeatCount);
     const maxWork = workPerInstance * sumBy(group, bin => bin.instanceCount);
