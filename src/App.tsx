@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { Navigator } from './navigation/Navigator';
 import type { Services } from './services/types';
-import { flushChanges } from './store/autosave';
+import { flushChanges } from './store/persistence/autosave';
 import { createStore } from './store/createStore';
 import { OverlayProvider, ToastHost } from './views/components';
 import { ServicesContext } from './views/ServicesContext';

@@ -1,10 +1,10 @@
-import { selectBandTypes } from '../../src/store/bandTypesSlice';
-import { selectMaterials } from '../../src/store/materialsSlice';
-import { createBandType, createMaterial } from '../../src/store/materialThunks';
-import { addOffcut } from '../../src/store/offcutThunks';
-import { addParts } from '../../src/store/partThunks';
-import { createProject } from '../../src/store/projectThunks';
-import { addStockItem } from '../../src/store/stockThunks';
+import { selectBandTypes } from '../../src/store/materials/bandTypesSlice';
+import { selectMaterials } from '../../src/store/materials/materialsSlice';
+import { createBandType, createMaterial } from '../../src/store/materials/materialThunks';
+import { addOffcut } from '../../src/store/offcuts/offcutThunks';
+import { addParts } from '../../src/store/parts/partThunks';
+import { createProject } from '../../src/store/projects/projectThunks';
+import { addStockItem } from '../../src/store/stock/stockThunks';
 import type { AppThunk } from '../../src/store/types';
 import type { PartValues, Project } from '../../src/types';
 import {

@@ -1,4 +1,4 @@
-import type { ProjectChanges } from '../../src/store/projectThunks';
+import type { ProjectChanges } from '../../src/store/projects/projectThunks';
 import type { BandEdge, BandType, PartGrain } from '../../src/types';
 import type { MaterialValues } from '../../src/utils/catalog';
 

@@ -1,5 +1,5 @@
-import { listenForUnsavedChanges } from './autosave';
-import { listenForStaleOverviews } from './overviewThunks';
+import { listenForUnsavedChanges } from './persistence/autosave';
+import { listenForStaleOverviews } from './projects/overviewThunks';
 import type { AppStartListening } from './types';
 
 export function registerListeners(startListening: AppStartListening): void {

@@ -1,20 +1,20 @@
 import { combineSlices } from '@reduxjs/toolkit';
-import { autosaveSlice } from './autosaveSlice';
-import { bandTypesSlice } from './bandTypesSlice';
-import { cutProgressSlice } from './cutProgressSlice';
-import { exportSlice } from './exportSlice';
-import { materialsSlice } from './materialsSlice';
-import { offcutsSlice } from './offcutsSlice';
-import { optimizationSlice } from './optimizationSlice';
-import { overviewsSlice } from './overviewsSlice';
-import { partsSlice } from './partsSlice';
-import { projectLoadsSlice } from './projectLoadsSlice';
-import { projectsSlice } from './projectsSlice';
-import { resultsSlice } from './resultsSlice';
-import { settingsSlice } from './settingsSlice';
-import { startupSlice } from './startupSlice';
-import { stockSlice } from './stockSlice';
-import { suggestionsSlice } from './suggestionsSlice';
+import { autosaveSlice } from './persistence/autosaveSlice';
+import { bandTypesSlice } from './materials/bandTypesSlice';
+import { cutProgressSlice } from './results/cutProgressSlice';
+import { exportSlice } from './export/exportSlice';
+import { materialsSlice } from './materials/materialsSlice';
+import { offcutsSlice } from './offcuts/offcutsSlice';
+import { optimizationSlice } from './optimization/optimizationSlice';
+import { overviewsSlice } from './projects/overviewsSlice';
+import { partsSlice } from './parts/partsSlice';
+import { projectLoadsSlice } from './projects/projectLoadsSlice';
+import { projectsSlice } from './projects/projectsSlice';
+import { resultsSlice } from './results/resultsSlice';
+import { settingsSlice } from './settings/settingsSlice';
+import { startupSlice } from './persistence/startupSlice';
+import { stockSlice } from './stock/stockSlice';
+import { suggestionsSlice } from './suggestions/suggestionsSlice';
 
 export const rootReducer = combineSlices(
   autosaveSlice,

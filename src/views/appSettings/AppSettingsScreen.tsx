@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectDisplayFormat } from '../../store/projectSelectors';
-import { selectSettings, updateSettings } from '../../store/settingsSlice';
+import { selectDisplayFormat } from '../../store/projects/projectSelectors';
+import { selectSettings, updateSettings } from '../../store/settings/settingsSlice';
 import type { AppSettings, MinimumOffcutSize } from '../../types';
 import { parseDimension } from '../../utils/validation';
 import { useBackupActions } from '../backup/useBackupActions';

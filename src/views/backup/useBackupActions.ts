@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { createBackup, restoreBackup } from '../../store/backupThunks';
+import { createBackup, restoreBackup } from '../../store/backup/backupThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { useOverlay } from '../components';
 import { useShareFile } from '../export/useShareFile';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { selectCutProgress } from '../../store/cutProgressSlice';
+import { selectCutProgress } from '../../store/results/cutProgressSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { LayoutCopy } from '../../types';
 import { buildCutSteps, describeCutStep, findNextOpenCopy } from '../../utils/cutSteps';

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { createOptimizedStore } from '../../../tests/support/builders/projectStore';
-import { deleteProject } from '../../store/projectThunks';
+import { deleteProject } from '../../store/projects/projectThunks';
 import { getLayoutId } from '../../utils/report';
 import { OverlayProvider } from '../components';
 import { ServicesContext } from '../ServicesContext';

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { selectCutProgress } from '../../store/cutProgressSlice';
+import { selectCutProgress } from '../../store/results/cutProgressSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { LayoutCopy } from '../../types';
 import { countCheckedSteps, findOpenCopyIndex } from '../../utils/cutSteps';

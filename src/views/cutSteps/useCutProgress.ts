@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { selectCheckedStepNumbers, setStepChecked } from '../../store/cutProgressSlice';
+import { selectCheckedStepNumbers, setStepChecked } from '../../store/results/cutProgressSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { LayoutCopy } from '../../types';
 import { findOpenStepNumber } from '../../utils/cutSteps';

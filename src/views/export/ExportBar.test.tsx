@@ -3,7 +3,7 @@ import { Provider } from 'react-redux';
 import { createTestServices } from '../../../tests/support';
 import { createCabinet, startStore } from '../../../tests/support/store';
 import type { Services } from '../../services/types';
-import { optimizeProject } from '../../store/optimizationThunks';
+import { optimizeProject } from '../../store/optimization/optimizationThunks';
 import { OverlayProvider, ToastHost } from '../components';
 import { ExportBar } from './ExportBar';
 

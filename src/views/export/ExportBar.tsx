@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { endExport, selectActiveExport } from '../../store/exportSlice';
+import { endExport, selectActiveExport } from '../../store/export/exportSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { BottomBar, Button } from '../components';
 import { ExportProgress } from './ExportProgress';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { endExport, type ActiveExport } from '../../store/exportSlice';
+import { endExport, type ActiveExport } from '../../store/export/exportSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { formatPercent } from '../../utils/report';
 import { Button, ProgressBar, Text } from '../components';

@@ -7,7 +7,7 @@ import {
 } from '../../services/export/labels/labelSheets';
 import { getPaperName } from '../../services/export/paperSizes';
 import { useAppSelector } from '../../store/hooks';
-import { selectLocale } from '../../store/settingsSlice';
+import { selectLocale } from '../../store/settings/settingsSlice';
 import { formatCount } from '../../utils/text';
 import { BottomSheet, Icon, ListRow, SegmentedControl } from '../components';
 import { LabelSheetPreview } from './LabelSheetPreview';

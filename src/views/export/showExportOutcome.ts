@@ -1,4 +1,4 @@
-import type { ExportOutcome } from '../../store/exportThunks';
+import type { ExportOutcome } from '../../store/export/exportThunks';
 import { showToast } from '../components';
 
 /** Shows a toast unless the user shared the file or chose not to. */

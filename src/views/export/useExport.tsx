@@ -1,9 +1,9 @@
 import type { ExportRequest } from '../../services/export/createExportFile';
 import { countLabels, findExportProblem } from '../../services/export/exportLimits';
 import type { LabelSheet } from '../../services/export/labels/labelSheets';
-import { exportPlan } from '../../store/exportThunks';
+import { exportPlan } from '../../store/export/exportThunks';
 import { useAppStore } from '../../store/hooks';
-import { selectReport } from '../../store/reportSelectors';
+import { selectReport } from '../../store/results/reportSelectors';
 import { useOverlay } from '../components';
 import { LabelSheetPicker } from './LabelSheetPicker';
 import { showExportOutcome } from './showExportOutcome';

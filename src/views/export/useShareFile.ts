@@ -1,6 +1,6 @@
 import { useCallback, useRef } from 'react';
 import type { SharedFile } from '../../services/types';
-import { shareFile } from '../../store/exportThunks';
+import { shareFile } from '../../store/export/exportThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { showExportOutcome } from './showExportOutcome';
 

@@ -2,9 +2,9 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useMemo, useRef, useState } from 'react';
 import { readTable, type Delimiter, type ImportTarget, type Table } from '../../services/import';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
-import { selectImportTarget } from '../../store/importSelectors';
-import { importParts, undoImport } from '../../store/importThunks';
-import { selectDisplayFormat } from '../../store/projectSelectors';
+import { selectImportTarget } from '../../store/import/importSelectors';
+import { importParts, undoImport } from '../../store/import/importThunks';
+import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import { getDefaultUnit } from '../../utils/length';
 import { formatCount } from '../../utils/text';
 import {

@@ -1,6 +1,6 @@
 import type { MaterialGroup } from '../../services/import';
 import { useAppSelector } from '../../store/hooks';
-import { selectMaterials } from '../../store/materialsSlice';
+import { selectMaterials } from '../../store/materials/materialsSlice';
 import type { LengthFormat } from '../../types';
 import { formatMaterialName } from '../../utils/length';
 import { formatCount } from '../../utils/text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectDisplayFormat } from '../../store/projectSelectors';
-import { selectReport } from '../../store/reportSelectors';
+import { selectDisplayFormat } from '../../store/projects/projectSelectors';
+import { selectReport } from '../../store/results/reportSelectors';
 import type { DisplayFormat } from '../../types';
 import type { Report, ReportLayout } from '../../utils/report';
 import { Button, EmptyState, Screen, ScreenHeader } from '../components';

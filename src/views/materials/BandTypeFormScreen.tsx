@@ -1,8 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { selectBandTypesById } from '../../store/bandTypesSlice';
+import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { createBandType, deleteBandType, updateBandType } from '../../store/materialThunks';
+import {
+  createBandType,
+  deleteBandType,
+  updateBandType,
+} from '../../store/materials/materialThunks';
 import type { BandType, DisplayFormat } from '../../types';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
 import { formatMoneyInput, parseMoney } from '../../utils/money';

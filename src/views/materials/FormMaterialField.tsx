@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectMaterials } from '../../store/materialsSlice';
-import { createMaterial } from '../../store/materialThunks';
+import { selectMaterials } from '../../store/materials/materialsSlice';
+import { createMaterial } from '../../store/materials/materialThunks';
 import type { LengthFormat, Material, MaterialKind } from '../../types';
 import { isSameMaterial, listCommonMaterials } from '../../utils/catalog';
 import { formatMaterialName } from '../../utils/length';

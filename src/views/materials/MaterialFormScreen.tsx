@@ -2,8 +2,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectMaterials } from '../../store/materialsSlice';
-import { createMaterial, deleteMaterial, updateMaterial } from '../../store/materialThunks';
+import { selectMaterials } from '../../store/materials/materialsSlice';
+import {
+  createMaterial,
+  deleteMaterial,
+  updateMaterial,
+} from '../../store/materials/materialThunks';
 import type { LengthFormat } from '../../types';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
 import {

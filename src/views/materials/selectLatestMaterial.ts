@@ -1,6 +1,6 @@
-import { selectMaterialsById } from '../../store/materialsSlice';
-import { selectParts } from '../../store/partsSlice';
-import { selectStock } from '../../store/stockSlice';
+import { selectMaterialsById } from '../../store/materials/materialsSlice';
+import { selectParts } from '../../store/parts/partsSlice';
+import { selectStock } from '../../store/stock/stockSlice';
 import type { RootState } from '../../store/types';
 import type { Material } from '../../types';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { selectBandTypes } from '../../store/bandTypesSlice';
+import { selectBandTypes } from '../../store/materials/bandTypesSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { BandType, DisplayFormat } from '../../types';
 import { formatBandTypeName } from '../../utils/length';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { selectMaterialsById } from '../../store/materialsSlice';
-import { selectRackOffcuts } from '../../store/offcutsSlice';
-import { addOffcut, type OffcutValues } from '../../store/offcutThunks';
-import { selectDisplayFormat } from '../../store/projectSelectors';
+import { selectMaterialsById } from '../../store/materials/materialsSlice';
+import { selectRackOffcuts } from '../../store/offcuts/offcutsSlice';
+import { addOffcut, type OffcutValues } from '../../store/offcuts/offcutThunks';
+import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import type { RootState } from '../../store/types';
 import type { Material } from '../../types';
 import { getDefaultStockGrain } from '../../utils/catalog';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectMaterials } from '../../store/materialsSlice';
-import { selectRackOffcuts } from '../../store/offcutsSlice';
-import { selectDisplayFormat } from '../../store/projectSelectors';
+import { selectMaterials } from '../../store/materials/materialsSlice';
+import { selectRackOffcuts } from '../../store/offcuts/offcutsSlice';
+import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import { formatMaterialName } from '../../utils/length';
 import { formatMaterialAmount } from '../../utils/report';
 import { formatCount } from '../../utils/text';

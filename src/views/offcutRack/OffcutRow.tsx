@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../store/hooks';
-import { selectProject } from '../../store/projectsSlice';
+import { selectProject } from '../../store/projects/projectsSlice';
 import type { RootState } from '../../store/types';
 import type { DisplayFormat, Offcut } from '../../types';
 import { formatRecentDate } from '../../utils/date';

@@ -1,6 +1,6 @@
 import { useAppStore } from '../../store/hooks';
-import { deleteOffcut, restoreOffcut } from '../../store/offcutThunks';
-import { selectProject } from '../../store/projectsSlice';
+import { deleteOffcut, restoreOffcut } from '../../store/offcuts/offcutThunks';
+import { selectProject } from '../../store/projects/projectsSlice';
 import type { LengthFormat, Offcut } from '../../types';
 import { formatSize } from '../../utils/length';
 import { showProblem, showToast, useOverlay } from '../components';

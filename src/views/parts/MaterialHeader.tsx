@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../store/hooks';
-import { selectMaterialsById } from '../../store/materialsSlice';
+import { selectMaterialsById } from '../../store/materials/materialsSlice';
 import type { LengthFormat } from '../../types';
 import { formatMaterialName } from '../../utils/length';
 import { formatCount } from '../../utils/text';

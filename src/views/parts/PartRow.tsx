@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { selectBandTypesById } from '../../store/bandTypesSlice';
+import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectProject } from '../../store/projectsSlice';
+import { selectProject } from '../../store/projects/projectsSlice';
 import type { LengthFormat, Part } from '../../types';
 import { getSawSize, hasSawSize, type PartProblem } from '../../utils/jobs';
 import { formatSize } from '../../utils/length';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useAppStore } from '../../store/hooks';
-import { selectParts } from '../../store/partsSlice';
-import { copyPart, deletePart, movePart, restorePart } from '../../store/partThunks';
+import { selectParts } from '../../store/parts/partsSlice';
+import { copyPart, deletePart, movePart, restorePart } from '../../store/parts/partThunks';
 import type { Part } from '../../types';
 import { formatPartLabel } from '../../utils/text';
 import { showProblem, showToast } from '../components';

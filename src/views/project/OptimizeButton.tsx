@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../store/hooks';
-import { selectParts } from '../../store/partsSlice';
+import { selectParts } from '../../store/parts/partsSlice';
 import { Button } from '../components';
 import { useOptimize } from '../results/useOptimize';
 import type { ProjectTabProps } from './projectTab';

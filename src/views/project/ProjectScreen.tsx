@@ -1,12 +1,12 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { flushChanges } from '../../store/autosave';
+import { flushChanges } from '../../store/persistence/autosave';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectParts } from '../../store/partsSlice';
-import { selectProjectLoadStatus } from '../../store/projectLoadsSlice';
-import { selectProject } from '../../store/projectsSlice';
-import { loadProject } from '../../store/projectThunks';
+import { selectParts } from '../../store/parts/partsSlice';
+import { selectProjectLoadStatus } from '../../store/projects/projectLoadsSlice';
+import { selectProject } from '../../store/projects/projectsSlice';
+import { loadProject } from '../../store/projects/projectThunks';
 import type { Project } from '../../types';
 import {
   Button,

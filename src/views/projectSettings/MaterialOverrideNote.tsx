@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
-import { selectProjectInput } from '../../store/projectSelectors';
+import { selectProjectInput } from '../../store/projects/projectSelectors';
 import type { LengthFormat, Material } from '../../types';
 import { formatLength, formatMaterialName } from '../../utils/length';
 import { Icon, ListRow, RowCard } from '../components';

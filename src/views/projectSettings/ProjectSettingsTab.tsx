@@ -1,7 +1,7 @@
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectDisplayFormat } from '../../store/projectSelectors';
-import { selectProject } from '../../store/projectsSlice';
-import { updateProject } from '../../store/projectThunks';
+import { selectDisplayFormat } from '../../store/projects/projectSelectors';
+import { selectProject } from '../../store/projects/projectsSlice';
+import { updateProject } from '../../store/projects/projectThunks';
 import type { Project } from '../../types';
 import { parseKerf, parseTrim } from '../../utils/validation';
 import {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectProjectList } from '../../store/projectSelectors';
-import { createProject } from '../../store/projectThunks';
-import { createSampleProject } from '../../store/sampleProjectThunks';
+import { selectProjectList } from '../../store/projects/projectSelectors';
+import { createProject } from '../../store/projects/projectThunks';
+import { createSampleProject } from '../../store/projects/sampleProjectThunks';
 import type { Project } from '../../types';
 import {
   AppMark,

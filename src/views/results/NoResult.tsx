@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppSelector } from '../../store/hooks';
-import { selectParts } from '../../store/partsSlice';
-import { selectIsResultDamaged } from '../../store/projectLoadsSlice';
+import { selectParts } from '../../store/parts/partsSlice';
+import { selectIsResultDamaged } from '../../store/projects/projectLoadsSlice';
 import { sumBy } from '../../utils/collections';
 import { formatCount } from '../../utils/text';
 import { BottomBar, Button, EmptyState, SheetIllustration } from '../components';

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
-import { selectDisplayFormat } from '../../store/projectSelectors';
+import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import type { Report } from '../../utils/report';
 import { formatInteger } from '../../utils/text';
 import { ActionRow, CardSegment, Notice, SectionHeader, Text, VirtualList } from '../components';

@@ -1,6 +1,6 @@
 import { useAppSelector } from '../../store/hooks';
-import { selectRun, selectRunFailure } from '../../store/optimizationSlice';
-import { selectReport } from '../../store/reportSelectors';
+import { selectRun, selectRunFailure } from '../../store/optimization/optimizationSlice';
+import { selectReport } from '../../store/results/reportSelectors';
 import { BottomBar } from '../components';
 import { ExportBar } from '../export/ExportBar';
 import { OptimizeButton } from '../project/OptimizeButton';

@@ -3,9 +3,9 @@ import {
   selectIsResultFinal,
   selectResultUsage,
   type ResultUsage,
-} from '../../store/optimizationSelectors';
-import { dismissRunFailure, selectRun } from '../../store/optimizationSlice';
-import { optimizeProject, type OptimizeOptions } from '../../store/optimizationThunks';
+} from '../../store/optimization/optimizationSelectors';
+import { dismissRunFailure, selectRun } from '../../store/optimization/optimizationSlice';
+import { optimizeProject, type OptimizeOptions } from '../../store/optimization/optimizationThunks';
 import { formatCount } from '../../utils/text';
 import { showToast, useOverlay } from '../components';
 import { useRequestMissingStock } from '../stock/useRequestMissingStock';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { recutPiece, undoRecut as undoRecutInStore } from '../../store/recutThunks';
-import { selectReport } from '../../store/reportSelectors';
+import { recutPiece, undoRecut as undoRecutInStore } from '../../store/recuts/recutThunks';
+import { selectReport } from '../../store/results/reportSelectors';
 import type { LayoutCopy, SpoiledPiece } from '../../types';
 import {
   describeRecutSource,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { flushChanges } from '../../store/autosave';
-import { selectHasSaveFailed } from '../../store/autosaveSlice';
+import { flushChanges } from '../../store/persistence/autosave';
+import { selectHasSaveFailed } from '../../store/persistence/autosaveSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Button, Icon, Text } from '../components';
 import { COLUMN_STYLE, createThemedStyles, SCREEN_MARGIN } from '../theme';

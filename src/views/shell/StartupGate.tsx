@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectStartup } from '../../store/startupSlice';
-import { startApp } from '../../store/startupThunks';
+import { selectStartup } from '../../store/persistence/startupSlice';
+import { startApp } from '../../store/persistence/startupThunks';
 import { Button, EmptyState, LoadingState, Screen } from '../components';
 import { useServices } from '../ServicesContext';
 import { ErrorDetail } from './ErrorDetail';

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/settingsSlice';
+import { selectSettings } from '../../store/settings/settingsSlice';
 import { useServices } from '../ServicesContext';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../theme';
 

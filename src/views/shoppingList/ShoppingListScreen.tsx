@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useAppSelector } from '../../store/hooks';
-import { selectDisplayFormat } from '../../store/projectSelectors';
-import { selectReport } from '../../store/reportSelectors';
+import { selectDisplayFormat } from '../../store/projects/projectSelectors';
+import { selectReport } from '../../store/results/reportSelectors';
 import { BottomBar, Button, EmptyState, Screen, ScreenHeader } from '../components';
 import { useExport } from '../export/useExport';
 import { useOptimize } from '../results/useOptimize';

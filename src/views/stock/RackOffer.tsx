@@ -1,5 +1,5 @@
 import { useAppDispatch } from '../../store/hooks';
-import { reserveOffcut } from '../../store/stockThunks';
+import { reserveOffcut } from '../../store/stock/stockThunks';
 import type { LengthFormat, Offcut } from '../../types';
 import { formatSize } from '../../utils/length';
 import { formatCount } from '../../utils/text';

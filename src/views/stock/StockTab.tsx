@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectMaterialsById } from '../../store/materialsSlice';
-import { selectFreeOffcuts } from '../../store/offcutsSlice';
-import { selectParts } from '../../store/partsSlice';
-import { selectAvailableStock, selectDisplayFormat } from '../../store/projectSelectors';
+import { selectMaterialsById } from '../../store/materials/materialsSlice';
+import { selectFreeOffcuts } from '../../store/offcuts/offcutsSlice';
+import { selectParts } from '../../store/parts/partsSlice';
+import { selectAvailableStock, selectDisplayFormat } from '../../store/projects/projectSelectors';
 import { formatMaterialName } from '../../utils/length';
 import { formatCount } from '../../utils/text';
 import {

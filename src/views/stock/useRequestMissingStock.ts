@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppStore } from '../../store/hooks';
-import { selectMaterialsById } from '../../store/materialsSlice';
-import { selectParts } from '../../store/partsSlice';
-import { selectAvailableStock, selectDisplayFormat } from '../../store/projectSelectors';
+import { selectMaterialsById } from '../../store/materials/materialsSlice';
+import { selectParts } from '../../store/parts/partsSlice';
+import { selectAvailableStock, selectDisplayFormat } from '../../store/projects/projectSelectors';
 import { listCommonStockSizes, type StockSize } from '../../utils/catalog';
 import { formatMaterialName, formatSize } from '../../utils/length';
 import { formatCount } from '../../utils/text';

@@ -1,5 +1,5 @@
 import { useAppDispatch } from '../../store/hooks';
-import { addStockItem, deleteStockItem, restoreStockItem } from '../../store/stockThunks';
+import { addStockItem, deleteStockItem, restoreStockItem } from '../../store/stock/stockThunks';
 import type { Material, StockItem } from '../../types';
 import { getDefaultStockGrain, type StockSize } from '../../utils/catalog';
 import { showProblem, showToast } from '../components';

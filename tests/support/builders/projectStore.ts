@@ -1,15 +1,15 @@
 import type { Services } from '../../../src/services/types';
 import { createStore } from '../../../src/store/createStore';
-import { createBandType, createMaterial } from '../../../src/store/materialThunks';
-import { addOffcut, type OffcutValues } from '../../../src/store/offcutThunks';
-import { selectRackOffcuts } from '../../../src/store/offcutsSlice';
-import { optimizeProject } from '../../../src/store/optimizationThunks';
-import { addParts } from '../../../src/store/partThunks';
-import { createProject } from '../../../src/store/projectThunks';
-import { selectReport } from '../../../src/store/reportSelectors';
-import { selectResult } from '../../../src/store/resultsSlice';
-import { startApp } from '../../../src/store/startupThunks';
-import { addStockItem } from '../../../src/store/stockThunks';
+import { createBandType, createMaterial } from '../../../src/store/materials/materialThunks';
+import { addOffcut, type OffcutValues } from '../../../src/store/offcuts/offcutThunks';
+import { selectRackOffcuts } from '../../../src/store/offcuts/offcutsSlice';
+import { optimizeProject } from '../../../src/store/optimization/optimizationThunks';
+import { addParts } from '../../../src/store/parts/partThunks';
+import { createProject } from '../../../src/store/projects/projectThunks';
+import { selectReport } from '../../../src/store/results/reportSelectors';
+import { selectResult } from '../../../src/store/results/resultsSlice';
+import { startApp } from '../../../src/store/persistence/startupThunks';
+import { addStockItem } from '../../../src/store/stock/stockThunks';
 import { createTestServices } from '../createTestServices';
 import { buildProjectInput, type InputOverrides } from './records';
 

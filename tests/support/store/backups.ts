@@ -1,9 +1,9 @@
-import { createBackup, restoreBackup } from '../../../src/store/backupThunks';
-import { setStepChecked } from '../../../src/store/cutProgressSlice';
-import { createBandType } from '../../../src/store/materialThunks';
-import { optimizeProject } from '../../../src/store/optimizationThunks';
-import { updatePart } from '../../../src/store/partThunks';
-import { recutPiece } from '../../../src/store/recutThunks';
+import { createBackup, restoreBackup } from '../../../src/store/backup/backupThunks';
+import { setStepChecked } from '../../../src/store/results/cutProgressSlice';
+import { createBandType } from '../../../src/store/materials/materialThunks';
+import { optimizeProject } from '../../../src/store/optimization/optimizationThunks';
+import { updatePart } from '../../../src/store/parts/partThunks';
+import { recutPiece } from '../../../src/store/recuts/recutThunks';
 import type { AppStore } from '../../../src/store/types';
 import { buildBands, buildBandType } from '../builders/records';
 import type { TestServices } from '../createTestServices';

@@ -1,9 +1,9 @@
 import type { Services } from '../../../src/services/types';
-import { flushChanges } from '../../../src/store/autosave';
+import { flushChanges } from '../../../src/store/persistence/autosave';
 import { createStore } from '../../../src/store/createStore';
-import { loadProject } from '../../../src/store/projectThunks';
-import { selectRecords } from '../../../src/store/recordSelectors';
-import { startApp } from '../../../src/store/startupThunks';
+import { loadProject } from '../../../src/store/projects/projectThunks';
+import { selectRecords } from '../../../src/store/persistence/recordSelectors';
+import { startApp } from '../../../src/store/persistence/startupThunks';
 import type { AppStore } from '../../../src/store/types';
 import type { Parsed } from '../../../src/types';
 import { getCopyKey } from '../../../src/utils/report';

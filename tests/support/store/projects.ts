@@ -1,8 +1,8 @@
-import { createMaterial } from '../../../src/store/materialThunks';
-import { addOffcut } from '../../../src/store/offcutThunks';
-import { addParts } from '../../../src/store/partThunks';
-import { createProject } from '../../../src/store/projectThunks';
-import { addStockItem, reserveOffcut } from '../../../src/store/stockThunks';
+import { createMaterial } from '../../../src/store/materials/materialThunks';
+import { addOffcut } from '../../../src/store/offcuts/offcutThunks';
+import { addParts } from '../../../src/store/parts/partThunks';
+import { createProject } from '../../../src/store/projects/projectThunks';
+import { addStockItem, reserveOffcut } from '../../../src/store/stock/stockThunks';
 import type { AppStore } from '../../../src/store/types';
 import type { Offcut, PartValues } from '../../../src/types';
 import { PLYWOOD } from '../builders/records';

@@ -1,13 +1,13 @@
-import { setStepChecked } from '../../../src/store/cutProgressSlice';
+import { setStepChecked } from '../../../src/store/results/cutProgressSlice';
 import {
   createBandType,
   deleteBandType,
   deleteMaterial,
   updateBandType,
   updateMaterial,
-} from '../../../src/store/materialThunks';
-import { deleteOffcut, restoreOffcut } from '../../../src/store/offcutThunks';
-import { optimizeProject } from '../../../src/store/optimizationThunks';
+} from '../../../src/store/materials/materialThunks';
+import { deleteOffcut, restoreOffcut } from '../../../src/store/offcuts/offcutThunks';
+import { optimizeProject } from '../../../src/store/optimization/optimizationThunks';
 import {
   addPart,
   copyPart,
@@ -15,23 +15,23 @@ import {
   movePart,
   restorePart,
   updatePart,
-} from '../../../src/store/partThunks';
+} from '../../../src/store/parts/partThunks';
 import {
   deleteProject,
   duplicateProject,
   loadProject,
   renameProject,
   updateProject,
-} from '../../../src/store/projectThunks';
-import { recutPiece, undoRecut } from '../../../src/store/recutThunks';
-import { selectReport } from '../../../src/store/reportSelectors';
-import { saveOffcuts, undoSaveOffcuts } from '../../../src/store/saveOffcutsThunks';
+} from '../../../src/store/projects/projectThunks';
+import { recutPiece, undoRecut } from '../../../src/store/recuts/recutThunks';
+import { selectReport } from '../../../src/store/results/reportSelectors';
+import { saveOffcuts, undoSaveOffcuts } from '../../../src/store/offcuts/saveOffcutsThunks';
 import {
   deleteStockItem,
   reserveOffcut,
   restoreStockItem,
   updateStockItem,
-} from '../../../src/store/stockThunks';
+} from '../../../src/store/stock/stockThunks';
 import type { AppStore, AppThunk } from '../../../src/store/types';
 import type { Part, StockItem } from '../../../src/types';
 import type { ReportLayout } from '../../../src/utils/report';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { selectCutProgress } from '../../../store/cutProgressSlice';
+import { selectCutProgress } from '../../../store/results/cutProgressSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { sumBy } from '../../../utils/collections';
 import { findNextOpenCopy } from '../../../utils/cutSteps';

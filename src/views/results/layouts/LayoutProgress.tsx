@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { selectCutProgress } from '../../../store/cutProgressSlice';
+import { selectCutProgress } from '../../../store/results/cutProgressSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { sumBy } from '../../../utils/collections';
 import { countCheckedSteps } from '../../../utils/cutSteps';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { describeSuggestion, type Suggestion } from '../../../services/suggestions';
 import { useAppDispatch } from '../../../store/hooks';
-import { applySuggestion } from '../../../store/suggestionsThunks';
+import { applySuggestion } from '../../../store/suggestions/suggestionsThunks';
 import type { LengthFormat } from '../../../types';
 import { STOCK_NOUNS } from '../../../utils/jobs';
 import { formatStockCount, type Report } from '../../../utils/report';

@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
 import type { Suggestion } from '../../../services/suggestions';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectCanSuggest, selectSuggestions } from '../../../store/suggestionsSelectors';
-import { stopSuggestionSearch } from '../../../store/suggestionsSlice';
-import { searchSuggestions } from '../../../store/suggestionsThunks';
+import {
+  selectCanSuggest,
+  selectSuggestions,
+} from '../../../store/suggestions/suggestionsSelectors';
+import { stopSuggestionSearch } from '../../../store/suggestions/suggestionsSlice';
+import { searchSuggestions } from '../../../store/suggestions/suggestionsThunks';
 import type { Report } from '../../../utils/report';
 
 /** Searches in the background for as long as the caller shows `report`. */

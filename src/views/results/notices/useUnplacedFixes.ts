@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectPart } from '../../../store/partsSlice';
-import { updatePart } from '../../../store/partThunks';
-import { selectDisplayFormat } from '../../../store/projectSelectors';
+import { selectPart } from '../../../store/parts/partsSlice';
+import { updatePart } from '../../../store/parts/partThunks';
+import { selectDisplayFormat } from '../../../store/projects/projectSelectors';
 import { findFitProblem, type PartProblem } from '../../../utils/jobs';
 import type { MaterialReport, ReportPart } from '../../../utils/report';
 import type { ProjectTab } from '../../project/projectTab';

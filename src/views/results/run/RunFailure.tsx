@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useAppDispatch } from '../../../store/hooks';
-import { dismissRunFailure, type OptimizationFailure } from '../../../store/optimizationSlice';
+import {
+  dismissRunFailure,
+  type OptimizationFailure,
+} from '../../../store/optimization/optimizationSlice';
 import { BottomBar, Button, EmptyState, Text } from '../../components';
 import { useOptimize } from '../useOptimize';
 

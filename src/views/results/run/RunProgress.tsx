@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { acceptBestPlan, endRun, selectRun } from '../../../store/optimizationSlice';
-import { selectDisplayFormat } from '../../../store/projectSelectors';
+import { acceptBestPlan, endRun, selectRun } from '../../../store/optimization/optimizationSlice';
+import { selectDisplayFormat } from '../../../store/projects/projectSelectors';
 import { formatMaterialName } from '../../../utils/length';
 import { BottomBar, Button, Card, ProgressBar, RowCard, Text } from '../../components';
 import { SCROLL_CONTENT_STYLE } from '../../theme';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectResult } from '../../../store/resultsSlice';
-import { saveOffcuts, undoSaveOffcuts } from '../../../store/saveOffcutsThunks';
+import { selectResult } from '../../../store/results/resultsSlice';
+import { saveOffcuts, undoSaveOffcuts } from '../../../store/offcuts/saveOffcutsThunks';
 import type { MaterialReport } from '../../../utils/report';
 import { formatCount } from '../../../utils/text';
 import { ActionRow, Button, Icon, ROW_STYLE, showProblem, Text } from '../../components';

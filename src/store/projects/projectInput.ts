@@ -1,0 +1,78 @@
+import type { ById, Catalog, ProjectContent, ProjectOverview } from '../../services/database/types';
+import type {
+  BandType,
+  Material,
+  Offcut,
+  Part,
+  Project,
+  ProjectInput,
+  Result,
+  StockItem,
+} from '../../types';
+import { sumBy } from '../../utils/collections';
+import { computeInputHash } from '../../utils/jobs';
+import { createResultOverview } from '../../utils/report/resultOverview';
+
+/** Joins a project with the materials and band types that it uses, in order of first use. */
+export function buildProjectInput(
+  project: Project,
+  parts: Part[],
+  stock: StockItem[],
+  materialsById: ById<Material>,
+  bandTypesById: ById<BandType>,
+): ProjectInput {
+  const materialIds = new Set([...parts, ...stock].map(record => record.materialId));
+  const bandTypeIds = new Set(parts.flatMap(part => part.bands.map(band => band.bandTypeId)));
+  return {
+    project,
+    parts,
+    stock,
+    materials: [...materialIds].map(id => materialsById[id]),
+    bandTypes: [...bandTypeIds].flatMap(id => (id === null ? [] : [bandTypesById[id]])),
+  };
+}
+
+/** A recut's rack offcut is outside the input, so its reservation is checked separately. */
+export function isResultCurrent(
+  result: Result,
+  input: ProjectInput,
+  offcutsById: ById<Offcut>,
+): boolean {
+  const hasLostOffcut = result.recuts.some(
+    ({ source }) =>
+      source.kind === 'rack-offcut' &&
+      offcutsById[source.offcutId]?.reservedByProjectId !== result.projectId,
+  );
+  return !hasLostOffcut && result.inputHash === computeInputHash(input);
+}
+
+export function buildOverview(
+  input: ProjectInput,
+  result: ProjectOverview['result'],
+  isCurrent: boolean,
+): ProjectOverview {
+  return {
+    partCount: sumBy(input.parts, part => part.quantity),
+    materialIds: input.materials.map(material => material.id),
+    bandTypeIds: input.bandTypes.map(bandType => bandType.id),
+    result,
+    isOutOfDate: result !== null && !isCurrent,
+    needsRefresh: false,
+  };
+}
+
+/** Derives the overview of a project that is not loaded into the state. */
+export function buildStoredOverview(
+  project: Project,
+  { parts, stock, result }: ProjectContent,
+  catalog: Pick<Catalog, 'materials' | 'bandTypes' | 'offcuts'>,
+): ProjectOverview {
+  const input = buildProjectInput(project, parts, stock, catalog.materials, catalog.bandTypes);
+  return result
+    ? buildOverview(
+        input,
+        createResultOverview(result),
+        isResultCurrent(result, input, catalog.offcuts),
+      )
+    : buildOverview(input, null, false);
+}

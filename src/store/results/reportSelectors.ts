@@ -1,0 +1,25 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { findPartProblems, type PartProblem } from '../../utils/jobs';
+import { buildReport, type Report } from '../../utils/report';
+import { selectIsResultCurrent, selectProjectInput } from '../projects/projectSelectors';
+import { selectResult } from './resultsSlice';
+import { selectSettings } from '../settings/settingsSlice';
+import type { RootState } from '../types';
+
+/** Null until the project is loaded and has a result. */
+export const selectReport = createSelector(
+  [
+    selectResult,
+    selectProjectInput,
+    selectIsResultCurrent,
+    (state: RootState) => selectSettings(state).minimumOffcutSize,
+  ],
+  (result, input, isCurrent, minimumOffcutSize): Report | null =>
+    result && input && { ...buildReport(result, input, minimumOffcutSize), isCurrent },
+);
+
+/** The parts that no plan could place, by part id. */
+export const selectPartProblems = createSelector(
+  [selectProjectInput],
+  (input): Map<string, PartProblem> => (input ? findPartProblems(input) : new Map()),
+);

@@ -1,0 +1,75 @@
+import {
+  applyRelaxation,
+  findSuggestions,
+  type SolveFunction,
+  type Suggestion,
+} from '../../services/suggestions';
+import { computeInputHash } from '../../utils/jobs';
+import { createResult } from '../optimization/optimizationThunks';
+import { updatePart } from '../parts/partThunks';
+import { selectOptimizationInput } from '../projects/projectSelectors';
+import { updateProject } from '../projects/projectThunks';
+import { selectResult } from '../results/resultsSlice';
+import { skipDeepFreeze } from '../skipDeepFreeze';
+import { solveUntil } from '../optimization/solverThunks';
+import { selectCanSuggest, selectSuggestions } from './suggestionsSelectors';
+import { addSuggestion, finishSuggestionSearch, startSuggestionSearch } from './suggestionsSlice';
+import type { AppThunk, RootState } from '../types';
+
+/** Looks for ways to save stock, once per result. `stopSuggestionSearch` or a run ends it at once. */
+export function searchSuggestions(projectId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const result = selectResult(getState(), projectId);
+    const input = selectOptimizationInput(getState(), projectId);
+    const { resultId, status } = getState().suggestions;
+    const isCovered = resultId === result?.id && status !== 'stopped';
+    if (!result || !input || isCovered || !selectCanSuggest(getState(), projectId)) {
+      return;
+    }
+    const searchId = services.createId();
+
+    function isStopped({ suggestions }: RootState): boolean {
+      return suggestions.searchId !== searchId || suggestions.status !== 'searching';
+    }
+    const solveJob: SolveFunction = async (job, timeLimitMs) => {
+      if (isStopped(getState())) {
+        return null;
+      }
+      // A trial that fails proves no saving, and takes nothing from the result on screen.
+      const outcome = await dispatch(solveUntil({ jobs: [job], timeLimitMs }, isStopped)).catch(
+        () => null,
+      );
+      return outcome?.status === 'solved' && !isStopped(getState()) ? outcome.plans[0] : null;
+    };
+
+    dispatch(startSuggestionSearch({ searchId, resultId: result.id }));
+    await findSuggestions(input, result.materialPlans, solveJob, suggestion =>
+      dispatch(addSuggestion(skipDeepFreeze(suggestion))),
+    );
+    if (!isStopped(getState())) {
+      dispatch(finishSuggestionSearch());
+    }
+  };
+}
+
+/** Makes the suggested change and stores the plans that prove it. Returns false if it is stale. */
+export function applySuggestion(projectId: string, suggestion: Suggestion): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const { relaxation, inputHash, materialPlans } = suggestion;
+    const input = selectOptimizationInput(getState(), projectId);
+    if (!input || !selectSuggestions(getState(), projectId).includes(suggestion)) {
+      return false;
+    }
+    const relaxedInput = applyRelaxation(input, relaxation);
+    if (computeInputHash(relaxedInput) !== inputHash) {
+      return false;
+    }
+    if (relaxation.kind === 'grain') {
+      dispatch(updatePart(projectId, relaxation.partId, { grain: 'free' }));
+    } else {
+      dispatch(updateProject(projectId, relaxation.changes));
+    }
+    dispatch(createResult(relaxedInput, materialPlans));
+    return true;
+  };
+}
