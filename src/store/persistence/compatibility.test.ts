@@ -8,7 +8,7 @@ import { selectRackOffcuts } from '../offcuts/offcutsSlice';
 import { selectReport } from '../results/reportSelectors';
 
 function readFixture(fileName: string): string {
-  return readFileSync(path.join(__dirname, '../../tests/fixtures/version1', fileName), 'utf8');
+  return readFileSync(path.join(__dirname, '../../../tests/fixtures/version1', fileName), 'utf8');
 }
 
 async function openDatabaseFixture() {
