@@ -1,8 +1,9 @@
 import { joinBlocks, listOrientations } from '../model/blocks';
 import { sumBy } from '../model/solution';
-import type { ItemBlock, Problem, Stock } from '../model/types';
+import type { ItemBlock, Problem, SearchControl, Stock } from '../model/types';
+import { getTotalValue } from './capacityConstraint';
 import { createRasterAxis, fillTable, splitCell, type Cell } from './guillotineTable';
-import { createRasters } from './raster';
+import { createRasters, type Resolution } from './raster';
 import type { KnapsackResult } from './refuteMix';
 
 export interface GuillotineKnapsack {
@@ -17,14 +18,18 @@ export interface GuillotineKnapsack {
   solve(itemValues: number[]): KnapsackResult;
 }
 
-/** Bounds the value of a guillotine pattern on `stock` that may hold any number of each item. */
+/**
+ * Finds the most valuable guillotine pattern on `stock` with any number of each item. Its value is
+ * an upper bound only if `resolution` rounds down.
+ */
 export function createGuillotineKnapsack(
   problem: Problem,
   stock: Stock,
-  maxCellCount: number,
+  resolution: Resolution,
+  control: SearchControl,
 ): GuillotineKnapsack {
   const blocks = problem.items.flatMap(item => listOrientations(problem, item, stock));
-  const rasters = createRasters(stock, blocks, maxCellCount);
+  const rasters = createRasters(stock, blocks, resolution);
   const [x, y] = [rasters.x, rasters.y].map(raster => createRasterAxis(raster.points));
   const [lastX, lastY] = [rasters.x, rasters.y].map(raster => raster.points.length - 1);
   const entries = blocks.map((block, index) => {
@@ -54,7 +59,9 @@ export function createGuillotineKnapsack(
       table[xIndex][yIndex] = itemValues[block.item.index];
       blocksByCell[xIndex][yIndex] = block;
     }
-    fillTable(table, x, y);
+    fillTable(table, x, y, control);
+    if (control.shouldStop())
+      return { upperBound: getTotalValue(problem, itemValues), patterns: [] };
 
     function getValue(cells: Cell[]): number {
       return sumBy(cells, ([xIndex, yIndex]) => table[xIndex][yIndex]);

@@ -1,3 +1,5 @@
+import type { SearchControl } from '../model/types';
+
 /**
  * The dynamic programme of Gilmore and Gomory: the best value of a piece of each size, where a piece
  * is one item or two smaller pieces side by side. Sizes are indexes into the raster of each axis.
@@ -42,9 +44,14 @@ export function createRasterAxis(points: number[]): RasterAxis {
 }
 
 /** Raises `table[xIndex][yIndex]` from the value of a single item to that of the best pattern. */
-export function fillTable(table: number[][], x: RasterAxis, y: RasterAxis): void {
+export function fillTable(
+  table: number[][],
+  x: RasterAxis,
+  y: RasterAxis,
+  control: SearchControl,
+): void {
   const rows = y.halves.map((): Line => ({ values: [0], essentialIndexes: [] }));
-  for (let xIndex = 1; xIndex < table.length; xIndex++) {
+  for (let xIndex = 1; xIndex < table.length && !control.shouldStop(); xIndex++) {
     const column: Line = { values: table[xIndex], essentialIndexes: [] };
     for (let yIndex = 1; yIndex < rows.length; yIndex++) {
       const row = rows[yIndex];

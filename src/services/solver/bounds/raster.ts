@@ -11,54 +11,65 @@ export interface Raster {
   blockSizes: number[];
 }
 
+/** How to simplify sizes whose exact rasters would have more than `maxCellCount` pairs of points. */
+export interface Resolution {
+  maxCellCount: number;
+  /** Rounding down keeps every real pattern and adds others. Rounding up leaves only real ones. */
+  rounding: 'down' | 'up';
+}
+
 const MAX_SUM_COUNT = 2000;
 const MAX_POINT_COUNT = 600;
 
-/**
- * Returns rasters with at most `maxCellCount` pairs of points. Where the exact rasters are too fine,
- * sizes are rounded down, so every real pattern still fits, and some others do too.
- */
 export function createRasters(
   stock: Stock,
   blocks: ItemBlock[],
-  maxCellCount: number,
+  { maxCellCount, rounding }: Resolution,
 ): Record<Axis, Raster> {
-  const fairShareOfY = Math.sqrt((maxCellCount * stock.height) / stock.width);
-  const firstY = createRaster(stock, blocks, 'y', fairShareOfY);
-  const x = createRaster(stock, blocks, 'x', maxCellCount / firstY.points.length);
-  return { x, y: createRaster(stock, blocks, 'y', maxCellCount / x.points.length) };
+  const createX = prepareRaster(stock, blocks, 'x', rounding);
+  const createY = prepareRaster(stock, blocks, 'y', rounding);
+  // Either axis may need fewer points than its share, which leaves more for the other.
+  const firstY = createY(Math.sqrt((maxCellCount * stock.height) / stock.width));
+  const x = createX(maxCellCount / firstY.points.length);
+  return { x, y: createY(maxCellCount / x.points.length) };
 }
 
-function createRaster(stock: Stock, blocks: ItemBlock[], axis: Axis, pointBudget: number): Raster {
-  const maxPointCount = Math.max(2, Math.min(Math.floor(pointBudget), MAX_POINT_COUNT));
+function prepareRaster(
+  stock: Stock,
+  blocks: ItemBlock[],
+  axis: Axis,
+  rounding: Resolution['rounding'],
+): (pointBudget: number) => Raster {
   const capacity = getSizeAlong(stock, axis);
   const sizes = blocks.map(block => getSizeAlong(block, axis));
-  const points = listRasterPoints(sizes, capacity);
-  if (points !== null && points.length <= maxPointCount) return { points, blockSizes: sizes };
+  const exactPoints = listRasterPoints(sizes, capacity);
+  const totalArea = sumBy(blocks, ({ item }) => item.quantity * item.area);
+  const areaPerSize = blocks.map(({ item }, index) => (item.quantity * item.area) / sizes[index]);
 
-  const stepCount = chooseStepCount(blocks, sizes, capacity, maxPointCount - 1);
-  const blockSizes = sizes.map(createStepFunction(capacity, stepCount));
-  return { points: listRasterPoints(blockSizes, stepCount)!, blockSizes };
-}
-
-/** Returns the number of steps at which rounding down loses the least item area. */
-function chooseStepCount(
-  blocks: ItemBlock[],
-  sizes: number[],
-  capacity: number,
-  maxStepCount: number,
-): number {
-  let best = { stepCount: maxStepCount, keptArea: 0 };
-  for (let stepCount = maxStepCount; stepCount > maxStepCount / 2; stepCount--) {
-    const roundSize = createStepFunction(capacity, stepCount);
-    const keptArea = sumBy(
-      blocks,
-      ({ item }, index) =>
-        (item.quantity * item.area * roundSize(sizes[index])) / (sizes[index] * stepCount),
-    );
-    if (keptArea > best.keptArea) best = { stepCount, keptArea };
+  function roundSizes(stepCount: number): number[] {
+    return rounding === 'down'
+      ? sizes.map(createStepFunction(capacity, stepCount))
+      : sizes.map(size => Math.ceil((size * stepCount) / capacity));
   }
-  return best.stepCount;
+
+  /** The factor by which rounding changes the share of the stock that the items cover. */
+  function getAreaFactor(stepCount: number): number {
+    const area = sumBy(roundSizes(stepCount), (size, index) => size * areaPerSize[index]);
+    return (area * capacity) / (totalArea * stepCount);
+  }
+
+  return pointBudget => {
+    const maxPointCount = Math.max(2, Math.min(Math.floor(pointBudget), MAX_POINT_COUNT));
+    if (exactPoints !== null && exactPoints.length <= maxPointCount) {
+      return { points: exactPoints, blockSizes: sizes };
+    }
+    const stepCounts = Array.from({ length: maxPointCount / 2 }, (_, i) => maxPointCount - 1 - i);
+    const areaFactors = stepCounts.map(getAreaFactor);
+    const bestFactor = rounding === 'down' ? Math.max(...areaFactors) : Math.min(...areaFactors);
+    const stepCount = stepCounts[areaFactors.indexOf(bestFactor)];
+    const blockSizes = roundSizes(stepCount);
+    return { points: listRasterPoints(blockSizes, stepCount)!, blockSizes };
+  };
 }
 
 /**

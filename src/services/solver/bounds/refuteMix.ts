@@ -20,15 +20,20 @@ export interface KnapsackResult {
   patterns: Pattern[];
 }
 
-/** The state that the linear programmes of one problem share. */
+/** What one call of `refuteMix` leaves for the next. */
+export interface WarmStart {
+  patterns: Pattern[];
+  /** The most promising item values so far. */
+  itemValues: number[] | null;
+}
+
 export interface MixRefuter {
   problem: Problem;
   control: SearchControl;
   /** The instances to account for, by item index. Leaving an item out only weakens the result. */
   quantities: number[];
   solveKnapsack(stock: Stock, itemValues: number[]): KnapsackResult;
-  /** The column pool, which `refuteMix` replaces. */
-  patterns: Pattern[];
+  warmStart: WarmStart;
 }
 
 /** The master problem caps a pattern's counts at the demand. Scaling the demand lifts that cap. */
@@ -44,7 +49,7 @@ const SMOOTHING_WEIGHT = 0.7;
  * from the knapsack solver, so no error in the simplex can make the constraint invalid.
  */
 export function refuteMix(refuter: MixRefuter, stockCounts: number[]): CapacityConstraint | null {
-  const { problem, control, quantities, solveKnapsack } = refuter;
+  const { problem, control, quantities, solveKnapsack, warmStart } = refuter;
   const stocks = problem.stocks.map(stock => ({
     ...stock,
     cost: 0,
@@ -65,16 +70,17 @@ export function refuteMix(refuter: MixRefuter, stockCounts: number[]): CapacityC
     return improving.length > 0;
   }
 
-  addPatterns(refuter.patterns);
-  let best: { itemValues: number[]; coverage: number } | null = null;
+  addPatterns(warmStart.patterns);
+  let bestCoverage = Infinity;
   let shouldSmooth = true;
   for (let round = 0; round < MAX_ROUND_COUNT && !control.shouldStop(); round++) {
     const relaxation = readRelaxation(master, false);
-    refuter.patterns = relaxation.patterns;
+    warmStart.patterns = relaxation.patterns;
     if (relaxation.cost < FEASIBLE_COST) return null;
 
     const duals = normalizeValues(problem, relaxation.itemValues);
-    const itemValues: number[] = best && shouldSmooth ? blendValues(best.itemValues, duals) : duals;
+    const bestValues = shouldSmooth ? warmStart.itemValues : null;
+    const itemValues: number[] = bestValues ? blendValues(bestValues, duals, quantities) : duals;
     const results = problem.stocks.map(stock =>
       stockCounts[stock.index] > 0 ? solveKnapsack(stock, itemValues) : null,
     );
@@ -83,13 +89,14 @@ export function refuteMix(refuter: MixRefuter, stockCounts: number[]): CapacityC
       results.map(result => result?.upperBound ?? 0),
     );
     const coverage = getCoverage(constraint, stockCounts);
+    if (coverage < bestCoverage) warmStart.itemValues = itemValues;
+    bestCoverage = Math.min(coverage, bestCoverage);
     if (coverage < 1) {
       const capacities = problem.stocks.map(
         stock => (results[stock.index] ?? solveKnapsack(stock, itemValues)).upperBound,
       );
       return { ...constraint, capacities };
     }
-    if (best === null || coverage < best.coverage) best = { itemValues, coverage };
 
     const hasImproved = addPatterns(results.flatMap(result => result?.patterns ?? []));
     if (!hasImproved && itemValues === duals) return null;
@@ -104,8 +111,9 @@ function normalizeValues(problem: Problem, itemValues: number[]): number[] {
   return itemValues.map(value => value / totalValue);
 }
 
-function blendValues(bestValues: number[], duals: number[]): number[] {
-  return duals.map(
-    (dual, index) => SMOOTHING_WEIGHT * bestValues[index] + (1 - SMOOTHING_WEIGHT) * dual,
+/** An item that is left out has no value, whatever it had before. */
+function blendValues(bestValues: number[], duals: number[], quantities: number[]): number[] {
+  return duals.map((dual, index) =>
+    quantities[index] > 0 ? dual + SMOOTHING_WEIGHT * (bestValues[index] - dual) : 0,
   );
 }

@@ -3,58 +3,91 @@ import type { Incumbent, Problem, SearchControl } from '../model/types';
 import { findCheapestMix, listStockOptions } from './cheapestMix';
 import { deriveBounds, listQuickConstraints } from './computeBounds';
 import { createGuillotineKnapsack } from './guillotineKnapsack';
-import { refuteMix, type MixRefuter } from './refuteMix';
+import type { Resolution } from './raster';
+import { refuteMix, type MixRefuter, type WarmStart } from './refuteMix';
 
-const MAX_TABLE_CELL_COUNT = 12_000;
-/** Limits the work of all knapsack solutions together, whatever the speed of the device. */
-const MAX_SOLVED_CELL_COUNT = 300_000;
+interface Effort extends Resolution {
+  /** Limits the work of all knapsack solutions together, whatever the speed of the device. */
+  maxSolvedCellCount: number;
+}
+
+const COARSE: Effort = { rounding: 'down', maxCellCount: 12_000, maxSolvedCellCount: 200_000 };
+const TRIAL: Effort = { rounding: 'up', maxCellCount: 6_000, maxSolvedCellCount: 150_000 };
+const FINE: Effort = { rounding: 'down', maxCellCount: 160_000, maxSolvedCellCount: 1_000_000 };
+
 const MAX_ROW_COUNT = 100;
 const MAX_MIX_COUNT = 40;
+/** With more items, a coarse raster rarely proves the incumbent, and serves only to narrow a gap. */
+const MAX_COARSE_ITEM_COUNT = 20;
+const WIDE_GAP_STOCK_COUNT = 3;
 
-/**
- * Raises the bounds of a sheet problem towards the cost of the incumbent. Each round takes the
- * cheapest mix of stock that the known constraints allow, and tries to refute it.
- */
+/** Raises the bounds of a sheet problem by linear programming over guillotine patterns. */
 export function tightenBounds(
   problem: Problem,
   incumbent: Incumbent,
   control: SearchControl,
 ): void {
   if (problem.items.length + problem.stocks.length > MAX_ROW_COUNT) return;
+  const hasOneNewStock = problem.stocks.filter(stock => !stock.isOffcut).length === 1;
+  const hasFewItems = problem.items.length <= MAX_COARSE_ITEM_COUNT;
+  if (hasFewItems) refuteCheapestMixes(problem, incumbent, control);
+  if (!hasOneNewStock) return;
+  if (incumbent.isComplete() && !incumbent.isCostProven()) {
+    refuteOneSheetFewer(problem, incumbent, control);
+  }
+  const gap = countNewStock(incumbent.getSolution()) - incumbent.getBounds().stockCount;
+  if (!hasFewItems && gap >= WIDE_GAP_STOCK_COUNT) refuteCheapestMixes(problem, incumbent, control);
+}
+
+/** Each round takes the cheapest mix that the known constraints allow, and tries to refute it. */
+function refuteCheapestMixes(problem: Problem, incumbent: Incumbent, control: SearchControl): void {
+  const refuter = createRefuter(problem, COARSE, control, createWarmStart(incumbent));
+  const options = listStockOptions(problem, stock => stock.cost);
+  const constraints = listQuickConstraints(problem);
+  for (let round = 0; round < MAX_MIX_COUNT && !incumbent.isCostProven(); round++) {
+    const { stockCounts } = findCheapestMix(constraints, options);
+    const constraint = stockCounts && refuteMix(refuter, stockCounts);
+    if (constraint === null) return;
+    constraints.unshift(constraint);
+    incumbent.raiseBounds(deriveBounds(problem, constraints));
+  }
+}
+
+/** The trial proves nothing. If its few real patterns already suffice, the slow proof would fail. */
+function refuteOneSheetFewer(problem: Problem, incumbent: Incumbent, control: SearchControl): void {
+  const count = countNewStock(incumbent.getSolution()) - 1;
+  const mix = problem.stocks.map(stock => (stock.isOffcut ? stock.count : count));
+  const warmStart = createWarmStart(incumbent);
+  if (refuteMix(createRefuter(problem, TRIAL, control, warmStart), mix) === null) return;
+  const constraint = refuteMix(createRefuter(problem, FINE, control, warmStart), mix);
+  if (constraint) incumbent.raiseBounds(deriveBounds(problem, [constraint]));
+}
+
+function createWarmStart(incumbent: Incumbent): WarmStart {
+  return { patterns: incumbent.getSolution(), itemValues: null };
+}
+
+function createRefuter(
+  problem: Problem,
+  effort: Effort,
+  control: SearchControl,
+  warmStart: WarmStart,
+): MixRefuter {
   const knapsacks = problem.stocks.map(stock =>
-    createGuillotineKnapsack(problem, stock, MAX_TABLE_CELL_COUNT),
+    createGuillotineKnapsack(problem, stock, effort, control),
   );
   const ignoredItemIndexes = new Set(knapsacks.flatMap(knapsack => knapsack.ignoredItemIndexes));
   let solvedCellCount = 0;
-  const refuter: MixRefuter = {
+  return {
     problem,
-    control: { shouldStop: () => solvedCellCount > MAX_SOLVED_CELL_COUNT || control.shouldStop() },
+    control: {
+      shouldStop: () => solvedCellCount > effort.maxSolvedCellCount || control.shouldStop(),
+    },
     quantities: problem.items.map(item => (ignoredItemIndexes.has(item.index) ? 0 : item.quantity)),
     solveKnapsack({ index }, itemValues) {
       solvedCellCount += knapsacks[index].cellCount;
       return knapsacks[index].solve(itemValues);
     },
-    patterns: incumbent.getSolution(),
+    warmStart,
   };
-
-  let constraints = listQuickConstraints(problem);
-  function refute(mix: number[] | null): boolean {
-    const constraint = mix && refuteMix(refuter, mix);
-    if (constraint === null) return false;
-    constraints = [constraint, ...constraints];
-    incumbent.raiseBounds(deriveBounds(problem, constraints));
-    return true;
-  }
-
-  refute(findShortcutMix(problem, incumbent));
-  const options = listStockOptions(problem, stock => stock.cost);
-  for (let round = 0; round < MAX_MIX_COUNT && !incumbent.isCostProven(); round++) {
-    if (!refute(findCheapestMix(constraints, options).stockCounts)) return;
-  }
-}
-
-/** With one stock size, refuting one sheet fewer than the incumbent saves the rounds in between. */
-function findShortcutMix(problem: Problem, incumbent: Incumbent): number[] | null {
-  const count = countNewStock(incumbent.getSolution()) - 1;
-  return problem.stocks.length === 1 && count > incumbent.getBounds().stockCount ? [count] : null;
 }

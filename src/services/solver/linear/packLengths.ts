@@ -1,6 +1,6 @@
 import { countInstances, getDemandArea, sumBy } from '../model/solution';
 import type { Demand, Problem, SearchControl, Solution, Stock } from '../model/types';
-import { createLinearPattern } from './knapsack';
+import { createLinearPatterns } from './linearPatterns';
 
 export interface PackingRequest {
   /** At most 50 instances, so that each subset has an exact numeric key. */
@@ -80,11 +80,12 @@ export function packLengths(
   }
 
   if (!packFrom(0, 0)) return isAborted ? 'undecided' : 'infeasible';
-  return lengths.flatMap((stock, index) =>
-    fills[index].some(count => count > 0)
-      ? [{ ...createLinearPattern(stock, items, fills[index]), repeatCount: 1 }]
-      : [],
-  );
+  return lengths
+    .flatMap((stock, lengthIndex) => {
+      const contents = items.map((item, index) => ({ item, count: fills[lengthIndex][index] }));
+      return createLinearPatterns(stock, contents);
+    })
+    .map(pattern => ({ ...pattern, repeatCount: 1 }));
 }
 
 /** One entry per piece of stock: offcuts first, and short before long. */

@@ -9,7 +9,7 @@ import { constructSolution } from '../construct/constructSolution';
 import { countInstances, getFullDemand, getMix } from '../model/solution';
 import type { Incumbent, Pattern, Problem, SearchControl } from '../model/types';
 import { diveWithinMix } from './diveWithinMix';
-import { solveLinearKnapsack } from './knapsack';
+import { solveLinearKnapsack } from './linearPatterns';
 import { listTieBreakingOptions, searchMixes } from './mixSearch';
 import { searchSmallProblem } from './smallProblem';
 
@@ -56,7 +56,8 @@ export function searchLinear(problem: Problem, incumbent: Incumbent, control: Se
     constraints,
     maxRefutationCount: MAX_REFUTATION_COUNT,
     maxPackingCount: MAX_DIVE_COUNT,
-    packMix: (stockCounts: number[]) => diveWithinMix(search, stockCounts, refuter.patterns),
+    packMix: (stockCounts: number[]) =>
+      diveWithinMix(search, stockCounts, refuter.warmStart.patterns),
   };
   const options = listStockOptions(problem, stock => stock.cost);
   searchMixes({ ...mixSearch, options, isExhaustive: true });
@@ -74,21 +75,19 @@ function createColumnSearch(problem: Problem, control: SearchControl): ColumnSea
     problem,
     control,
     maxRoundCount: MAX_ROUND_COUNT,
-    pricePatterns: request =>
-      solveLinearKnapsack(problem, { ...request, maxNodeCount: PRICING_NODE_COUNT }).patterns,
+    pricePatterns: request => solveLinearKnapsack(problem, request, PRICING_NODE_COUNT).patterns,
   };
 }
 
 function createRefuter(problem: Problem, control: SearchControl, patterns: Pattern[]): MixRefuter {
   const { quantities } = getFullDemand(problem);
-  const maxNodeCount = BOUNDING_NODE_COUNT;
   return {
     problem,
     control,
     quantities,
-    patterns,
+    warmStart: { patterns, itemValues: null },
     solveKnapsack: (stock, itemValues) =>
-      solveLinearKnapsack(problem, { stock, itemValues, quantities, maxNodeCount }),
+      solveLinearKnapsack(problem, { stock, itemValues, quantities }, BOUNDING_NODE_COUNT),
   };
 }
 
