@@ -46,6 +46,15 @@ textarea {
   -webkit-tap-highlight-color: transparent;
 }
 
+/*
+ * On a phone a covered screen keeps its layout. The navigator's web version collapses it instead,
+ * and a virtualized list whose rows all measure zero then mounts every one of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 .phone-frame {
   width: 390px;
   height: min(844px, 100% - 48px);
