@@ -1,6 +1,6 @@
 import { createRandom, pickIndex, pickRandom } from '../../src/services/solver/model/random';
 import { BIRCH_BAND, BIRCH_PLYWOOD, MDF, OAK } from './materials';
-import type { DemoPart, DemoProject } from './types';
+import type { DemoMaterial, DemoPart, DemoProject } from './types';
 
 const PART_NAMES = ['Side', 'Shelf', 'Rail', 'Bottom', 'Door', 'Back', 'Divider', 'Drawer front'];
 
@@ -10,11 +10,13 @@ export interface GeneratorOptions {
   rowCount: number;
   /** How many of the projects, from the newest, get a plan. */
   planCount: number;
+  /** Replaces `rowCount` in the projects without a plan. */
+  unplannedRowCount?: number;
 }
 
 /** Returns "Project 1" (the newest) onwards, each in three materials. The output is repeatable. */
 export function generateProjects(options: GeneratorOptions): DemoProject[] {
-  const { projectCount, rowCount, planCount } = options;
+  const { projectCount, rowCount, planCount, unplannedRowCount = rowCount } = options;
   const random = createRandom();
 
   function generateParts(count: number, isLinear: boolean): DemoPart[] {
@@ -25,15 +27,11 @@ export function generateProjects(options: GeneratorOptions): DemoProject[] {
     }));
   }
 
-  const mdfRowCount = Math.floor(rowCount * 0.2);
-  const oakRowCount = Math.floor(rowCount * 0.1);
-  const plywoodRowCount = rowCount - mdfRowCount - oakRowCount;
-  return Array.from({ length: projectCount }, (_, index) => ({
-    name: `Project ${index + 1}`,
-    settings: { units: 'mm', currency: 'GBP' },
-    stage: index < planCount ? 'optimized' : 'entered',
-    ageDays: index,
-    materials: [
+  function generateMaterials(totalRowCount: number): DemoMaterial[] {
+    const mdfRowCount = Math.floor(totalRowCount * 0.2);
+    const oakRowCount = Math.floor(totalRowCount * 0.1);
+    const plywoodRowCount = totalRowCount - mdfRowCount - oakRowCount;
+    return [
       {
         material: BIRCH_PLYWOOD,
         bandType: BIRCH_BAND,
@@ -50,6 +48,14 @@ export function generateProjects(options: GeneratorOptions): DemoProject[] {
         parts: generateParts(oakRowCount, true),
         stock: [{ size: [2400], priceMinor: 1150 }],
       },
-    ],
+    ];
+  }
+
+  return Array.from({ length: projectCount }, (_, index) => ({
+    name: `Project ${index + 1}`,
+    settings: { units: 'mm', currency: 'GBP' },
+    stage: index < planCount ? 'optimized' : 'entered',
+    ageDays: index,
+    materials: generateMaterials(index < planCount ? rowCount : unplannedRowCount),
   }));
 }
