@@ -25,3 +25,11 @@ export function groupBy<Item, Key>(
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
+
+export function mapValues<Key extends string, Value, Output>(
+  record: Record<Key, Value>,
+  transform: (value: Value) => Output,
+): Record<Key, Output> {
+  const entries = Object.entries<Value>(record).map(([key, value]) => [key, transform(value)]);
+  return Object.fromEntries(entries);
+}
