@@ -48,10 +48,19 @@ test('a missing price gives a subtotal until it is added', async ({ page }) => {
   await expect(getVisibleText(page, '£81.68')).toBeVisible();
 });
 
-test('an out-of-date list is re-optimized instead of shared', async ({ page }) => {
+test('pricing the only stock size keeps the list current', async ({ page }) => {
   await openShoppingList(page, { band: '1' });
   await tapButton(page, /Add price/);
   await fillFields(page, { 'Price per sheet': '68' });
+  await tapButton(page, 'Save');
+  await expect(getVisibleText(page, '£74.84')).toBeVisible();
+  await expect(getButton(page, 'Share list')).toBeVisible();
+});
+
+test('an out-of-date list is re-optimized instead of shared', async ({ page }) => {
+  await openShoppingList(page, { band: '1' });
+  await tapButton(page, /Add price/);
+  await fillFields(page, { Length: 2500, 'Price per sheet': '68' });
   await tapButton(page, 'Save');
   await expect(getButton(page, 'Re-optimize')).toBeVisible();
   await expect(getButton(page, 'Share list')).toHaveCount(0);

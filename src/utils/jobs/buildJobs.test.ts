@@ -72,7 +72,6 @@ describe('computeInputHash', () => {
     ['the grain of a part', { parts: [{ grain: 'free' }] }],
     ['a band with thickness', { parts: [{ bands: buildBands('thick') }] }],
     ['a stock count', { stock: [{ count: 3 }] }],
-    ['a stock price', { stock: [{ priceMinor: 5000 }] }],
     ['the kerf', { project: { kerfMm: 3.2 } }],
     ["a material's kerf", { materials: [buildMaterial({ kerfMm: 0 })] }],
     ['the trimmed edges', { project: { trimmedEdges: ['top'] } }],
@@ -87,6 +86,7 @@ describe('computeInputHash', () => {
     ['a part name', { parts: [{ name: 'Top' }] }],
     ['a material name', { materials: [buildMaterial({ name: 'Poplar' })] }],
     ['a band without thickness', { parts: [{ bands: buildBands('band') }] }],
+    ['the price of the only stock size', { stock: [{ priceMinor: 5000 }] }],
     ['the banding allowance', { project: { bandingAllowanceMm: 50 } }],
     ['the display units', { project: { units: 'in_frac' } }],
     [
@@ -97,6 +97,13 @@ describe('computeInputHash', () => {
     ['stock of a material without parts', { stock: [{}, { widthMm: null }] }],
   ])('ignores %s', (_name, changes) => {
     expect(computeHashWith(changes)).toBe(computeHashWith({}));
+  });
+
+  it('changes with a price when there are several stock sizes', () => {
+    const halfSheet = { lengthMm: 1220 };
+    expect(computeHashWith({ stock: [{ priceMinor: 5000 }, halfSheet] })).not.toBe(
+      computeHashWith({ stock: [{ priceMinor: 6000 }, halfSheet] }),
+    );
   });
 
   it('ignores the order of parts and stock', () => {

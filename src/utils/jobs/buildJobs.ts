@@ -40,9 +40,18 @@ function getJobSettings(project: Project, material: Material): Omit<Job, 'parts'
   };
 }
 
-function toJobStock(item: StockItem): JobStock {
-  const { id, lengthMm, widthMm, grain, count, priceMinor, offcutId } = item;
-  return { id, lengthMm, widthMm, grain, count, priceMinor, isOffcut: offcutId !== null };
+/** With one size of new stock there is no choice for a price to affect, so it is left out. */
+function toJobStock(items: StockItem[]): JobStock[] {
+  const hasChoice = items.filter(item => item.offcutId === null).length > 1;
+  return items.map(({ id, lengthMm, widthMm, grain, count, priceMinor, offcutId }) => ({
+    id,
+    lengthMm,
+    widthMm,
+    grain,
+    count,
+    priceMinor: hasChoice ? priceMinor : null,
+    isOffcut: offcutId !== null,
+  }));
 }
 
 function compareStock(first: JobStock, second: JobStock): number {
@@ -77,7 +86,7 @@ export function buildJobs(input: ProjectInput): MaterialJob[] {
         });
       }
     }
-    const stock = (stockByMaterialId.get(materialId) ?? []).map(toJobStock).sort(compareStock);
+    const stock = toJobStock(stockByMaterialId.get(materialId) ?? []).sort(compareStock);
     const settings = getJobSettings(input.project, materialsById[materialId]);
     return { materialId, job: { ...settings, stock, parts } };
   });

@@ -135,6 +135,13 @@ describe('a result whose project was edited', () => {
     });
   });
 
+  it('stays current and shows a new price for its only stock size', () => {
+    expect(buildEditedReport({ stock: [{ priceMinor: 6800 }] })).toMatchObject({
+      isCurrent: true,
+      materials: [{ stockCostMinor: 6800 }],
+    });
+  });
+
   it('is out of date and shown from its snapshot once a part is deleted', () => {
     expect(buildEditedReport({ parts: [] })).toMatchObject({
       isCurrent: false,

@@ -18,7 +18,7 @@ export function buildReport(
   const materialsById = indexById(input.materials);
   const bandTypesById = indexById(input.bandTypes);
   const parts = input.parts.map(part => ({ ...part, ...getSawSize(part, project, bandTypesById) }));
-  const layouts = buildReportLayouts(result, materialsById, minimumOffcutSize);
+  const layouts = buildReportLayouts(result, input, minimumOffcutSize);
 
   const partsByMaterialId = groupBy(parts, part => part.materialId);
   const layoutsByMaterialId = groupBy(layouts, layout => layout.material.id);

@@ -1,10 +1,10 @@
 import type {
   JobStock,
   LayoutCopy,
-  Material,
   MaterialKind,
   MaterialPlan,
   MinimumOffcutSize,
+  ProjectInput,
   Rectangle,
   Recut,
   Result,
@@ -56,17 +56,21 @@ export function isOffcut(
         coversSize(minimum.widthMm, minimum.lengthMm);
 }
 
-/** Returns every layout of `result`, numbered from 1, with recuts last. */
+/** Returns every layout of `result`, numbered from 1, with recuts last, at the prices of `input`. */
 export function buildReportLayouts(
   result: Result,
-  materialsById: Record<string, Material>,
+  input: ProjectInput,
   minimumOffcutSize: MinimumOffcutSize,
 ): ReportLayout[] {
+  const materialsById = indexById(input.materials);
+  const pricesByStockId = new Map(input.stock.map(item => [item.id, item.priceMinor]));
   const layouts: ReportLayout[] = [];
 
   function addLayouts(materialPlan: MaterialPlan, planIndex: number, recut: Recut | null): void {
     const { materialId, job, plan } = materialPlan;
-    const stockById = indexById(job.stock);
+    const stockById = indexById(
+      job.stock.map(stock => ({ ...stock, priceMinor: pricesByStockId.get(stock.id) ?? null })),
+    );
     plan.layouts.forEach((layout, layoutIndex) => {
       const stock = stockById[layout.stockItemId];
       layouts.push({

@@ -24,6 +24,7 @@ export function SummaryCard({ report, materialReport, format, onShowTab }: Summa
   const { startOptimization } = useOptimize(report.project.id);
   const materialName = formatMaterialName(material, format);
   const noun = STOCK_NOUNS[job.kind];
+  const hasStockChoice = job.stock.filter(stock => !stock.isOffcut).length > 1;
   const canImprove = plan.status === 'partial' && !plan.proof.isObjectiveProven;
 
   return (
@@ -49,7 +50,7 @@ export function SummaryCard({ report, materialReport, format, onShowTab }: Summa
         <SummaryFigures materialReport={materialReport} format={format} />
         <SummaryBreakdown materialReport={materialReport} format={format} />
       </View>
-      {plan.objective !== job.objective && (
+      {hasStockChoice && plan.objective !== job.objective && (
         <Notice
           isPlain
           tone="warning"
