@@ -7,19 +7,15 @@ import { createProject } from '../../src/store/projects/projectThunks';
 import { addStockItem } from '../../src/store/stock/stockThunks';
 import type { AppThunk } from '../../src/store/types';
 import type { PartValues, Project } from '../../src/types';
-import {
-  convertInchesToMm,
-  getDefaultStockGrain,
-  isSameMaterial,
-  type StockSize,
-} from '../../src/utils/catalog';
+import { getDefaultStockGrain, isSameMaterial } from '../../src/utils/materials';
+import { convertToMm } from '../../src/utils/length';
+import type { StockSize } from '../../src/utils/stockSizes';
 import type { DemoMaterial, DemoProject, DemoSize } from './types';
 
 function convertSize([length, width]: DemoSize, { units }: Project): StockSize {
-  const convertToMm = (value: number) => (units === 'mm' ? value : convertInchesToMm(value));
   return {
-    lengthMm: convertToMm(length),
-    widthMm: width === undefined ? null : convertToMm(width),
+    lengthMm: convertToMm(length, units),
+    widthMm: width === undefined ? null : convertToMm(width, units),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { BandType } from '../../src/types';
-import { convertInchesToMm, type MaterialValues } from '../../src/utils/catalog';
+import type { MaterialValues } from '../../src/utils/materials';
+import { convertInchesToMm } from '../../src/utils/length';
 
 function defineSheet(name: string, thicknessMm: number, hasGrain: boolean): MaterialValues {
   return { name, kind: 'sheet', thicknessMm, hasGrain, kerfMm: null, trimMm: null };

@@ -1,6 +1,6 @@
 import type { ProjectChanges } from '../../src/store/projects/projectThunks';
 import type { BandEdge, BandType, PartGrain } from '../../src/types';
-import type { MaterialValues } from '../../src/utils/catalog';
+import type { MaterialValues } from '../../src/utils/materials';
 
 /** `[length, width]` in the project's units. A linear size has no width. */
 export type DemoSize = [number, number?];

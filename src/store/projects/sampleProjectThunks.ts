@@ -1,12 +1,8 @@
 import type { BandEdge, PartGrain, Project } from '../../types';
 import { BAND_EDGES } from '../../utils/bandEdges';
-import {
-  convertInchesToMm,
-  getDefaultStockGrain,
-  isSameMaterial,
-  listCommonStockSizes,
-  type MaterialValues,
-} from '../../utils/catalog';
+import { getDefaultStockGrain, isSameMaterial, type MaterialValues } from '../../utils/materials';
+import { convertInchesToMm } from '../../utils/length';
+import { listCommonStockSizes } from '../../utils/stockSizes';
 import { createMaterial } from '../materials/materialThunks';
 import { selectMaterials } from '../materials/materialsSlice';
 import { addParts } from '../parts/partThunks';

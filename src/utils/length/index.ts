@@ -23,6 +23,8 @@ export {
   type LengthNotation,
 } from './parseLength';
 export {
+  convertInchesToMm,
+  convertToMm,
   findUnitByName,
   getDefaultUnit,
   MM_PER_UNIT,

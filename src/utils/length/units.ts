@@ -50,3 +50,12 @@ export function toMillimetres(lengthUnits: number): number {
 export function snapLength(mm: number): number {
   return toMillimetres(toLengthUnits(mm));
 }
+
+export function convertInchesToMm(inches: number): number {
+  return snapLength(inches * MM_PER_UNIT.in);
+}
+
+/** Converts `value` from the default unit of `units`. */
+export function convertToMm(value: number, units: UnitSystem): number {
+  return units === 'mm' ? value : convertInchesToMm(value);
+}

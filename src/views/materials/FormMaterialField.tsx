@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectMaterials } from '../../store/materials/materialsSlice';
 import { createMaterial } from '../../store/materials/materialThunks';
 import type { LengthFormat, Material, MaterialKind } from '../../types';
-import { isSameMaterial, listCommonMaterials } from '../../utils/catalog';
+import { isSameMaterial, listCommonMaterials } from '../../utils/materials';
 import { formatMaterialName } from '../../utils/length';
 import { SelectField, useOverlay } from '../components';
 import { RecordPicker, type PickerEntry } from './RecordPicker';

@@ -1,5 +1,5 @@
 import type { LengthFormat, Material, MaterialKind, Parsed } from '../../types';
-import { isSameMaterial, type MaterialValues } from '../../utils/catalog';
+import { isSameMaterial, type MaterialValues } from '../../utils/materials';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import { parseDimension, parseKerf, parseName, parseTrim } from '../../utils/validation';
 import {

@@ -7,7 +7,7 @@ import { addOffcut, type OffcutValues } from '../../store/offcuts/offcutThunks';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import type { RootState } from '../../store/types';
 import type { Material } from '../../types';
-import { getDefaultStockGrain } from '../../utils/catalog';
+import { getDefaultStockGrain } from '../../utils/materials';
 import { acceptValue } from '../../utils/parsed';
 import {
   Button,

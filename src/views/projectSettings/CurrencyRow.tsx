@@ -1,4 +1,4 @@
-import { CURRENCY_NAMES } from '../../utils/catalog';
+import { CURRENCY_NAMES } from '../../utils/currencyNames';
 import { useOverlay, ValueRow } from '../components';
 import { useServices } from '../ServicesContext';
 

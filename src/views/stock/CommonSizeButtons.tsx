@@ -1,6 +1,6 @@
 import type { LengthFormat, MaterialKind } from '../../types';
-import { listCommonStockSizes, type StockSize } from '../../utils/catalog';
 import { formatSizeValue } from '../../utils/length';
+import { listCommonStockSizes, type StockSize } from '../../utils/stockSizes';
 import { Button, type IconName } from '../components';
 
 interface CommonSizeButtonsProps {

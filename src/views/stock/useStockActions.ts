@@ -1,7 +1,8 @@
 import { useAppDispatch } from '../../store/hooks';
 import { addStockItem, deleteStockItem, restoreStockItem } from '../../store/stock/stockThunks';
 import type { Material, StockItem } from '../../types';
-import { getDefaultStockGrain, type StockSize } from '../../utils/catalog';
+import { getDefaultStockGrain } from '../../utils/materials';
+import type { StockSize } from '../../utils/stockSizes';
 import { showProblem, showToast } from '../components';
 
 interface StockActions {

@@ -8,9 +8,10 @@ import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import { selectStockItem, type StockValues } from '../../store/stock/stockSlice';
 import { addStockItem, updateStockItem } from '../../store/stock/stockThunks';
 import type { Material } from '../../types';
-import { getDefaultStockGrain, type StockSize } from '../../utils/catalog';
+import { getDefaultStockGrain } from '../../utils/materials';
 import { formatMoneyInput, parseMoney } from '../../utils/money';
 import { acceptValue } from '../../utils/parsed';
+import type { StockSize } from '../../utils/stockSizes';
 import { parseQuantity } from '../../utils/validation';
 import {
   Button,

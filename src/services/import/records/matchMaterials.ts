@@ -1,5 +1,5 @@
 import type { Material, MaterialKind } from '../../../types';
-import { isSameMaterial, type MaterialValues } from '../../../utils/catalog';
+import { isSameMaterial, type MaterialValues } from '../../../utils/materials';
 import { isLengthStatedInName } from '../../../utils/length';
 import { isSizeText } from '../cells/sizeCells';
 import type { ImportedPart } from '../types';

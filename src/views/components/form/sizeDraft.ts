@@ -1,6 +1,6 @@
 import type { LengthFormat, Material } from '../../../types';
-import type { StockSize } from '../../../utils/catalog';
 import { acceptValue } from '../../../utils/parsed';
+import type { StockSize } from '../../../utils/stockSizes';
 import { parseDimension } from '../../../utils/validation';
 import { formatLengthDraft, parseLengthDraft, type ParsedFields } from './draftFields';
 

@@ -1,0 +1,27 @@
+import type { Project } from '../types';
+
+export const CURRENCY_NAMES: Record<Project['currency'], string> = {
+  EUR: 'Euro',
+  USD: 'US dollar',
+  GBP: 'Pound sterling',
+  AUD: 'Australian dollar',
+  BRL: 'Brazilian real',
+  CAD: 'Canadian dollar',
+  CHF: 'Swiss franc',
+  CNY: 'Chinese yuan',
+  CZK: 'Czech koruna',
+  DKK: 'Danish krone',
+  HUF: 'Hungarian forint',
+  INR: 'Indian rupee',
+  JPY: 'Japanese yen',
+  KRW: 'South Korean won',
+  MXN: 'Mexican peso',
+  NOK: 'Norwegian krone',
+  NZD: 'New Zealand dollar',
+  PLN: 'Polish złoty',
+  RON: 'Romanian leu',
+  SEK: 'Swedish krona',
+  TRY: 'Turkish lira',
+  UAH: 'Ukrainian hryvnia',
+  ZAR: 'South African rand',
+};
