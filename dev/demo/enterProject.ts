@@ -7,7 +7,11 @@ import { createProject } from '../../src/store/projects/projectThunks';
 import { addStockItem } from '../../src/store/stock/stockThunks';
 import type { AppThunk } from '../../src/store/types';
 import type { PartValues, Project } from '../../src/types';
-import { getDefaultStockGrain, isSameMaterial } from '../../src/utils/materials';
+import {
+  getDefaultPartGrain,
+  getDefaultStockGrain,
+  isSameMaterial,
+} from '../../src/utils/materials';
 import { convertToMm } from '../../src/utils/length';
 import type { StockSize } from '../../src/utils/stockSizes';
 import type { DemoMaterial, DemoProject, DemoSize } from './types';
@@ -33,7 +37,7 @@ function enterMaterial(project: Project, demo: DemoMaterial): AppThunk {
       name,
       quantity,
       materialId: material.id,
-      grain: grain ?? (material.hasGrain ? 'fixed' : 'free'),
+      grain: grain ?? getDefaultPartGrain(material),
       bands: edges.map(edge => ({ edge, bandTypeId: bandType?.id ?? null })),
     }));
     const outcome = dispatch(addParts(project.id, parts));

@@ -1,4 +1,4 @@
-import type { Material, StockGrain, UnitSystem } from '../types';
+import type { Material, PartGrain, StockGrain, UnitSystem } from '../types';
 import { convertInchesToMm } from './length';
 
 export type MaterialValues = Omit<Material, 'id'>;
@@ -51,4 +51,8 @@ export function isSameMaterial(
     first.name.toLowerCase() === second.name.toLowerCase() &&
     first.thicknessMm === second.thicknessMm
   );
+}
+
+export function getDefaultPartGrain(material: Pick<Material, 'hasGrain'> | undefined): PartGrain {
+  return material && !material.hasGrain ? 'free' : 'fixed';
 }

@@ -1,4 +1,5 @@
 import type { BandType, Material, Parsed, Project } from '../../types';
+import type { MaterialValues } from '../../utils/materials';
 import { formatList } from '../../utils/names';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import { bandTypeDeleted, bandTypeSaved } from './bandTypesSlice';
@@ -34,7 +35,7 @@ function invalidateOverviewsUsing(field: UsageField, id: string): AppThunk {
   };
 }
 
-export function createMaterial(values: Omit<Material, 'id'>): AppThunk<Material> {
+export function createMaterial(values: MaterialValues): AppThunk<Material> {
   return (dispatch, _getState, { createId }) =>
     dispatch(materialSaved({ ...values, id: createId() })).payload;
 }

@@ -1,6 +1,11 @@
 import type { BandEdge, PartGrain, Project } from '../../types';
 import { BAND_EDGES } from '../../utils/bandEdges';
-import { getDefaultStockGrain, isSameMaterial, type MaterialValues } from '../../utils/materials';
+import {
+  getDefaultPartGrain,
+  getDefaultStockGrain,
+  isSameMaterial,
+  type MaterialValues,
+} from '../../utils/materials';
 import { convertInchesToMm } from '../../utils/length';
 import { listCommonStockSizes } from '../../utils/stockSizes';
 import { createMaterial } from '../materials/materialThunks';
@@ -82,7 +87,7 @@ function addSampleMaterial(project: Project, sample: SampleMaterial): AppThunk {
       lengthMm: getMm(part.length),
       widthMm: part.width ? getMm(part.width) : null,
       quantity: part.quantity,
-      grain: part.grain ?? (hasGrain ? 'fixed' : 'free'),
+      grain: part.grain ?? getDefaultPartGrain(sample),
       bands: (part.edges ?? []).map(edge => ({ edge, bandTypeId: null })),
     }));
     dispatch(addParts(project.id, parts));

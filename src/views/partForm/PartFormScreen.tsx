@@ -12,6 +12,7 @@ import { selectProject } from '../../store/projects/projectsSlice';
 import type { RootState } from '../../store/types';
 import type { Parsed, Part, PartValues, Project } from '../../types';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
+import { getDefaultPartGrain } from '../../utils/materials';
 import { formatPartLabel } from '../../utils/text';
 import {
   Button,
@@ -31,7 +32,7 @@ import { FormMaterialField } from '../materials/FormMaterialField';
 import { selectLatestMaterial } from '../materials/selectLatestMaterial';
 import { usePartActions } from '../parts/usePartActions';
 import { BandingField } from './BandingField';
-import { createPartDraft, getDefaultPartGrain, parsePartDraft } from './partDraft';
+import { createPartDraft, parsePartDraft } from './partDraft';
 
 const GRAIN_SEGMENTS = [
   { value: 'fixed', label: 'Fixed along length' },

@@ -9,6 +9,7 @@ import type {
   Project,
 } from '../../types';
 import { getSawSize, hasSawSize } from '../../utils/jobs';
+import { getDefaultPartGrain } from '../../utils/materials';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import { parseName, parseQuantity } from '../../utils/validation';
 import type { ParsedFields } from '../components/form/draftFields';
@@ -30,10 +31,6 @@ export interface PartDraftContext {
   materialsById: Record<string, Material | undefined>;
   bandTypesById: Record<string, BandType>;
   format: LengthFormat;
-}
-
-export function getDefaultPartGrain(material: Material | undefined): PartGrain {
-  return material && !material.hasGrain ? 'free' : 'fixed';
 }
 
 export function createPartDraft(

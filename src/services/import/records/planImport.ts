@@ -1,6 +1,7 @@
 import type { BandType, Material, Parsed, PartValues, Project } from '../../../types';
 import { groupBy, indexById } from '../../../utils/collections';
 import { getSawSize, hasSawSize, type SawSize } from '../../../utils/jobs';
+import { getDefaultPartGrain } from '../../../utils/materials';
 import { acceptValue, rejectValue } from '../../../utils/parsed';
 import { formatInteger } from '../../../utils/text';
 import { findPartLimitProblem } from '../../../utils/validation';
@@ -67,7 +68,7 @@ function toPartValues(
     lengthMm: part.lengthMm,
     widthMm: part.widthMm,
     quantity: part.quantity,
-    grain: part.grain ?? (material.hasGrain ? 'fixed' : 'free'),
+    grain: part.grain ?? getDefaultPartGrain(material),
     bands: part.bands.map(({ edge, bandType }) => ({
       edge,
       bandTypeId: (bandType && bandTypeByImported.get(bandType)?.id) ?? null,
