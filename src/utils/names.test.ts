@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from './limits';
-import { createCopyName, formatList } from './names';
+import { createCopyName } from './names';
 
 it('shortens a long name so that its copy fits the name limit', () => {
   const copyName = createCopyName('x'.repeat(MAX_NAME_LENGTH), 'copy', []);
@@ -8,12 +8,4 @@ it('shortens a long name so that its copy fits the name limit', () => {
 
 it('does not split a surrogate pair when it shortens a name', () => {
   expect(createCopyName('🪚'.repeat(60), 'copy', [])).toBe(`${'🪚'.repeat(56)} (copy)`);
-});
-
-it.each([
-  [['A'], 'A'],
-  [['A', 'B'], 'A and B'],
-  [['A', 'B', 'C'], 'A, B and C'],
-])('lists %j as %s', (names, expectedText) => {
-  expect(formatList(names)).toBe(expectedText);
 });

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from './limits';
+import { truncateText } from './text';
 
 interface Named {
   name: string;
@@ -13,15 +14,9 @@ export function createCopyName(name: string, label: string, existingRecords: Nam
   const existingNames = new Set(existingRecords.map(record => record.name));
   for (let copyNumber = 1; ; copyNumber++) {
     const suffix = copyNumber === 1 ? ` (${label})` : ` (${label} ${copyNumber})`;
-    // The cut must not leave half of a surrogate pair.
-    const stem = name.slice(0, MAX_NAME_LENGTH - suffix.length).replace(/[\ud800-\udbff]$/, '');
+    const stem = truncateText(name, MAX_NAME_LENGTH - suffix.length);
     if (!existingNames.has(stem + suffix)) {
       return stem + suffix;
     }
   }
-}
-
-/** `A`, `A and B`, `A, B and C`. Hermes has no `Intl.ListFormat`. */
-export function formatList(names: string[]): string {
-  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
 }

@@ -1,4 +1,4 @@
-import { createFileName, formatCount, formatPartLabel } from './text';
+import { createFileName, formatCount, formatList, formatPartLabel } from './text';
 
 it.each([
   [0, '0 parts'],
@@ -20,4 +20,12 @@ it.each([
   ['🪚'.repeat(60), `${'🪚'.repeat(50)} - parts.csv`],
 ])('makes a safe file name from %j', (name, expected) => {
   expect(createFileName(name, 'parts', 'csv')).toBe(expected);
+});
+
+it.each([
+  [['A'], 'A'],
+  [['A', 'B'], 'A and B'],
+  [['A', 'B', 'C'], 'A, B and C'],
+])('lists %j as %s', (names, expectedText) => {
+  expect(formatList(names)).toBe(expectedText);
 });

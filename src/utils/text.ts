@@ -33,3 +33,17 @@ export function createFileName(name: string, suffix: string, extension: string):
     .replace(/[. ]+$/, '');
   return `${stem || DEFAULT_FILE_STEM}${suffix && ` - ${suffix}`}.${extension}`;
 }
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** `A`, `A and B`, `A, B and C`. Hermes has no `Intl.ListFormat`. */
+export function formatList(names: string[]): string {
+  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
+}
+
+/** Keeps at most `maxLength` UTF-16 code units, and never half of a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}

@@ -6,7 +6,7 @@ export {
   hasLengthColumn,
   proposeMapping,
 } from './columns/proposeMapping';
-export { decodeUtf8 } from './decodeText';
+
 export { readPartList } from './parts/readPartList';
 export type { MaterialChoices, MaterialGroup } from './records/matchMaterials';
 export { planImport, type ImportPlan, type ImportTarget } from './records/planImport';

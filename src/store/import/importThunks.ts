@@ -1,5 +1,6 @@
-import { decodeUtf8, type ImportPlan } from '../../services/import';
+import type { ImportPlan } from '../../services/import';
 import type { Parsed } from '../../types';
+import { decodeUtf8 } from '../../utils/decodeUtf8';
 import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_MEGABYTES } from '../../utils/limits';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import {

@@ -1,7 +1,7 @@
 import type { BandType, Material, Parsed, Project } from '../../types';
 import type { MaterialValues } from '../../utils/materials';
-import { formatList } from '../../utils/names';
 import { acceptValue, rejectValue } from '../../utils/parsed';
+import { formatList } from '../../utils/text';
 import { bandTypeDeleted, bandTypeSaved } from './bandTypesSlice';
 import { materialDeleted, materialSaved } from './materialsSlice';
 import { changeOffcuts } from '../offcuts/offcutThunks';

@@ -1,7 +1,6 @@
 import type { LengthFormat, Part, Rectangle } from '../../types';
-import { capitalize } from '../capitalize';
 import { formatLength, formatSizeValue } from '../length';
-import { formatPartLabel } from '../text';
+import { capitalize, formatPartLabel } from '../text';
 import type { CutOutcome, CutStep, CutStepText } from './types';
 
 type PartsById = Record<string, Pick<Part, 'partNumber' | 'name'>>;

@@ -1,6 +1,5 @@
 import type { RestoreSummary } from '../../services/backup/planRestore';
-import { formatList } from '../../utils/names';
-import { formatCount } from '../../utils/text';
+import { formatCount, formatList } from '../../utils/text';
 
 function describeCount(count: number, singularRest: string, pluralRest: string): string[] {
   return count > 0 ? [formatCount(count, singularRest, pluralRest)] : [];

@@ -1,9 +1,8 @@
 import type { LengthFormat } from '../../types';
-import { capitalize } from '../../utils/capitalize';
 import { getStockNoun } from '../../utils/cutSteps';
 import { formatMaterialName, formatSize, formatSizeValue } from '../../utils/length';
 import type { ReportLayout, ReportPart } from '../../utils/report';
-import { formatInteger } from '../../utils/text';
+import { capitalize, formatInteger } from '../../utils/text';
 
 /** "Sheet 2 of 3". */
 export function formatCopyName({ stock, layout }: ReportLayout, copyIndex: number): string {

@@ -2,7 +2,7 @@ import type { BandEdge, Parsed } from '../../../types';
 import { BAND_EDGES } from '../../../utils/bandEdges';
 import { MAX_NAME_LENGTH } from '../../../utils/limits';
 import { acceptValue, rejectValue } from '../../../utils/parsed';
-import { collapseWhitespace } from '../../../utils/text';
+import { collapseWhitespace, truncateText } from '../../../utils/text';
 import { parseName, parseQuantity } from '../../../utils/validation';
 import { isBlankOrAbsent, isTotalsLabel, quoteCell, readFlag } from '../cells/cellWords';
 import { readGrain, type GrainReading } from '../cells/grainCells';
@@ -51,7 +51,7 @@ function readName(row: Row, { format, warnings }: ReadContext): string {
     return name;
   }
   warnings.add(`Names over ${MAX_NAME_LENGTH} characters are shortened.`);
-  return `${name.slice(0, MAX_NAME_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+  return `${truncateText(name, MAX_NAME_LENGTH - 1)}…`;
 }
 
 function readRowGrain(row: Row, { format, warnings }: ReadContext): GrainReading {
