@@ -1,4 +1,4 @@
-import { BAND_EDGES } from '../../src/utils/bandEdges';
+import { BAND_EDGES } from '../../src/utils/edges';
 import * as materials from './materials';
 import type { DemoProject } from './types';
 

@@ -1,6 +1,6 @@
 /** Wording that the PDF, the labels and the text export share. */
 import type { DisplayFormat, Job } from '../../types';
-import { BAND_EDGES } from '../../utils/bandEdges';
+import { SHEET_EDGES, sortBands } from '../../utils/edges';
 import { groupBy } from '../../utils/collections';
 import { describeUnplacedPart } from '../../utils/jobs';
 import {
@@ -30,7 +30,7 @@ export function hasDistinctSawSize(part: ReportPart): boolean {
 
 /** One entry per band type, such as "L1 L2: White ABS · 1 × 23 mm". */
 export function describeBands(part: ReportPart, { report, format }: ExportSource): string[] {
-  const bands = BAND_EDGES.flatMap(edge => part.bands.filter(band => band.edge === edge));
+  const bands = sortBands(part.bands);
   return [...groupBy(bands, band => band.bandTypeId)].map(([bandTypeId, typeBands]) => {
     const edges = typeBands.map(band => band.edge).join(' ');
     if (bandTypeId === null) return edges;
@@ -73,7 +73,7 @@ export function describeSawSettings(job: Job, format: DisplayFormat): string {
   if (job.trimMm === 0) return `${kerf} · no trim`;
   const trim = `${kerf} · trim ${formatLength(job.trimMm, format)}`;
   if (job.kind === 'linear') return `${trim} on both ends`;
-  return `${trim} on ${job.trimmedEdges.length === 4 ? 'all edges' : job.trimmedEdges.join(', ')}`;
+  return `${trim} on ${job.trimmedEdges.length === SHEET_EDGES.length ? 'all edges' : job.trimmedEdges.join(', ')}`;
 }
 
 /** "Birch plywood · 18 mm · 2440 × 1220 mm", and where the piece is to be found. */

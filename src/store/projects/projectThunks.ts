@@ -1,6 +1,7 @@
 import { EMPTY_CONTENT } from '../../services/database/emptyRecords';
 import { removeOrphans } from '../../services/database/removeOrphans';
 import type { Parsed, Project, UnitSystem } from '../../types';
+import { SHEET_EDGES } from '../../utils/edges';
 import { getMinorDigitCount } from '../../utils/money';
 import { createCopyName } from '../../utils/names';
 import { acceptValue, rejectValue } from '../../utils/parsed';
@@ -32,7 +33,7 @@ export function createProject(name: string, changes: ProjectChanges = {}): AppTh
       fractionDenominator: 16,
       kerfMm: DEFAULT_KERF_MM[units],
       edgeTrimMm: 0,
-      trimmedEdges: ['top', 'bottom', 'left', 'right'],
+      trimmedEdges: [...SHEET_EDGES],
       endTrimMm: 0,
       cutDirection: 'best',
       objective: 'area',

@@ -1,5 +1,5 @@
 import type { BandEdge, PartGrain, Project } from '../../types';
-import { BAND_EDGES } from '../../utils/bandEdges';
+import { BAND_EDGES } from '../../utils/edges';
 import {
   getDefaultPartGrain,
   getDefaultStockGrain,

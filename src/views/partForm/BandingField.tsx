@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import type { BandEdge, DisplayFormat, EdgeBand } from '../../types';
-import { BAND_EDGES } from '../../utils/bandEdges';
+import { sortBands } from '../../utils/edges';
 import { hasSawSize } from '../../utils/jobs';
 import { formatBandTypeName, formatSize } from '../../utils/length';
 import { ActionRow, FieldFrame, RowCard, Text, ValueRow } from '../components';
@@ -42,11 +42,7 @@ export function BandingField({ context, format, defaultBandTypeId }: BandingFiel
     const otherBands = bands.filter(band => band.edge !== edge);
     const bandTypeId = bands.length > 0 ? bands[0].bandTypeId : defaultBandTypeId;
     const addedBands = otherBands.length === bands.length ? [{ edge, bandTypeId }] : [];
-    field.onChange(
-      [...otherBands, ...addedBands].sort(
-        (a, b) => BAND_EDGES.indexOf(a.edge) - BAND_EDGES.indexOf(b.edge),
-      ),
-    );
+    field.onChange(sortBands([...otherBands, ...addedBands]));
   }
 
   function renderTypeRow(label: string, targetBands: EdgeBand[]) {

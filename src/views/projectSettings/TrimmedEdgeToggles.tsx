@@ -1,14 +1,9 @@
 import { View } from 'react-native';
 import type { SheetEdge } from '../../types';
+import { SHEET_EDGES } from '../../utils/edges';
+import { capitalize } from '../../utils/text';
 import { Icon, Text, Touchable } from '../components';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../theme';
-
-const EDGE_LABELS: [SheetEdge, string][] = [
-  ['top', 'Top'],
-  ['bottom', 'Bottom'],
-  ['left', 'Left'],
-  ['right', 'Right'],
-];
 
 interface TrimmedEdgeTogglesProps {
   edges: SheetEdge[];
@@ -19,13 +14,15 @@ export function TrimmedEdgeToggles({ edges, onChange }: TrimmedEdgeTogglesProps)
   const styles = useStyles();
 
   function toggleEdge(toggledEdge: SheetEdge) {
-    const allEdges = EDGE_LABELS.map(([edge]) => edge);
-    onChange(allEdges.filter(edge => edges.includes(edge) !== (edge === toggledEdge)));
+    const newEdges = edges.includes(toggledEdge)
+      ? edges.filter(edge => edge !== toggledEdge)
+      : [...edges, toggledEdge];
+    onChange(SHEET_EDGES.filter(edge => newEdges.includes(edge)));
   }
 
   return (
     <View style={styles.row}>
-      {EDGE_LABELS.map(([edge, label]) => {
+      {SHEET_EDGES.map(edge => {
         const isTrimmed = edges.includes(edge);
         return (
           <Touchable
@@ -38,7 +35,7 @@ export function TrimmedEdgeToggles({ edges, onChange }: TrimmedEdgeTogglesProps)
           >
             {isTrimmed && <Icon name="check" size={15} color="primary" />}
             <Text variant="secondary" weight="medium" color={isTrimmed ? 'text' : 'textSecondary'}>
-              {label}
+              {capitalize(edge)}
             </Text>
           </Touchable>
         );

@@ -9,7 +9,7 @@ import {
 } from '../../../../tests/support/builders/records';
 import { planList } from '../../../../tests/support/importLists';
 import type { BandType, LengthFormat, Material, PartValues } from '../../../types';
-import { BAND_EDGES } from '../../../utils/bandEdges';
+import { BAND_EDGES } from '../../../utils/edges';
 import { toMillimetres } from '../../../utils/length';
 import { collapseWhitespace } from '../../../utils/text';
 import { buildPartsCsv } from '.';

@@ -1,5 +1,5 @@
 import type { BandType, EdgeBand, LengthFormat, ProjectInput } from '../../../types';
-import { BAND_EDGES } from '../../../utils/bandEdges';
+import { BAND_EDGES } from '../../../utils/edges';
 import { indexById } from '../../../utils/collections';
 import { getSawSize, hasSawSize } from '../../../utils/jobs';
 import { THICKNESS_SUFFIX } from '../../import/cells/bandCells';

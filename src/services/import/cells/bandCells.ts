@@ -1,5 +1,5 @@
 import type { BandEdge } from '../../../types';
-import { BAND_EDGES } from '../../../utils/bandEdges';
+import { BAND_EDGES } from '../../../utils/edges';
 import { parseLengthInNotation, type LengthNotation } from '../../../utils/length';
 import { MAX_LENGTH_MM, MAX_NAME_LENGTH } from '../../../utils/limits';
 import { collapseWhitespace } from '../../../utils/text';

@@ -1,5 +1,5 @@
 import type { BandEdge, Parsed } from '../../../types';
-import { BAND_EDGES } from '../../../utils/bandEdges';
+import { sortBands } from '../../../utils/edges';
 import { MAX_NAME_LENGTH } from '../../../utils/limits';
 import { acceptValue, rejectValue } from '../../../utils/parsed';
 import { collapseWhitespace, truncateText } from '../../../utils/text';
@@ -76,9 +76,7 @@ function transposePart(part: ImportedPart): ImportedPart {
     ...part,
     lengthMm: widthMm,
     widthMm: lengthMm,
-    bands: part.bands
-      .map(band => ({ ...band, edge: TRANSPOSED_EDGE[band.edge] }))
-      .sort((a, b) => BAND_EDGES.indexOf(a.edge) - BAND_EDGES.indexOf(b.edge)),
+    bands: sortBands(part.bands.map(band => ({ ...band, edge: TRANSPOSED_EDGE[band.edge] }))),
     statedSawSize: sawSize?.widthMm
       ? { lengthMm: sawSize.widthMm, widthMm: sawSize.lengthMm }
       : null,

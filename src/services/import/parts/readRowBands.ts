@@ -1,5 +1,5 @@
 import type { BandEdge } from '../../../types';
-import { BAND_EDGES } from '../../../utils/bandEdges';
+import { BAND_EDGES } from '../../../utils/edges';
 import { isUnbanded, readBandType, readEdgeCount, readEdgeList } from '../cells/bandCells';
 import type { ImportedBand, ImportedBandType, Row } from '../types';
 import { getCell, getNotation, type RowFormat } from './rowFormat';
