@@ -23,10 +23,15 @@ export function getDecimalReadings(text: string): DecimalReadings {
   return { '.': readDecimal(text, '.'), ',': readDecimal(text, ',') };
 }
 
+/** Like `getDecimalReadings`, but a number that is valid under one separator has both readings. */
+export function getLenientReadings(text: string): DecimalReadings {
+  const { '.': pointValue, ',': commaValue } = getDecimalReadings(text);
+  return { '.': pointValue ?? commaValue, ',': commaValue ?? pointValue };
+}
+
 /** Reads either decimal separator. `preferredSeparator` decides when both give a number. */
 export function parseDecimal(text: string, preferredSeparator: DecimalSeparator): number | null {
-  const readings = getDecimalReadings(text);
-  return readings[preferredSeparator] ?? readings['.'] ?? readings[','];
+  return getLenientReadings(text)[preferredSeparator];
 }
 
 /** Rounds to at most `maxDigitCount` decimals, without trailing zeros or digit grouping. */

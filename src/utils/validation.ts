@@ -1,5 +1,6 @@
 import type { LengthFormat, Parsed } from '../types';
-import { getDecimalReadings, type DecimalSeparator } from './decimal';
+import { sumBy } from './collections';
+import { getLenientReadings, type DecimalSeparator } from './decimal';
 import { formatLength, getDefaultUnit, parseLength } from './length';
 import {
   MAX_KERF_MM,
@@ -53,13 +54,11 @@ export function parseQuantity(
   text: string,
   decimalSeparator: DecimalSeparator | null = null,
 ): Parsed<number> {
-  const readings = getDecimalReadings(text.trim());
-  const first = readings['.'] ?? readings[','];
-  const second = readings[','] ?? readings['.'];
-  if (first !== second && decimalSeparator === null) {
+  const { '.': pointValue, ',': commaValue } = getLenientReadings(text.trim());
+  if (pointValue !== commaValue && decimalSeparator === null) {
     return rejectValue(`${text.trim()} is unclear. Write it with digits only`);
   }
-  const quantity = decimalSeparator === ',' ? second : first;
+  const quantity = decimalSeparator === ',' ? commaValue : pointValue;
   return quantity !== null &&
     Number.isInteger(quantity) &&
     quantity >= 1 &&
@@ -81,7 +80,7 @@ export function findPartLimitProblem(parts: readonly { quantity: number }[]): st
   if (parts.length > MAX_PART_ROW_COUNT) {
     return `A project holds up to ${formatInteger(MAX_PART_ROW_COUNT)} rows of parts, and this would make ${formatInteger(parts.length)}.`;
   }
-  const instanceCount = parts.reduce((sum, part) => sum + part.quantity, 0);
+  const instanceCount = sumBy(parts, part => part.quantity);
   return instanceCount > MAX_PART_INSTANCE_COUNT
     ? `A project holds up to ${formatInteger(MAX_PART_INSTANCE_COUNT)} parts in all, and this would make ${formatInteger(instanceCount)}.`
     : null;

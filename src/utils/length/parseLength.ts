@@ -1,5 +1,5 @@
 import type { LengthFormat, Parsed } from '../../types';
-import { getDecimalReadings, type DecimalSeparator } from '../decimal';
+import { getLenientReadings, type DecimalSeparator } from '../decimal';
 import { MAX_LENGTH_MM } from '../limits';
 import { acceptValue, rejectValue } from '../parsed';
 import { findUnitByName, getDefaultUnit, MM_PER_UNIT, snapLength, type LengthUnit } from './units';
@@ -53,20 +53,18 @@ function parseAmount(text: string, unit: LengthUnit, notation: LengthNotation): 
   if (fraction) {
     return parseFraction(fraction);
   }
-  const readings = getDecimalReadings(text);
-  const first = readings['.'] ?? readings[','];
-  const second = readings[','] ?? readings['.'];
-  if (first === null || second === null) {
+  const { '.': pointValue, ',': commaValue } = getLenientReadings(text);
+  if (pointValue === null || commaValue === null) {
     return rejectUnreadable(notation);
   }
-  const decimalValue = Math.min(first, second);
-  const groupedValue = Math.max(first, second);
+  const decimalValue = Math.min(pointValue, commaValue);
+  const groupedValue = Math.max(pointValue, commaValue);
   // A thousand of any larger unit is past the length limit, so only millimetres are grouped.
-  if (first === second || unit !== 'mm') {
+  if (pointValue === commaValue || unit !== 'mm') {
     return acceptValue(decimalValue);
   }
   if (notation.decimalSeparator !== null) {
-    return acceptValue(notation.decimalSeparator === '.' ? first : second);
+    return acceptValue(notation.decimalSeparator === '.' ? pointValue : commaValue);
   }
   return groupedValue > MAX_LENGTH_MM
     ? acceptValue(decimalValue)
