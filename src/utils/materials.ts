@@ -56,3 +56,9 @@ export function isSameMaterial(
 export function getDefaultPartGrain(material: Pick<Material, 'hasGrain'> | undefined): PartGrain {
   return material && !material.hasGrain ? 'free' : 'fixed';
 }
+
+export const STOCK_GRAIN_LABELS: Record<StockGrain, string> = {
+  length: 'Grain along length',
+  width: 'Grain along width',
+  none: 'No grain',
+};

@@ -1,6 +1,7 @@
 import type { DisplayFormat, JobStock } from '../types';
 import { sumBy } from './collections';
 import { formatBandTypeName, formatLongLength, formatMaterialName, formatSize } from './length';
+import { STOCK_GRAIN_LABELS } from './materials';
 import { formatMoney } from './money';
 import { formatStockCount } from './report';
 import type { BandingTotal, MaterialReport, Report, StockUsage } from './report';
@@ -72,7 +73,7 @@ function buildStockLine(
   const size = formatSize(stock.lengthMm, stock.widthMm, format);
   const hasMixedGrain = newStock.some(usage => usage.stock.grain !== stock.grain);
   const isGrainStated = !stock.isOffcut && (stock.grain === 'width' || hasMixedGrain);
-  const grain = stock.grain === 'none' ? 'no grain' : `grain along ${stock.grain}`;
+  const grain = STOCK_GRAIN_LABELS[stock.grain].toLowerCase();
   return {
     id: stock.id,
     stock,

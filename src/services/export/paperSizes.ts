@@ -1,8 +1,9 @@
 import type { Locale } from '../../types';
+import { MM_PER_UNIT } from '../../utils/length';
 
 export type PaperName = 'A4' | 'Letter';
 
-export const POINTS_PER_MILLIMETRE = 72 / 25.4;
+export const POINTS_PER_MILLIMETRE = 72 / MM_PER_UNIT.in;
 
 /** Portrait, in points. */
 export const PAPER_SIZES: Record<PaperName, { width: number; height: number }> = {

@@ -4,10 +4,10 @@ import type { RootState } from '../../store/types';
 import type { DisplayFormat, Offcut } from '../../types';
 import { formatRecentDate } from '../../utils/date';
 import { formatSize } from '../../utils/length';
+import { STOCK_GRAIN_LABELS } from '../../utils/materials';
 import { IconButton, ListRow, StockSwatch } from '../components';
 import { useIsCompactWindow } from '../components/useIsCompactWindow';
 import { useServices } from '../ServicesContext';
-import { STOCK_GRAIN_LABELS } from '../stock/stockLabels';
 
 interface OffcutRowProps {
   offcut: Offcut;

@@ -2,9 +2,9 @@ import { useAppDispatch } from '../../store/hooks';
 import { reserveOffcut } from '../../store/stock/stockThunks';
 import type { LengthFormat, Offcut } from '../../types';
 import { formatSize } from '../../utils/length';
+import { STOCK_GRAIN_LABELS } from '../../utils/materials';
 import { formatCount } from '../../utils/text';
 import { ActionRow, showProblem, useOverlay, type MenuOption } from '../components';
-import { STOCK_GRAIN_LABELS } from './stockLabels';
 
 interface RackOfferProps {
   projectId: string;

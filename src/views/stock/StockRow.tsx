@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DisplayFormat, StockItem } from '../../types';
 import { formatSize } from '../../utils/length';
+import { STOCK_GRAIN_LABELS } from '../../utils/materials';
 import { formatMoney } from '../../utils/money';
 import { formatInteger } from '../../utils/text';
 import { IconButton, ListRow, StockSwatch, Tag, Text } from '../components';
-import { STOCK_GRAIN_LABELS } from './stockLabels';
 import { useStockActions } from './useStockActions';
 
 export function StockRow({ item, format }: { item: StockItem; format: DisplayFormat }) {

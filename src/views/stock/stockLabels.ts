@@ -6,9 +6,3 @@ export const STOCK_GRAIN_SEGMENTS: Segment<StockGrain>[] = [
   { value: 'width', label: 'Along width' },
   { value: 'none', label: 'None' },
 ];
-
-export const STOCK_GRAIN_LABELS: Record<StockGrain, string> = {
-  length: 'Grain along length',
-  width: 'Grain along width',
-  none: 'No grain',
-};

@@ -1,3 +1,5 @@
+import { BAND_COLOR } from '../../utils/diagram/partFills';
+
 export const LIGHT_COLORS = {
   background: '#F6F3EE',
   surface: '#FFFFFF',
@@ -23,7 +25,7 @@ export const LIGHT_COLORS = {
   hatch: '#A89C89',
   kerf: '#3A3229',
   onPart: '#1F1B16',
-  band: '#1D4E89',
+  band: BAND_COLOR,
   onBand: '#FFFFFF',
 };
 

@@ -4,6 +4,7 @@ import { layOutBands } from '../../../utils/diagram/bands';
 import { BAND_COLOR, getPartFill } from '../../../utils/diagram/partFills';
 import { CAP_HEIGHT } from '../../../utils/diagram/textMetrics';
 import { formatMaterialName, formatSize } from '../../../utils/length';
+import { STOCK_GRAIN_LABELS } from '../../../utils/materials';
 import type { Canvas } from '../pdf/Canvas';
 import { COLORS, TEXT, type Span, type TextStyle } from '../pdf/styles';
 import { measureSpan, truncateSpan } from '../pdf/textLayout';
@@ -59,7 +60,7 @@ export function drawLabel(
   drawLine(describeOrigin(label, source), { ...TEXT.caption, size: 7 }, 0, DESIGN_SIZE.height - 1);
 }
 
-/** The part with its length across the label: its number, its color and its banded edges. */
+/** The part with its length across the label: its number, its colour and its banded edges. */
 function drawSwatch(canvas: Canvas, { part }: Label, swatch: Rectangle, scale: number): void {
   const { stripes, labelBox } = layOutBands(swatch, part.bands, 0);
   canvas.drawRectangle(swatch, { fill: getPartFill(part.partNumber), stroke: COLORS.kerf });
@@ -95,8 +96,11 @@ function listFacts(label: Label, source: ExportSource): string[] {
 /** The grain of this piece as it is laid out, which for a free part can be either way. */
 function describeGrain({ part, layout, isRotated }: Label): string | null {
   if (part.widthMm === null) return null;
-  if (layout.stock.grain === 'none') return 'No grain';
-  return `Grain along ${(layout.stock.grain === 'length') === isRotated ? 'width' : 'length'}`;
+  if (layout.stock.grain === 'none') return STOCK_GRAIN_LABELS.none;
+  const isAlongLength = isRotated
+    ? layout.stock.grain === 'width'
+    : layout.stock.grain === 'length';
+  return STOCK_GRAIN_LABELS[isAlongLength ? 'length' : 'width'];
 }
 
 function describeOrigin({ layout, copyIndex }: Label, { report }: ExportSource): string {

@@ -1,4 +1,5 @@
 import type { Rectangle } from '../../../types';
+import { MM_PER_UNIT } from '../../../utils/length';
 import { PAPER_SIZES, POINTS_PER_MILLIMETRE, type PaperName } from '../paperSizes';
 
 /** A sheet of labels whose grid is centred on the page, with no gap between rows. */
@@ -13,8 +14,6 @@ export interface LabelSheet {
   labelHeightMm: number;
   columnGapMm: number;
 }
-
-const INCH = 25.4;
 
 export const LABEL_SHEETS: LabelSheet[] = [
   {
@@ -53,9 +52,9 @@ export const LABEL_SHEETS: LabelSheet[] = [
     paperName: 'Letter',
     columnCount: 3,
     rowCount: 10,
-    labelWidthMm: 2.625 * INCH,
-    labelHeightMm: INCH,
-    columnGapMm: 0.125 * INCH,
+    labelWidthMm: 2.625 * MM_PER_UNIT.in,
+    labelHeightMm: MM_PER_UNIT.in,
+    columnGapMm: 0.125 * MM_PER_UNIT.in,
   },
   {
     productName: 'Avery 5162',
@@ -63,9 +62,9 @@ export const LABEL_SHEETS: LabelSheet[] = [
     paperName: 'Letter',
     columnCount: 2,
     rowCount: 7,
-    labelWidthMm: 4 * INCH,
-    labelHeightMm: (4 / 3) * INCH,
-    columnGapMm: 0.1875 * INCH,
+    labelWidthMm: 4 * MM_PER_UNIT.in,
+    labelHeightMm: (4 / 3) * MM_PER_UNIT.in,
+    columnGapMm: 0.1875 * MM_PER_UNIT.in,
   },
   {
     productName: 'Avery 5163',
@@ -73,9 +72,9 @@ export const LABEL_SHEETS: LabelSheet[] = [
     paperName: 'Letter',
     columnCount: 2,
     rowCount: 5,
-    labelWidthMm: 4 * INCH,
-    labelHeightMm: 2 * INCH,
-    columnGapMm: 0.1875 * INCH,
+    labelWidthMm: 4 * MM_PER_UNIT.in,
+    labelHeightMm: 2 * MM_PER_UNIT.in,
+    columnGapMm: 0.1875 * MM_PER_UNIT.in,
   },
 ];
 
