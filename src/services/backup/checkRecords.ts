@@ -5,7 +5,7 @@ import type { ById } from '../database/types';
 import type { Backup } from './backupSchema';
 
 /** Each problem is a clause for the user, such as "two parts have the same number". */
-export type Problem = string | null;
+export type BackupProblem = string | null;
 
 export function hasDuplicates<Item>(items: Item[], getKey: (item: Item) => unknown): boolean {
   return new Set(items.map(getKey)).size < items.length;
@@ -24,7 +24,7 @@ function matchesMaterial(
 }
 
 /** Checks a project, or the snapshot of one, against the materials and band types given with it. */
-export function findInputProblem(input: ProjectInput): Problem {
+export function findInputProblem(input: ProjectInput): BackupProblem {
   const { project, parts, stock } = input;
   const materialsById = indexById(input.materials);
   const bandTypesById = indexById(input.bandTypes);
@@ -56,7 +56,7 @@ export function findInputProblem(input: ProjectInput): Problem {
 }
 
 /** Checks the records that projects share. */
-export function findCatalogProblem(backup: Backup): Problem {
+export function findCatalogProblem(backup: Backup): BackupProblem {
   const { materials, bandTypes, offcuts } = backup;
   const projects = backup.projects.map(({ project }) => project);
   const materialsById = indexById(materials);

@@ -3,7 +3,7 @@ import { buildJobs, computeInputHash } from '../../utils/jobs';
 import { getCopyKey, getLayoutId } from '../../utils/report';
 import { checkPlan } from '../checker';
 import type { BackupProject } from './backupSchema';
-import { findInputProblem, hasDuplicates, type Problem } from './checkRecords';
+import { findInputProblem, hasDuplicates, type BackupProblem } from './checkRecords';
 import { isDeepEqual } from './isDeepEqual';
 
 interface PlannedLayout {
@@ -75,7 +75,7 @@ function isValidProgress(progress: CutProgress, layouts: LayoutsById): boolean {
 }
 
 /** Checks a project's result as strictly as a new one, and the cut progress against it. */
-export function findResultProblem({ project, result, cutProgress }: BackupProject): Problem {
+export function findResultProblem({ project, result, cutProgress }: BackupProject): BackupProblem {
   if (result === null) {
     return cutProgress.length > 0 ? 'cuts are checked off, but there is no cutting plan' : null;
   }

@@ -3,7 +3,7 @@ import type { Parsed } from '../../types';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import { decodeUtf8 } from '../../utils/decodeUtf8';
 import { BACKUP_VERSION, backupHeaderSchema, backupSchema, type Backup } from './backupSchema';
-import { findCatalogProblem, findInputProblem, type Problem } from './checkRecords';
+import { findCatalogProblem, findInputProblem, type BackupProblem } from './checkRecords';
 import { findResultProblem } from './checkResult';
 
 /** Returns undefined for text that is not JSON. An editor may have added a byte order mark. */
@@ -15,7 +15,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-function findProjectProblem({ projects, materials, bandTypes }: Backup): Problem {
+function findProjectProblem({ projects, materials, bandTypes }: Backup): BackupProblem {
   for (const entry of projects) {
     const problem =
       findInputProblem({ ...entry, materials, bandTypes }) ?? findResultProblem(entry);

@@ -63,7 +63,7 @@ function countDiffering<Item extends { id: string }>(
 }
 
 /**
- * Works out what `backup` adds to the device. `local.contents` must hold every project that is
+ * Computes what `backup` adds to the device. `local.contents` must hold every project that is
  * both on the device and in the backup.
  */
 export function planRestore(

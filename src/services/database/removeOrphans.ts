@@ -2,8 +2,8 @@ import type { Offcut } from '../../types';
 import type { ById, ProjectContent } from './types';
 
 /**
- * Removes from stored content what has lost its basis: stock whose offcut is not reserved for the
- * project, and the progress of a damaged result.
+ * Removes the records of `content` whose reference is invalid: stock whose offcut is not reserved
+ * for the project, and cut progress without a result.
  */
 export function removeOrphans<Content extends ProjectContent>(
   content: Content,

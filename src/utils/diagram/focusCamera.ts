@@ -27,7 +27,7 @@ export function getFocusCamera(source: LayoutSource, frame: Size, piece: Rectang
   };
 }
 
-/** Moves `target` towards the middle of the frame, but no edge of the stock further than its rim. */
+/** The offset that centres `target` in the frame, clamped so that the stock still covers it. */
 function getCentringOffset(
   target: number,
   stockStart: number,

@@ -1,4 +1,5 @@
 import type { Rectangle } from '../../types';
+import { groupBy } from '../collections';
 import type { Line, PartPath } from './types';
 
 /** SVG path data. */
@@ -25,10 +26,9 @@ export function toLinesPath(lines: Line[]): string {
 
 /** One path per fill, however many parts there are. */
 export function toPartPaths(parts: (Rectangle & { fill: string })[]): PartPath[] {
-  const fills = [...new Set(parts.map(part => part.fill))];
-  return fills.map(fill => ({
+  return [...groupBy(parts, part => part.fill)].map(([fill, rectangles]) => ({
     fill,
-    path: toRectanglesPath(parts.filter(part => part.fill === fill)),
+    path: toRectanglesPath(rectangles),
   }));
 }
 

@@ -4,7 +4,7 @@ import { MAX_LENGTH_MM } from '../limits';
 import { acceptValue, rejectValue } from '../parsed';
 import { findUnitByName, getDefaultUnit, MM_PER_UNIT, snapLength, type LengthUnit } from './units';
 
-/** What the text of a length may leave unsaid. */
+/** The defaults for a unit or a decimal separator that the text of a length does not state. */
 export interface LengthNotation {
   defaultUnit: LengthUnit;
   /** Decides whether `1,200` is 1200 or 1.2. Null when it is not known. */
@@ -83,7 +83,7 @@ function parseAmountAndUnit(text: string, notation: LengthNotation): Parsed<numb
 
 /** Returns millimetres, snapped to the integer unit. Zero is valid, and there is no upper limit. */
 export function parseLengthInNotation(text: string, notation: LengthNotation): Parsed<number> {
-  // Most cells of an import take this short path.
+  // Most cells of an import take this fast path.
   if (PLAIN_NUMBER.test(text)) {
     const unit = text.endsWith('mm') ? 'mm' : notation.defaultUnit;
     return acceptValue(snapLength(parseFloat(text.replace(',', '.')) * MM_PER_UNIT[unit]));

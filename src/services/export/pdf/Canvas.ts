@@ -50,21 +50,21 @@ export class Canvas {
     const bottom = y + height;
     const control = radius * CORNER_CONTROL;
     const path = [
-      `${toPair(x + radius, y)} m ${toPair(right - radius, y)} l`,
-      `${toPair(right - control, y)} ${toPair(right, y + control)} ${toPair(right, y + radius)} c`,
-      `${toPair(right, bottom - radius)} l ${toPair(right, bottom - control)}`,
-      `${toPair(right - control, bottom)} ${toPair(right - radius, bottom)} c`,
-      `${toPair(x + radius, bottom)} l`,
-      `${toPair(x + control, bottom)} ${toPair(x, bottom - control)} ${toPair(x, bottom - radius)} c`,
-      `${toPair(x, y + radius)} l ${toPair(x, y + control)}`,
-      `${toPair(x + control, y)} ${toPair(x + radius, y)} c h`,
+      `${formatPoint(x + radius, y)} m ${formatPoint(right - radius, y)} l`,
+      `${formatPoint(right - control, y)} ${formatPoint(right, y + control)} ${formatPoint(right, y + radius)} c`,
+      `${formatPoint(right, bottom - radius)} l ${formatPoint(right, bottom - control)}`,
+      `${formatPoint(right - control, bottom)} ${formatPoint(right - radius, bottom)} c`,
+      `${formatPoint(x + radius, bottom)} l`,
+      `${formatPoint(x + control, bottom)} ${formatPoint(x, bottom - control)} ${formatPoint(x, bottom - radius)} c`,
+      `${formatPoint(x, y + radius)} l ${formatPoint(x, y + control)}`,
+      `${formatPoint(x + control, y)} ${formatPoint(x + radius, y)} c h`,
     ];
     this.paintPath(path.join(' '), paint);
   }
 
   drawLines(lines: Line[], stroke: Color, strokeWidth: number): void {
     const path = lines.map(
-      ({ start, end }) => `${toPair(start.x, start.y)} m ${toPair(end.x, end.y)} l`,
+      ({ start, end }) => `${formatPoint(start.x, start.y)} m ${formatPoint(end.x, end.y)} l`,
     );
     this.paintPath(path.join(' '), { stroke, strokeWidth });
   }
@@ -79,8 +79,8 @@ export class Canvas {
     const shift =
       align === 'left' ? 0 : ALIGNMENT_SHIFTS[align] * measureLine(this.typefaces, spans);
     let operator = isVertical
-      ? `BT 0 -1 -1 0 ${toPair(x, y + shift)} Tm`
-      : `BT 1 0 0 -1 ${toPair(x - shift, y)} Tm`;
+      ? `BT 0 -1 -1 0 ${formatPoint(x, y + shift)} Tm`
+      : `BT 1 0 0 -1 ${formatPoint(x - shift, y)} Tm`;
     for (const { text, style } of spans) {
       const font = `/${style.weight} ${toUnits(style.size)} Tf`;
       const hexCodes = this.typefaces[style.weight].encodeText(text);
@@ -91,7 +91,9 @@ export class Canvas {
 
   /** Runs `draw` with the origin at the corner of `frame`, and clips its output to `frame`. */
   drawInFrame(frame: Rectangle, draw: () => void): void {
-    this.operators.push(`q ${traceRectangle(frame)} W n 1 0 0 1 ${toPair(frame.x, frame.y)} cm`);
+    this.operators.push(
+      `q ${traceRectangle(frame)} W n 1 0 0 1 ${formatPoint(frame.x, frame.y)} cm`,
+    );
     draw();
     this.operators.push('Q');
   }
@@ -113,12 +115,12 @@ function toUnits(points: number): number {
   return Math.round(points * UNITS_PER_POINT);
 }
 
-function toPair(x: number, y: number): string {
+function formatPoint(x: number, y: number): string {
   return `${toUnits(x)} ${toUnits(y)}`;
 }
 
 function traceRectangle({ x, y, width, height }: Rectangle): string {
-  return `${toPair(x, y)} ${toPair(width, height)} re`;
+  return `${formatPoint(x, y)} ${formatPoint(width, height)} re`;
 }
 
 function encodeColor(color: Color): string {

@@ -7,7 +7,7 @@ import type { Cell, Column } from './measureTable';
 import type { PageFlow } from './PageFlow';
 import { createPartNumberTag, PART_NUMBER_TAG_WIDTH } from './partNumberTag';
 import { TEXT } from './styles';
-import { addTable } from './table';
+import { addTable } from './addTable';
 
 const MAX_LISTED_LAYOUT_COUNT = 6;
 

@@ -3,7 +3,7 @@ import type { ExportSource } from '../wording';
 import type { Cell, Column } from './measureTable';
 import type { PageFlow } from './PageFlow';
 import { TEXT } from './styles';
-import { addTable } from './table';
+import { addTable } from './addTable';
 import { createTickBoxes, getTickBoxesWidth } from './tickBoxes';
 
 const COLUMNS: Column[] = [

@@ -15,7 +15,7 @@ import {
 import { addShoppingList } from './addShoppingList';
 import type { PageFlow } from './PageFlow';
 import { COLORS, getLineHeight, TEXT } from './styles';
-import { addTable } from './table';
+import { addTable } from './addTable';
 import { wrapSpans } from './textLayout';
 
 const READING_GUIDE =

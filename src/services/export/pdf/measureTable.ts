@@ -19,7 +19,7 @@ export interface Table<Item> {
   columns: Column[];
   items: Item[];
   getCells(item: Item): Cell[];
-  /** The number of side-by-side panels that the rows run down, like newspaper columns. */
+  /** The number of side-by-side panels. Rows fill one panel, then the next. */
   panelCount?: number;
 }
 

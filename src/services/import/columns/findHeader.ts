@@ -22,8 +22,8 @@ export function isKnownHeader(row: Row): boolean {
     return false;
   }
   const meanings = listMeanings(row);
-  const isRecognised = meanings.length >= Math.min(2, row.cells.length);
-  return isRecognised && meanings.some(meaning => SIZE_MEANINGS.includes(meaning));
+  const isRecognized = meanings.length >= Math.min(2, row.cells.length);
+  return isRecognized && meanings.some(meaning => SIZE_MEANINGS.includes(meaning));
 }
 
 /** The second line of a header, as in T, W and L below "Finished size". */

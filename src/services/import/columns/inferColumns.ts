@@ -3,6 +3,8 @@ import { isSizeText } from '../cells/sizeCells';
 import type { ColumnIndexes, Row } from '../types';
 import { countColumns, profileColumn, type ColumnProfile } from './profileColumn';
 
+const SAMPLE_ROW_COUNT = 40;
+const MIN_USUAL_THICKNESS_MM = 6;
 const MAX_THICKNESS_MM = 60;
 const MIN_USUAL_WIDTH_MM = 30;
 const MIN_USUAL_WIDTH_INCHES = 9;
@@ -10,7 +12,7 @@ const BOARD_THICKNESS_MM = /^(15|16|18|19|22|25)\b/;
 const MATERIAL_WORD =
   /ply|mdf|mfc|hdf|osb|m[eé]lamin|hardboard|chipboard|particle|birch|oak|pine|maple|walnut|acrylic|steel|spanplatte|sperrholz|multiplex|дсп|мдф|фанера/i;
 
-function isItemNumber({ index, isConsecutive }: ColumnProfile): boolean {
+function isLeadingItemNumber({ index, isConsecutive }: ColumnProfile): boolean {
   return index === 0 && isConsecutive;
 }
 
@@ -41,11 +43,14 @@ function isThickness(column: ColumnProfile, integerColumnCount: number, unit: Le
   if (column.median * MM_PER_UNIT[unit] > MAX_THICKNESS_MM) {
     return false;
   }
-  if (!column.isInteger || unit !== 'mm') {
-    return !column.isInteger;
+  if (!column.isInteger) {
+    return true;
+  }
+  if (unit !== 'mm') {
+    return false;
   }
   return integerColumnCount > 1
-    ? column.median >= 6
+    ? column.median >= MIN_USUAL_THICKNESS_MM
     : column.cells.length > 1 && column.cells.every(cell => BOARD_THICKNESS_MM.test(cell));
 }
 
@@ -53,7 +58,7 @@ function mapNumberColumns(profiles: ColumnProfile[], unit: LengthUnit): ColumnIn
   const allNumbers = profiles.filter(profile => profile.content === 'number');
   const sizes = profiles.filter(profile => profile.content === 'size');
   const hasSpareNumber = allNumbers.length + 2 * sizes.length > 3;
-  const numbers = allNumbers.filter(profile => !(hasSpareNumber && isItemNumber(profile)));
+  const numbers = allNumbers.filter(profile => !(hasSpareNumber && isLeadingItemNumber(profile)));
   const isSizeColumn = sizes.length > 0 && numbers.length < 2;
   const sides = isSizeColumn ? [] : findSideColumns(numbers, unit);
   const others = numbers.filter(column => !sides.includes(column));
@@ -93,7 +98,7 @@ function mapTextColumns(profiles: ColumnProfile[]): ColumnIndexes {
 
 /** Proposes columns from their cells alone, for a list without a known header. */
 export function inferColumns(dataRows: Row[], unit: LengthUnit): ColumnIndexes {
-  const rows = dataRows.slice(0, 40).filter(row => row.cells.some(isSizeText));
+  const rows = dataRows.slice(0, SAMPLE_ROW_COUNT).filter(row => row.cells.some(isSizeText));
   const profiles = Array.from({ length: countColumns(rows) }, (_, index) =>
     profileColumn(rows, index, unit),
   );

@@ -54,7 +54,7 @@ export function matchHeader(header: string): HeaderMatch | null {
   if (inexactMatch) {
     return { ...inexactMatch, rank: inexactMatch.rank + INEXACT_RANK };
   }
-  // An unmapped quantity would import too few parts, so one telling word is enough.
+  // An unmapped quantity would import too few parts, so one quantity word is enough.
   return QUANTITY_WORD.test(header) && !OTHER_COUNT_WORD.test(header)
     ? { meaning: 'quantity', rank: 2 * INEXACT_RANK }
     : null;

@@ -1,4 +1,4 @@
-import type { BandEdge, Parsed } from '../../../types';
+import type { BandEdge, Parsed, PartGrain } from '../../../types';
 import { sortBands } from '../../../utils/edges';
 import { MAX_NAME_LENGTH } from '../../../utils/limits';
 import { acceptValue, rejectValue } from '../../../utils/parsed';
@@ -21,6 +21,14 @@ export interface ReadContext {
 
 const QUANTITY_AFFIX = /^[x×] ?| ?(?:[x×]|pcs?|pieces?|off|ea|no|stk|st|шт)\.?$/gi;
 const TRANSPOSED_EDGE: Record<BandEdge, BandEdge> = { L1: 'W1', L2: 'W2', W1: 'L1', W2: 'L2' };
+
+const PART_GRAIN_BY_READING: Record<GrainReading, PartGrain | null> = {
+  fixed: 'fixed',
+  across: 'fixed',
+  unknown: 'fixed',
+  free: 'free',
+  unstated: null,
+};
 
 function readQuantity(row: Row, format: RowFormat): Parsed<number> {
   if (format.columns.quantity === undefined) {
@@ -123,7 +131,7 @@ export function readPart(row: Row, context: ReadContext): Parsed<ImportedPart> {
     thicknessMm,
     quantity: quantity.value,
     materialName: materialName.value,
-    grain: grain === 'unstated' ? null : grain === 'free' ? 'free' : 'fixed',
+    grain: PART_GRAIN_BY_READING[grain],
     bands: widthMm === null ? [] : bands,
     statedSawSize: readStatedSawSize(row, format),
   };

@@ -92,7 +92,7 @@ function findProjectMaterial(part: ImportedPart, library: MaterialLibrary): Mate
     );
 }
 
-function describeMaterial(name: string, parts: ImportedPart[]): MaterialValues {
+function buildMaterialValues(name: string, parts: ImportedPart[]): MaterialValues {
   const kind = getKind(parts[0]);
   // When in doubt a sheet has grain: that can cost material, but never spoils a part.
   const hasGrain =
@@ -138,7 +138,7 @@ export function matchMaterials(
     return (
       pickedMaterial ??
       (name === null ? findProjectMaterial(parts[0], library) : undefined) ??
-      findOrDraftMaterial(describeMaterial(name ?? DEFAULT_NAMES[getKind(parts[0])], parts))
+      findOrDraftMaterial(buildMaterialValues(name ?? DEFAULT_NAMES[getKind(parts[0])], parts))
     );
   }
 

@@ -47,7 +47,11 @@ const SAW_SIZE_TOLERANCE_MM = 0.11;
 
 function listBandTypes(parts: ImportedPart[]): ImportedBandType[] {
   const bandTypes = new Set<ImportedBandType>();
-  parts.forEach(part => part.bands.forEach(({ bandType }) => bandType && bandTypes.add(bandType)));
+  for (const part of parts) {
+    for (const { bandType } of part.bands) {
+      if (bandType) bandTypes.add(bandType);
+    }
+  }
   return Array.from(bandTypes);
 }
 
@@ -122,7 +126,9 @@ export function planImport(
       continue;
     }
     plan.parts.push(values);
-    plan.deductedRowCount += isSameSawSize(part, computedSize) ? 0 : 1;
+    if (!isSameSawSize(part, computedSize)) {
+      plan.deductedRowCount++;
+    }
     if (part.statedSawSize && !isSameSawSize(part.statedSawSize, computedSize)) {
       const { lineNumber } = part.row;
       plan.sawSizeMismatches.push({ lineNumber, statedSize: part.statedSawSize, computedSize });

@@ -25,7 +25,10 @@ export async function addMeasuredTable(flow: PageFlow, table: MeasuredTable): Pr
     let bottom = flow.y;
     for (let panelIndex = 0; panelIndex < table.panelCount; panelIndex++) {
       // The first row always goes in, so that a rounding error cannot stall the loop.
-      const rowCount = Math.max(countFittingRows(remainingRows, maxHeight), panelIndex ? 0 : 1);
+      const rowCount = Math.max(
+        countFittingRows(remainingRows, maxHeight),
+        panelIndex === 0 ? 1 : 0,
+      );
       if (rowCount === 0) break;
       const x = flow.frame.x + panelIndex * (table.panelWidth + PANEL_GAP);
       const rows = remainingRows.slice(0, rowCount);
@@ -49,8 +52,11 @@ function getBalancedHeight(rows: MeasuredRow[], panelCount: number): number {
 
 function countFittingRows(rows: MeasuredRow[], maxHeight: number): number {
   let height = 0;
-  const index = rows.findIndex(row => (height += row.height) > maxHeight);
-  return index === -1 ? rows.length : index;
+  for (const [index, row] of rows.entries()) {
+    height += row.height;
+    if (height > maxHeight) return index;
+  }
+  return rows.length;
 }
 
 /** Returns the y of the panel's bottom edge. */
