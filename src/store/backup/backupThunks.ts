@@ -12,7 +12,7 @@ import type { SharedFile } from '../../services/types';
 import type { Parsed } from '../../types';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import { flushChanges } from '../persistence/autosave';
-import { buildStoredOverview } from '../projects/projectInput';
+import { buildStoredOverview } from '../projects/buildOverview';
 import { selectIsProjectLoaded } from '../projects/projectLoadsSlice';
 import { catalogLoaded } from '../recordActions';
 import { selectRecords } from '../persistence/recordSelectors';
@@ -82,7 +82,7 @@ export function restoreBackup(): AppThunk<Promise<Parsed<RestoreSummary> | null>
     if (!backup.isValid) {
       return backup;
     }
-    // The additions are worked out against the state, which the database must therefore equal.
+    // `planRestore` compares the backup with the state, so the database must equal the state.
     if (!(await dispatch(flushChanges()))) {
       return rejectValue('Ripwise can’t save on this phone right now. Free some storage first.');
     }

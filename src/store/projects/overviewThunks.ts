@@ -1,8 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { removeOrphans } from '../../services/database/removeOrphans';
 import { catalogLoaded } from '../recordActions';
+import { buildStoredOverview } from './buildOverview';
 import { overviewsInvalidated, overviewUpdated } from './overviewsSlice';
-import { buildStoredOverview } from './projectInput';
 import { selectIsProjectLoaded, selectLoadedProjectIds } from './projectLoadsSlice';
 import { selectLoadedOverview } from './projectSelectors';
 import type { AppStartListening, AppThunk, RootState } from '../types';

@@ -1,4 +1,4 @@
-import type { ById, Catalog, ProjectContent, ProjectOverview } from '../../services/database/types';
+import type { ById } from '../../services/database/types';
 import type {
   BandType,
   Material,
@@ -9,9 +9,7 @@ import type {
   Result,
   StockItem,
 } from '../../types';
-import { sumBy } from '../../utils/collections';
 import { computeInputHash } from '../../utils/jobs';
-import { createResultOverview } from '../../utils/report/resultOverview';
 
 /** Joins a project with the materials and band types that it uses, in order of first use. */
 export function buildProjectInput(
@@ -44,35 +42,4 @@ export function isResultCurrent(
       offcutsById[source.offcutId]?.reservedByProjectId !== result.projectId,
   );
   return !hasLostOffcut && result.inputHash === computeInputHash(input);
-}
-
-export function buildOverview(
-  input: ProjectInput,
-  result: ProjectOverview['result'],
-  isCurrent: boolean,
-): ProjectOverview {
-  return {
-    partCount: sumBy(input.parts, part => part.quantity),
-    materialIds: input.materials.map(material => material.id),
-    bandTypeIds: input.bandTypes.map(bandType => bandType.id),
-    result,
-    isOutOfDate: result !== null && !isCurrent,
-    needsRefresh: false,
-  };
-}
-
-/** Derives the overview of a project that is not loaded into the state. */
-export function buildStoredOverview(
-  project: Project,
-  { parts, stock, result }: ProjectContent,
-  catalog: Pick<Catalog, 'materials' | 'bandTypes' | 'offcuts'>,
-): ProjectOverview {
-  const input = buildProjectInput(project, parts, stock, catalog.materials, catalog.bandTypes);
-  return result
-    ? buildOverview(
-        input,
-        createResultOverview(result),
-        isResultCurrent(result, input, catalog.offcuts),
-      )
-    : buildOverview(input, null, false);
 }

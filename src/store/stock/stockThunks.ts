@@ -97,9 +97,8 @@ export function restoreStockItem({
 }: DeletedStockItem): AppThunk<Parsed<StockItem>> {
   return (dispatch, getState) => {
     const state = getState();
-    if (!(
-      selectIsProjectLoaded(state, stockItem.projectId) && stockItem.materialId in state.materials
-    )) {
+    const hasMaterial = stockItem.materialId in state.materials;
+    if (!hasMaterial || !selectIsProjectLoaded(state, stockItem.projectId)) {
       return rejectValue('The project or material of this stock has been deleted.');
     }
     const restoredItem = selectStockItem(state, stockItem.projectId, stockItem.id);

@@ -29,7 +29,7 @@ import {
   useFormExit,
 } from '../components';
 import { FormMaterialField } from '../materials/FormMaterialField';
-import { selectLatestMaterial } from '../materials/selectLatestMaterial';
+import { selectLatestMaterial } from '../../store/materials/materialSelectors';
 import { usePartActions } from '../parts/usePartActions';
 import { BandingField } from './BandingField';
 import { createPartDraft, parsePartDraft } from './partDraft';

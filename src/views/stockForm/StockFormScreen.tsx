@@ -30,7 +30,7 @@ import {
 } from '../components';
 import { FormMaterialField } from '../materials/FormMaterialField';
 import { parseMaterialChoice } from '../materials/materialDraft';
-import { selectLatestMaterial } from '../materials/selectLatestMaterial';
+import { selectLatestMaterial } from '../../store/materials/materialSelectors';
 import { CommonSizeButtons } from '../stock/CommonSizeButtons';
 import { STOCK_GRAIN_SEGMENTS } from '../stock/stockLabels';
 import { useStockActions } from '../stock/useStockActions';

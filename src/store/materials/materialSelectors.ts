@@ -1,7 +1,7 @@
-import { selectMaterialsById } from '../../store/materials/materialsSlice';
-import { selectParts } from '../../store/parts/partsSlice';
-import { selectStock } from '../../store/stock/stockSlice';
-import type { RootState } from '../../store/types';
+import { selectMaterialsById } from './materialsSlice';
+import { selectParts } from '../parts/partsSlice';
+import { selectStock } from '../stock/stockSlice';
+import type { RootState } from '../types';
 import type { Material } from '../../types';
 
 /** The material that a new part or stock item starts with: the one that the project used last. */
