@@ -1,10 +1,8 @@
-import { createTestServices } from '../../tests/support';
+import { METRIC_LOCALE } from '../../tests/support/builders/records';
 import { getDefaultSettings, readSettings } from './settings';
 
-const { locale } = createTestServices();
-
 function readStoredText(text: string | null) {
-  return readSettings({ getItem: async () => text, setItem: async () => {} }, locale);
+  return readSettings({ getItem: async () => text, setItem: async () => {} }, METRIC_LOCALE);
 }
 
 it.each([
@@ -12,12 +10,12 @@ it.each([
   ['text that is not JSON', '{"theme":'],
   ['an unknown value', '{"theme":"sepia"}'],
 ])('gives the defaults when storage holds %s', async (_name, text) => {
-  expect(await readStoredText(text)).toEqual(getDefaultSettings(locale));
+  expect(await readStoredText(text)).toEqual(getDefaultSettings(METRIC_LOCALE));
 });
 
 it('gives the default for a setting that is not stored', async () => {
   expect(await readStoredText('{"theme":"dark"}')).toEqual({
-    ...getDefaultSettings(locale),
+    ...getDefaultSettings(METRIC_LOCALE),
     theme: 'dark',
   });
 });

@@ -1,42 +1,24 @@
 import { statSync } from 'node:fs';
 import { runSolverRequest } from '../../src/services/runSolverRequest';
 import type { SolverRequest } from '../../src/services/types';
-import type { Job } from '../../src/types';
+import { buildJob, buildJobPart, buildJobStock } from '../support/builders/jobs';
 import { buildReleaseBundle, compileBytecode, type ReleaseBundle } from './releaseBundle';
 import { loadSolverWorklet } from './solverWorklet';
 
-const SHEET_JOB: Job = {
-  kind: 'sheet',
-  kerfMm: 3,
+const SHEET_JOB = buildJob([buildJobPart(6, 720, 560, 'free'), buildJobPart(5, 564, 300, 'free')], {
   trimMm: 10,
   trimmedEdges: ['top', 'left'],
-  cutDirection: 'best',
-  maxStageCount: null,
-  objective: 'area',
-  stock: [
-    {
-      id: 'sheet',
-      lengthMm: 2440,
-      widthMm: 1220,
-      grain: 'none',
-      count: null,
-      priceMinor: null,
-      isOffcut: false,
-    },
-  ],
-  parts: [
-    { id: 'side', lengthMm: 720, widthMm: 560, quantity: 6, grain: 'free' },
-    { id: 'shelf', lengthMm: 564, widthMm: 300, quantity: 5, grain: 'free' },
-  ],
-};
+  stock: [buildJobStock(2440, 1220, { grain: 'none' })],
+});
 
-const LINEAR_JOB: Job = {
-  ...SHEET_JOB,
-  kind: 'linear',
-  trimmedEdges: ['left', 'right'],
-  stock: [{ ...SHEET_JOB.stock[0], lengthMm: 2400, widthMm: null }],
-  parts: SHEET_JOB.parts.map(part => ({ ...part, widthMm: null })),
-};
+const LINEAR_JOB = buildJob(
+  [buildJobPart(6, 720, null, 'free'), buildJobPart(5, 564, null, 'free')],
+  {
+    kind: 'linear',
+    trimMm: 10,
+    stock: [buildJobStock(2400, null, { grain: 'none' })],
+  },
+);
 
 /** The limit is far above the jobs' needs, so that the search ends by itself and is repeatable. */
 const REQUEST: SolverRequest = { jobs: [SHEET_JOB, LINEAR_JOB], timeLimitMs: 300_000 };

@@ -1,20 +1,12 @@
 import { Buffer } from 'node:buffer';
 import type { Services, SharedFile, SqlConnection } from '../../src/services/types';
-import type { Locale } from '../../src/types';
+import { METRIC_LOCALE } from './builders/records';
 import { createTestConnection } from './createTestConnection';
 import { loadFontFile } from './loadFontFile';
 import { startInProcessSolver } from './startInProcessSolver';
 
 const CLOCK_START_MS = Date.parse('2026-03-02T09:00:00Z');
 const CLOCK_STEP_MS = 1000;
-
-const METRIC_LOCALE: Locale = {
-  languageTag: 'en-GB',
-  countryCode: 'GB',
-  decimalSeparator: '.',
-  currency: 'GBP',
-  usesMetricSystem: true,
-};
 
 export interface TestServices extends Services {
   /** Every file passed to `shareFile`, oldest first. */

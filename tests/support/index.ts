@@ -1,2 +1,3 @@
 export { createTestConnection } from './createTestConnection';
-export { createTestServices, type TestServices } from './createTestServices';
+export { createTestServices } from './createTestServices';
+export { unwrapValue } from './unwrapValue';

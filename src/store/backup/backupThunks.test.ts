@@ -1,4 +1,4 @@
-import { createTestServices } from '../../../tests/support';
+import { createTestServices, unwrapValue } from '../../../tests/support';
 import { createOptimizedStore } from '../../../tests/support/builders/projectStore';
 import {
   createBackupText,
@@ -7,7 +7,6 @@ import {
   startBackedUpPhone,
   startPhone,
   startStore,
-  unwrapValue,
 } from '../../../tests/support/store';
 import { createBackup, restoreBackup } from './backupThunks';
 import { updateMaterial } from '../materials/materialThunks';

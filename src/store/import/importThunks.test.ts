@@ -1,31 +1,29 @@
-import { createTestServices } from '../../../tests/support';
-import { getValue, readList } from '../../../tests/support/importLists';
+import { createTestServices, unwrapValue } from '../../../tests/support';
+import { readList } from '../../../tests/support/importLists';
+import { startStore } from '../../../tests/support/store';
 import { planImport } from '../../services/import';
 import { selectBandTypes } from '../materials/bandTypesSlice';
-import { createStore } from '../createStore';
 import { selectImportTarget } from './importSelectors';
 import { importParts, pickListFile, readClipboardList, undoImport } from './importThunks';
 import { selectMaterials } from '../materials/materialsSlice';
 import { selectParts } from '../parts/partsSlice';
 import { createProject, deleteProject } from '../projects/projectThunks';
-import { startApp } from '../persistence/startupThunks';
 
 const LIST = 'Name,L,W,Qty,Material,L1\nSide,720,560,2,Birch,ABS (1 x 23)\nBack,700,500,1,MDF,';
 const NO_RECORDS = { parts: [], materials: [], bandTypes: [] };
 
 async function openProject() {
   const services = createTestServices();
-  const store = createStore(services);
-  await store.dispatch(startApp());
+  const store = await startStore(services);
   const projectId = store.dispatch(createProject('Cabinet')).id;
   const createPlan = () =>
-    getValue(planImport(readList(LIST).parts, selectImportTarget(store.getState(), projectId)!));
+    unwrapValue(planImport(readList(LIST).parts, selectImportTarget(store.getState(), projectId)!));
   return {
     services,
     dispatch: store.dispatch,
     projectId,
     createPlan,
-    importList: () => getValue(store.dispatch(importParts(projectId, createPlan()))),
+    importList: () => unwrapValue(store.dispatch(importParts(projectId, createPlan()))),
     getRecords: () => ({
       parts: selectParts(store.getState(), projectId),
       materials: selectMaterials(store.getState()),

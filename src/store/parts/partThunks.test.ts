@@ -1,9 +1,5 @@
-import {
-  buildPartValues,
-  createCabinet,
-  startStore,
-  unwrapValue,
-} from '../../../tests/support/store';
+import { unwrapValue } from '../../../tests/support';
+import { buildPartValues, createCabinet, startStore } from '../../../tests/support/store';
 import { createBandType, deleteBandType } from '../materials/materialThunks';
 import { buildBandType, buildBands } from '../../../tests/support/builders/records';
 import { selectParts } from './partsSlice';

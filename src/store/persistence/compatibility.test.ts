@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import initSqlJs from 'sql.js';
 import { createSqlJsConnection } from '../../../dev/sqlJsConnection';
-import { createTestServices } from '../../../tests/support';
-import { loadAllRecords, restoreFile, startStore, unwrapValue } from '../../../tests/support/store';
+import { createTestServices, unwrapValue } from '../../../tests/support';
+import { loadAllRecords, restoreFile, startStore } from '../../../tests/support/store';
 import { selectRackOffcuts } from '../offcuts/offcutsSlice';
 import { selectReport } from '../results/reportSelectors';
 

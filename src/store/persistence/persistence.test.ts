@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createTestServices } from '../../../tests/support';
+import { createTestServices, unwrapValue } from '../../../tests/support';
 import {
   createBackupText,
   createCabinetInProgress,
@@ -8,7 +8,6 @@ import {
   restartStore,
   restoreFile,
   startStore,
-  unwrapValue,
 } from '../../../tests/support/store';
 import { RANDOM_EDITS, type EditContext } from '../../../tests/support/store/randomEdits';
 import { flushChanges } from './autosave';

@@ -1,11 +1,11 @@
-import { createTestServices } from '../../../tests/support';
+import { createTestServices, unwrapValue } from '../../../tests/support';
+import { METRIC_LOCALE } from '../../../tests/support/builders/records';
 import {
   createCabinet,
   createFaultyServices,
   createOffcut,
   restartStore,
   startStore,
-  unwrapValue,
 } from '../../../tests/support/store';
 import { selectFreeOffcuts } from '../offcuts/offcutsSlice';
 import { selectParts } from '../parts/partsSlice';
@@ -29,7 +29,7 @@ describe('createProject', () => {
   });
 
   it('takes inches, a 1/8 inch kerf and the currency from a US locale', async () => {
-    const locale = { ...createTestServices().locale, currency: 'USD', usesMetricSystem: false };
+    const locale = { ...METRIC_LOCALE, currency: 'USD', usesMetricSystem: false };
     const store = await startStore(createTestServices({ locale }));
     expect(store.dispatch(createProject('Desk'))).toMatchObject({
       units: 'in_frac',

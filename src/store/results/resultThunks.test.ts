@@ -1,4 +1,5 @@
-import { createCabinet, createOffcut, startStore, unwrapValue } from '../../../tests/support/store';
+import { unwrapValue } from '../../../tests/support';
+import { createCabinet, createOffcut, startStore } from '../../../tests/support/store';
 import { selectCheckedStepNumbers, selectCutProgress, setStepChecked } from './cutProgressSlice';
 import { selectFreeOffcuts } from '../offcuts/offcutsSlice';
 import { optimizeProject } from '../optimization/optimizationThunks';

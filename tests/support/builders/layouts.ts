@@ -2,6 +2,7 @@ import type { Cut, Job, JobStock, Part, Placement, Rectangle } from '../../../sr
 import { indexById } from '../../../src/utils/collections';
 import type { LayoutSource } from '../../../src/utils/cutSteps';
 import { replayCuts, toMillimetreRectangle } from '../../../src/utils/replayCuts';
+import { buildJob, buildJobStock } from './jobs';
 import { buildPart } from './records';
 
 type WithoutStepNumber<Step> = Step extends Cut ? Omit<Step, 'stepNumber'> : never;
@@ -30,25 +31,10 @@ interface LayoutOverrides {
  */
 export function buildLayoutSource(overrides: LayoutOverrides) {
   const parts = overrides.parts.map((part, index) => buildPart({ partNumber: index + 1, ...part }));
-  const stock: JobStock = {
-    id: 'stock',
-    lengthMm: 2440,
-    widthMm: 1220,
-    grain: 'length',
-    count: null,
-    priceMinor: null,
-    isOffcut: false,
-    ...overrides.stock,
-  };
+  const stock: JobStock = { id: 'stock', ...buildJobStock(2440, 1220, overrides.stock) };
   const isLinear = stock.widthMm === null;
   const job: Job = {
-    kind: isLinear ? 'linear' : 'sheet',
-    kerfMm: 3,
-    trimMm: 0,
-    trimmedEdges: [],
-    cutDirection: 'best',
-    maxStageCount: null,
-    objective: 'area',
+    ...buildJob([], { kind: isLinear ? 'linear' : 'sheet', trimmedEdges: [] }),
     stock: [stock],
     parts,
   };

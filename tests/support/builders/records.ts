@@ -1,15 +1,26 @@
 import type {
+  BandEdge,
   BandType,
   DisplayFormat,
   EdgeBand,
+  Locale,
   Material,
   Part,
   Project,
   ProjectInput,
   StockItem,
 } from '../../../src/types';
+import { BAND_EDGES } from '../../../src/utils/edges';
 
 const CREATED_AT = '2026-03-02T09:00:00.000Z';
+
+export const METRIC_LOCALE: Locale = {
+  languageTag: 'en-GB',
+  countryCode: 'GB',
+  decimalSeparator: '.',
+  currency: 'GBP',
+  usesMetricSystem: true,
+};
 
 export const MILLIMETRE_FORMAT: DisplayFormat = {
   units: 'mm',
@@ -79,10 +90,7 @@ export function buildBandType(overrides: Partial<BandType> = {}): BandType {
   };
 }
 
-export function buildBands(
-  bandTypeId: string | null,
-  edges: EdgeBand['edge'][] = ['L1', 'L2', 'W1', 'W2'],
-): EdgeBand[] {
+export function buildBands(bandTypeId: string | null, edges: BandEdge[] = BAND_EDGES): EdgeBand[] {
   return edges.map(edge => ({ edge, bandTypeId }));
 }
 

@@ -7,8 +7,9 @@ import { recutPiece } from '../../../src/store/recuts/recutThunks';
 import type { AppStore } from '../../../src/store/types';
 import { buildBands, buildBandType } from '../builders/records';
 import type { TestServices } from '../createTestServices';
+import { unwrapValue } from '../unwrapValue';
 import { createFaultyServices } from './faults';
-import { startStore, unwrapValue } from './lifecycle';
+import { startStore } from './lifecycle';
 import { createCabinet, createOffcut } from './projects';
 
 export async function createBackupText(store: AppStore): Promise<string> {

@@ -6,5 +6,5 @@ export {
   startPhone,
 } from './backups';
 export { createFaultyServices } from './faults';
-export { loadAllRecords, restartStore, startStore, unwrapValue } from './lifecycle';
+export { loadAllRecords, restartStore, startStore } from './lifecycle';
 export { buildPartValues, createCabinet, createOffcut } from './projects';

@@ -5,7 +5,6 @@ import { loadProject } from '../../../src/store/projects/projectThunks';
 import { selectRecords } from '../../../src/store/persistence/recordSelectors';
 import { startApp } from '../../../src/store/persistence/startupThunks';
 import type { AppStore } from '../../../src/store/types';
-import type { Parsed } from '../../../src/types';
 import { getCopyKey } from '../../../src/utils/report';
 import { createTestServices } from '../createTestServices';
 
@@ -34,12 +33,4 @@ export async function loadAllRecords(store: AppStore) {
     return [projectId, { ...content, cutProgress }] as const;
   });
   return { projects, materials, bandTypes, offcuts, contents: Object.fromEntries(sortedContents) };
-}
-
-/** Returns the value of an outcome that the test expects to be accepted. */
-export function unwrapValue<Value>(outcome: Parsed<Value> | null): Value {
-  if (!outcome?.isValid) {
-    throw new Error(`Expected an accepted outcome, got ${JSON.stringify(outcome)}`);
-  }
-  return outcome.value;
 }

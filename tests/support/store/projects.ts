@@ -6,7 +6,7 @@ import { addStockItem, reserveOffcut } from '../../../src/store/stock/stockThunk
 import type { AppStore } from '../../../src/store/types';
 import type { Offcut, PartValues } from '../../../src/types';
 import { PLYWOOD } from '../builders/records';
-import { unwrapValue } from './lifecycle';
+import { unwrapValue } from '../unwrapValue';
 
 export function buildPartValues(
   materialId: string,

@@ -1,12 +1,12 @@
-import { getValue } from '../../../../tests/support/importLists';
+import { unwrapValue } from '../../../../tests/support';
 import { readTable } from './readTable';
 
 function readCells(text: string) {
-  return getValue(readTable(text)).rows.map(row => row.cells);
+  return unwrapValue(readTable(text)).rows.map(row => row.cells);
 }
 
 it('does not take decimal commas for the delimiter', () => {
-  expect(getValue(readTable('563,5\t287,5\n612,5\t318,5'))).toMatchObject({
+  expect(unwrapValue(readTable('563,5\t287,5\n612,5\t318,5'))).toMatchObject({
     delimiter: '\t',
     rows: [{ cells: ['563,5', '287,5'] }, { cells: ['612,5', '318,5'] }],
   });
@@ -17,16 +17,16 @@ it.each([
   ['commas with a semicolon in a name', 'Side; left,720,560,2', ','],
   ['commas followed by tabs', 'Side,\t720,\t560,\t2', ','],
 ])('detects %s', (_, text, delimiter) => {
-  expect(getValue(readTable(text)).delimiter).toBe(delimiter);
+  expect(unwrapValue(readTable(text)).delimiter).toBe(delimiter);
 });
 
 it('uses a chosen delimiter', () => {
-  expect(getValue(readTable('a;720,5', ',')).rows[0].cells).toEqual(['a;720', '5']);
+  expect(unwrapValue(readTable('a;720,5', ',')).rows[0].cells).toEqual(['a;720', '5']);
 });
 
 it.each(['\n', '\r\n', '\r'])('counts physical lines that end in %j', lineEnd => {
   const text = ['sep=,', '"Side', 'left",720', '', 'Top,600'].join(lineEnd);
-  expect(getValue(readTable(text)).rows.map(row => row.lineNumber)).toEqual([2, 5]);
+  expect(unwrapValue(readTable(text)).rows.map(row => row.lineNumber)).toEqual([2, 5]);
 });
 
 it('composes accents, so that names from macOS match typed ones', () => {
