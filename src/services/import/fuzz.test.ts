@@ -18,23 +18,32 @@ const FIXTURE_TEXTS = readdirSync(FIXTURE_DIRECTORY)
   .filter(fileName => fileName.endsWith('.csv'))
   .map(fileName => readFileSync(join(FIXTURE_DIRECTORY, fileName), 'utf8'));
 
-const fragment = fc.constantFrom(...',;\t"\n\r 0-x/.()\'', '', '__proto__', '99999', 'Length');
-const edit = fc.record({ position: fc.nat(), deletedCount: fc.nat(12), insertion: fragment });
-const damagedFixture = fc
-  .tuple(fc.constantFrom(...FIXTURE_TEXTS), fc.array(edit, { maxLength: 8 }))
+const fragmentArbitrary = fc.constantFrom(
+  ...',;\t"\n\r 0-x/.()\'',
+  '',
+  '__proto__',
+  '99999',
+  'Length',
+);
+const editArbitrary = fc.record({
+  position: fc.nat(),
+  deletedCount: fc.nat(12),
+  insertion: fragmentArbitrary,
+});
+const damagedFixtureArbitrary = fc
+  .tuple(fc.constantFrom(...FIXTURE_TEXTS), fc.array(editArbitrary, { maxLength: 8 }))
   .map(([fixture, edits]) =>
     edits.reduce((text, { position, deletedCount, insertion }) => {
       const start = position % (text.length + 1);
       return text.slice(0, start) + insertion + text.slice(start + deletedCount);
     }, fixture),
   );
-const anyText = fc.oneof(
-  damagedFixture,
-  damagedFixture,
+const textArbitrary = fc.oneof(
+  { weight: 2, arbitrary: damagedFixtureArbitrary },
   fc.string({ unit: 'binary' }),
-  fc.string({ unit: fragment }),
+  fc.string({ unit: fragmentArbitrary }),
 );
-const anyField = fc.constantFrom<ColumnField | null>(
+const fieldArbitrary = fc.constantFrom<ColumnField | null>(
   ...([
     null,
     'length',
@@ -51,7 +60,7 @@ const anyField = fc.constantFrom<ColumnField | null>(
 
 it('turns every row of any text into a valid part or a named problem', () => {
   fc.assert(
-    fc.property(anyText, fc.nat(12), anyField, (text, columnIndex, field) => {
+    fc.property(textArbitrary, fc.nat(12), fieldArbitrary, (text, columnIndex, field) => {
       const table = readTable(text);
       if (!table.isValid) return;
       const proposal = proposeMapping(table.value, 'mm');

@@ -21,11 +21,11 @@ beforeAll(async () => {
 });
 
 /** Lists every property and array element in `value`, at any depth. */
-function listSlots(value: unknown): [Container, string][] {
+function listProperties(value: unknown): [Container, string][] {
   if (typeof value !== 'object' || value === null) return [];
   return Object.entries(value).flatMap(([key, child]) => [
     [value as Container, key] as [Container, string],
-    ...listSlots(child),
+    ...listProperties(child),
   ]);
 }
 
@@ -57,14 +57,14 @@ it('survives a file with a range of characters removed', () =>
   ));
 
 it('survives a file with one value replaced', () => {
-  const slotCount = listSlots(JSON.parse(backupText)).length;
-  const values = listSlots(JSON.parse(backupText)).map(([container, key]) => container[key]);
+  const propertyCount = listProperties(JSON.parse(backupText)).length;
+  const values = listProperties(JSON.parse(backupText)).map(([container, key]) => container[key]);
   const edgeValues = [undefined, null, 0, -1, 0.5, 1e300, '', '__proto__', 'constructor', [], {}];
   const valueArbitrary = fc.oneof(fc.constantFrom(...values), fc.constantFrom(...edgeValues));
   return fc.assert(
-    fc.asyncProperty(fc.nat(slotCount - 1), valueArbitrary, (slotIndex, value) => {
+    fc.asyncProperty(fc.nat(propertyCount - 1), valueArbitrary, (propertyIndex, value) => {
       const backup = JSON.parse(backupText);
-      const [container, key] = listSlots(backup)[slotIndex];
+      const [container, key] = listProperties(backup)[propertyIndex];
       container[key] = value;
       return expectSafeRestore(JSON.stringify(backup));
     }),

@@ -17,7 +17,7 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] 
 afterEach(() => jest.useRealTimers());
 
 /** Returns a store with a saved project, and an empty transaction log. */
-async function setUp() {
+async function createSavedStore() {
   const services = createFaultyServices();
   const store = await startStore(services);
   const cabinet = createCabinet(store);
@@ -31,7 +31,7 @@ async function setUp() {
 }
 
 it('writes 500 ms after the last edit, and not before', async () => {
-  const { store, projectId, transactions } = await setUp();
+  const { store, projectId, transactions } = await createSavedStore();
   store.dispatch(renameProject(projectId, 'D'));
   await jest.advanceTimersByTimeAsync(400);
   store.dispatch(renameProject(projectId, 'Desk'));
@@ -42,7 +42,7 @@ it('writes 500 ms after the last edit, and not before', async () => {
 });
 
 it('keeps an edit when the app is closed right after it', async () => {
-  const { store, projectId, readStoredRecords } = await setUp();
+  const { store, projectId, readStoredRecords } = await createSavedStore();
   store.dispatch(renameProject(projectId, 'Desk'));
   await store.dispatch(flushChanges());
   expect((await readStoredRecords()).projects[projectId].name).toBe('Desk');
@@ -53,14 +53,14 @@ it.each([
   ['a copy', copyPart],
   ['a move', (projectId: string, id: string) => movePart(projectId, id, 1)],
 ])('writes one part row for %s', async (_name, createEdit) => {
-  const { store, projectId, parts, countWrites } = await setUp();
+  const { store, projectId, parts, countWrites } = await createSavedStore();
   store.dispatch(createEdit(projectId, parts[0].id));
   await store.dispatch(flushChanges());
   expect(countWrites('parts')).toBe(1);
 });
 
 it('does not write the result again for an edit of a part', async () => {
-  const { store, projectId, parts, countWrites } = await setUp();
+  const { store, projectId, parts, countWrites } = await createSavedStore();
   await store.dispatch(optimizeProject(projectId));
   await store.dispatch(flushChanges());
   store.dispatch(updatePart(projectId, parts[0].id, { quantity: 2 }));
@@ -69,14 +69,14 @@ it('does not write the result again for an edit of a part', async () => {
 });
 
 it('writes nothing when a project is only opened', async () => {
-  const { transactions, readStoredRecords } = await setUp();
+  const { transactions, readStoredRecords } = await createSavedStore();
   await readStoredRecords();
   await jest.runAllTimersAsync();
   expect(transactions).toEqual([]);
 });
 
 it('leaves no rows of a deleted project', async () => {
-  const { services, store, projectId } = await setUp();
+  const { services, store, projectId } = await createSavedStore();
   store.dispatch(deleteProject(projectId));
   await store.dispatch(flushChanges());
   const connection = await services.openDatabase();
@@ -85,7 +85,7 @@ it('leaves no rows of a deleted project', async () => {
 });
 
 it('saves an edit that is made while a write is in progress', async () => {
-  const { store, projectId, readStoredRecords } = await setUp();
+  const { store, projectId, readStoredRecords } = await createSavedStore();
   store.dispatch(renameProject(projectId, 'First'));
   const flush = store.dispatch(flushChanges());
   await Promise.resolve();
@@ -96,8 +96,8 @@ it('saves an edit that is made while a write is in progress', async () => {
 });
 
 describe('when a write fails', () => {
-  async function setUpFailedWrite() {
-    const context = await setUp();
+  async function createStoreWithFailedWrite() {
+    const context = await createSavedStore();
     context.services.faults.isWriteFailing = true;
     context.store.dispatch(renameProject(context.projectId, 'Desk'));
     await jest.advanceTimersByTimeAsync(500);
@@ -105,13 +105,13 @@ describe('when a write fails', () => {
   }
 
   it('reports the failure and keeps the edit', async () => {
-    const { store, projectId } = await setUpFailedWrite();
+    const { store, projectId } = await createStoreWithFailedWrite();
     expect(selectHasSaveFailed(store.getState())).toBe(true);
     expect(store.getState().projects[projectId].name).toBe('Desk');
   });
 
   it('retries until the write succeeds', async () => {
-    const { services, store, projectId, readStoredRecords } = await setUpFailedWrite();
+    const { services, store, projectId, readStoredRecords } = await createStoreWithFailedWrite();
     await jest.advanceTimersByTimeAsync(20_000);
     services.faults.isWriteFailing = false;
     await jest.runAllTimersAsync();
@@ -120,7 +120,7 @@ describe('when a write fails', () => {
   });
 
   it('stores none of a Save offcuts that fails in mid-transaction', async () => {
-    const { services, store, projectId, materialId, readStoredRecords } = await setUp();
+    const { services, store, projectId, materialId, readStoredRecords } = await createSavedStore();
     await store.dispatch(optimizeProject(projectId));
     await store.dispatch(flushChanges());
     const recordsBefore = await readStoredRecords();
@@ -133,7 +133,7 @@ describe('when a write fails', () => {
 
 describe('settings', () => {
   it('are stored when they change', async () => {
-    const { services, store } = await setUp();
+    const { services, store } = await createSavedStore();
     store.dispatch(updateSettings({ theme: 'dark' }));
     await jest.runAllTimersAsync();
     expect(selectSettings((await startStore(services)).getState()).theme).toBe('dark');

@@ -16,7 +16,7 @@ import { selectStartup } from './startupSlice';
 import { startApp } from './startupThunks';
 
 /** Returns services whose database holds an optimized project with one checked step. */
-async function setUp() {
+async function createStoredProject() {
   const services = createFaultyServices();
   const store = await startStore(services);
   const { projectId, parts } = createCabinet(store);
@@ -31,7 +31,7 @@ async function setUp() {
 }
 
 it('reads no parts, stock, result or progress', async () => {
-  const { services } = await setUp();
+  const { services } = await createStoredProject();
   services.queries.length = 0;
   await startStore(services);
   const tables = services.queries.flatMap(({ sql }) => /FROM (\w+)/.exec(sql)?.[1] ?? []);
@@ -40,7 +40,7 @@ it('reads no parts, stock, result or progress', async () => {
 
 describe.each(['isOpenFailing', 'isReadFailing'] as const)('when the database has %s', fault => {
   it('fails with the cause', async () => {
-    const { services } = await setUp();
+    const { services } = await createStoredProject();
     services.faults[fault] = true;
     const store = await startStore(services);
     expect(selectStartup(store.getState())).toMatchObject({
@@ -50,7 +50,7 @@ describe.each(['isOpenFailing', 'isReadFailing'] as const)('when the database ha
   });
 
   it('finds every record on a retry', async () => {
-    const { services, records } = await setUp();
+    const { services, records } = await createStoredProject();
     services.faults[fault] = true;
     const store = await startStore(services);
     await store.dispatch(flushChanges());
@@ -62,14 +62,14 @@ describe.each(['isOpenFailing', 'isReadFailing'] as const)('when the database ha
 
 describe('with a database from a newer version', () => {
   it('fails with that cause', async () => {
-    const { services, executeSql } = await setUp();
+    const { services, executeSql } = await createStoredProject();
     await executeSql('PRAGMA user_version = 999');
     const store = await startStore(services);
     expect(selectStartup(store.getState())).toMatchObject({ cause: 'newer-version' });
   });
 
   it('writes nothing', async () => {
-    const { services, executeSql } = await setUp();
+    const { services, executeSql } = await createStoredProject();
     await executeSql('PRAGMA user_version = 999');
     services.committedTransactions.length = 0;
     await (await startStore(services)).dispatch(flushChanges());
@@ -91,7 +91,7 @@ describe.each([
   ['has a changed digit', "replace(json, '560', '561')"],
 ])('when a result row %s', (_name, damagedJsonSql) => {
   async function openDamagedProject() {
-    const context = await setUp();
+    const context = await createStoredProject();
     await context.executeSql(`UPDATE results SET json = ${damagedJsonSql}`);
     const store = await startStore(context.services);
     await store.dispatch(loadProject(context.projectId));

@@ -14,7 +14,7 @@ import { selectProjectList } from './projectSelectors';
 import type { AppStore } from '../types';
 
 /** Returns a restarted store with an optimized project that is not loaded. */
-async function setUp() {
+async function restartWithResult() {
   const services = createFaultyServices();
   const firstStore = await startStore(services);
   const { projectId, materialId, parts } = createCabinet(firstStore);
@@ -33,7 +33,7 @@ async function getSettledOverview(store: AppStore) {
 }
 
 it('describes a project that is not loaded', async () => {
-  const { store } = await setUp();
+  const { store } = await restartWithResult();
   expect(await getSettledOverview(store)).toMatchObject({
     partCount: 3,
     isOutOfDate: false,
@@ -42,13 +42,13 @@ it('describes a project that is not loaded', async () => {
 });
 
 it('marks an unloaded project out of date when its material’s kerf changes', async () => {
-  const { store, materialId } = await setUp();
+  const { store, materialId } = await restartWithResult();
   store.dispatch(updateMaterial(materialId, { kerfMm: 0 }));
   expect((await getSettledOverview(store)).isOutOfDate).toBe(true);
 });
 
 it('marks an unloaded project current again when the change is reverted', async () => {
-  const { store, materialId } = await setUp();
+  const { store, materialId } = await restartWithResult();
   store.dispatch(updateMaterial(materialId, { kerfMm: 0 }));
   await getSettledOverview(store);
   store.dispatch(updateMaterial(materialId, { kerfMm: null }));
@@ -56,19 +56,19 @@ it('marks an unloaded project current again when the change is reverted', async 
 });
 
 it('marks an unloaded project out of date when its band’s thickness changes', async () => {
-  const { store, bandTypeId } = await setUp();
+  const { store, bandTypeId } = await restartWithResult();
   store.dispatch(updateBandType(bandTypeId, { thicknessMm: 2 }));
   expect((await getSettledOverview(store)).isOutOfDate).toBe(true);
 });
 
 it('marks an unloaded project out of date when its offcut is deleted', async () => {
-  const { store, offcutId } = await setUp();
+  const { store, offcutId } = await restartWithResult();
   store.dispatch(deleteOffcut(offcutId));
   expect((await getSettledOverview(store)).isOutOfDate).toBe(true);
 });
 
 it('reads no project when a material is only renamed', async () => {
-  const { services, store, materialId } = await setUp();
+  const { services, store, materialId } = await restartWithResult();
   services.queries.length = 0;
   store.dispatch(updateMaterial(materialId, { name: 'Plywood' }));
   await getSettledOverview(store);
@@ -76,7 +76,7 @@ it('reads no project when a material is only renamed', async () => {
 });
 
 it('finishes an interrupted refresh at the next start-up', async () => {
-  const { services, store, materialId } = await setUp();
+  const { services, store, materialId } = await restartWithResult();
   services.faults.isReadFailing = true;
   store.dispatch(updateMaterial(materialId, { kerfMm: 0 }));
   await getSettledOverview(store);
@@ -86,7 +86,7 @@ it('finishes an interrupted refresh at the next start-up', async () => {
 });
 
 it('derives a damaged overview again', async () => {
-  const { services, store } = await setUp();
+  const { services, store } = await restartWithResult();
   const expectedOverview = await getSettledOverview(store);
   const connection = await services.openDatabase();
   await connection.executeTransaction([{ sql: 'UPDATE overviews SET json = substr(json, 1, 9)' }]);

@@ -106,7 +106,7 @@ it('releases the offcuts of a deleted project', async () => {
 });
 
 describe('loadProject', () => {
-  async function setUp() {
+  async function restartWithCabinet() {
     const services = createFaultyServices();
     const firstStore = await startStore(services);
     const cabinet = createCabinet(firstStore);
@@ -114,14 +114,14 @@ describe('loadProject', () => {
   }
 
   it('reports a failed read', async () => {
-    const { services, store, projectId } = await setUp();
+    const { services, store, projectId } = await restartWithCabinet();
     services.faults.isReadFailing = true;
     await store.dispatch(loadProject(projectId));
     expect(selectProjectLoadStatus(store.getState(), projectId)).toBe('failed');
   });
 
   it('succeeds when it is retried after a failed read', async () => {
-    const { services, store, projectId, parts } = await setUp();
+    const { services, store, projectId, parts } = await restartWithCabinet();
     services.faults.isReadFailing = true;
     await store.dispatch(loadProject(projectId));
     services.faults.isReadFailing = false;
@@ -130,7 +130,7 @@ describe('loadProject', () => {
   });
 
   it('keeps an edit made between the ends of two overlapping loads', async () => {
-    const { store, projectId, parts } = await setUp();
+    const { store, projectId, parts } = await restartWithCabinet();
     const loads = [store.dispatch(loadProject(projectId)), store.dispatch(loadProject(projectId))];
     await loads[0];
     store.dispatch(deletePart(projectId, parts[0].id));
@@ -139,7 +139,7 @@ describe('loadProject', () => {
   });
 
   it('drops the content of a project that was deleted during the read', async () => {
-    const { store, projectId } = await setUp();
+    const { store, projectId } = await restartWithCabinet();
     const load = store.dispatch(loadProject(projectId));
     store.dispatch(deleteProject(projectId));
     expect(await load).toBe(false);

@@ -10,7 +10,7 @@ import { setResult, updateResult } from './resultThunks';
 import { saveOffcuts } from '../offcuts/saveOffcutsThunks';
 import { selectStock } from '../stock/stockSlice';
 
-async function setUp({ hasReservedOffcut = false } = {}) {
+async function createOptimizedCabinet({ hasReservedOffcut = false } = {}) {
   const store = await startStore();
   const { projectId, materialId } = createCabinet(store);
   if (hasReservedOffcut) createOffcut(store, materialId, projectId);
@@ -32,7 +32,7 @@ async function setUp({ hasReservedOffcut = false } = {}) {
 
 describe('cut progress', () => {
   it('lists the checked steps of one copy in ascending order', async () => {
-    const { store, projectId, checkStep } = await setUp();
+    const { store, projectId, checkStep } = await createOptimizedCabinet();
     checkStep(3);
     checkStep(2, { copyIndex: 1 });
     checkStep(1);
@@ -40,21 +40,21 @@ describe('cut progress', () => {
   });
 
   it('has no entry for a copy whose steps are all unchecked', async () => {
-    const { store, projectId, checkStep } = await setUp();
+    const { store, projectId, checkStep } = await createOptimizedCabinet();
     checkStep(1);
     checkStep(1, { isChecked: false });
     expect(selectCutProgress(store.getState(), projectId)).toEqual([]);
   });
 
   it('is cleared by a new result', async () => {
-    const { store, projectId, result, checkStep } = await setUp();
+    const { store, projectId, result, checkStep } = await createOptimizedCabinet();
     checkStep(1);
     store.dispatch(setResult({ ...result, id: 'next-result' }));
     expect(selectCutProgress(store.getState(), projectId)).toEqual([]);
   });
 
   it('loses only the entries of a removed recut', async () => {
-    const { store, projectId, result, checkStep } = await setUp();
+    const { store, projectId, result, checkStep } = await createOptimizedCabinet();
     const piece = { layoutId: '0-0', copyIndex: 0, placementIndex: 0 };
     const recut = unwrapValue(await store.dispatch(recutPiece(projectId, piece)));
     checkStep(1);
@@ -66,31 +66,31 @@ describe('cut progress', () => {
 });
 
 describe('a consumed offcut', () => {
-  async function setUpConsumedOffcut() {
-    const context = await setUp({ hasReservedOffcut: true });
+  async function createCabinetWithConsumedOffcut() {
+    const context = await createOptimizedCabinet({ hasReservedOffcut: true });
     context.store.dispatch(saveOffcuts(context.projectId, context.materialId));
     return context;
   }
 
   it('leaves its result current', async () => {
-    const { store, projectId } = await setUpConsumedOffcut();
+    const { store, projectId } = await createCabinetWithConsumedOffcut();
     expect(selectIsResultCurrent(store.getState(), projectId)).toBe(true);
   });
 
   it('is not offered to the next run', async () => {
-    const { store, projectId } = await setUpConsumedOffcut();
+    const { store, projectId } = await createCabinetWithConsumedOffcut();
     expect(selectOptimizationInput(store.getState(), projectId)!.stock).toHaveLength(1);
   });
 
   it('leaves the stock when the result is replaced', async () => {
-    const { store, projectId } = await setUpConsumedOffcut();
+    const { store, projectId } = await createCabinetWithConsumedOffcut();
     await store.dispatch(optimizeProject(projectId));
     expect(selectStock(store.getState(), projectId)).toHaveLength(1);
   });
 });
 
 it('releases with a result the offcuts that are not the project’s stock', async () => {
-  const { store, projectId, materialId, result } = await setUp();
+  const { store, projectId, materialId, result } = await createOptimizedCabinet();
   const offcut = createOffcut(store, materialId);
   const savedOffcuts = [{ ...offcut, reservedByProjectId: projectId }];
   store.dispatch(updateResult(result, { savedOffcuts }));
@@ -99,7 +99,7 @@ it('releases with a result the offcuts that are not the project’s stock', asyn
 });
 
 it('ignores an update of a result that has been replaced', async () => {
-  const { store, projectId, result } = await setUp();
+  const { store, projectId, result } = await createOptimizedCabinet();
   store.dispatch(setResult({ ...result, id: 'next-result' }));
   store.dispatch(updateResult(result));
   expect(selectResult(store.getState(), projectId)!.id).toBe('next-result');

@@ -5,15 +5,15 @@ import type { Report, ReportLayout } from '../report';
 import { buildCutSteps, describeCutStep, getStockNoun, listOffcuts } from '.';
 
 const SOLVER_TIME_LIMIT_MS = 30;
-const PARAMETERS = { seed: 4, numRuns: 120 };
+const PROPERTY_OPTIONS = { seed: 4, numRuns: 120 };
 
 /** Every generated size is a multiple of 0.5 mm, so floating-point sums are exact. */
 type PieceSize = { length: number; width: number };
 
-const createSize = (min: number, max: number) =>
+const generateSize = (min: number, max: number) =>
   fc.integer({ min: 2 * min, max: 2 * max }).map(halves => halves / 2);
 
-function createInput(isLinear: boolean): fc.Arbitrary<InputOverrides> {
+function generateInput(isLinear: boolean): fc.Arbitrary<InputOverrides> {
   return fc.record({
     project: fc.record({
       kerfMm: fc.constantFrom(0, 2.5, 3),
@@ -32,8 +32,8 @@ function createInput(isLinear: boolean): fc.Arbitrary<InputOverrides> {
     parts: fc.array(
       fc.record({
         // 607 and 608.5 tile the sheet at kerf 3, so some remainders are strips or parts.
-        lengthMm: fc.oneof(createSize(40, 1190), fc.constant(607)),
-        widthMm: isLinear ? fc.constant(null) : fc.oneof(createSize(20, 900), fc.constant(608.5)),
+        lengthMm: fc.oneof(generateSize(40, 1190), fc.constant(607)),
+        widthMm: isLinear ? fc.constant(null) : fc.oneof(generateSize(20, 900), fc.constant(608.5)),
         quantity: fc.integer({ min: 1, max: 6 }),
         grain: fc.constantFrom('fixed', 'free'),
       }),
@@ -42,14 +42,14 @@ function createInput(isLinear: boolean): fc.Arbitrary<InputOverrides> {
   });
 }
 
-const anyInput = fc.oneof(
-  { arbitrary: createInput(false), weight: 4 },
-  { arbitrary: createInput(true), weight: 1 },
+const inputArbitrary = fc.oneof(
+  { arbitrary: generateInput(false), weight: 4 },
+  { arbitrary: generateInput(true), weight: 1 },
 );
 
 /**
- * Does what a person with a tape would: reads each step's words, picks up the named piece, and
- * labels what comes off. Returns the finished pieces as "label: length × width".
+ * Simulates the steps from their text alone: parses each instruction, and applies it to the named
+ * workpiece. Returns the finished pieces as "label: length × width".
  */
 function followSteps(report: Report, reportLayout: ReportLayout): string[] {
   const { stock, job } = reportLayout;
@@ -108,12 +108,12 @@ function listExpectedPieces(report: Report, reportLayout: ReportLayout): string[
 
 function assertForEveryLayout(assertLayout: (report: Report, layout: ReportLayout) => void) {
   fc.assert(
-    fc.property(anyInput, input => {
+    fc.property(inputArbitrary, input => {
       const report = buildSolvedReport(input, SOLVER_TIME_LIMIT_MS);
       expect(report.layouts.length).toBeGreaterThan(0);
       report.layouts.forEach(layout => assertLayout(report, layout));
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 }
 

@@ -57,7 +57,7 @@ function chooseItem<Item>(items: Item[], choice: number): Item | undefined {
 }
 
 /** Returns an edit that applies `edit` to one of `listItems`, or does nothing if there is none. */
-function withItem<Item>(
+function createItemEdit<Item>(
   listItems: (store: AppStore, choice: number) => Item[] | Promise<Item[]>,
   edit: (item: Item, context: EditContext) => AppThunk<unknown>,
 ): Edit {
@@ -99,7 +99,7 @@ async function listLayouts(store: AppStore, choice: number) {
 }
 
 /** Dispatches `deletion`, and keeps the action that undoes it. */
-function withUndo<Deleted>(
+function createUndoableDeletion<Deleted>(
   deletion: AppThunk<Deleted | null>,
   createUndo: (deleted: Deleted) => AppThunk<unknown>,
   { undoActions }: EditContext,
@@ -110,10 +110,12 @@ function withUndo<Deleted>(
 /** Everything that a user can do to the stored records, by name. */
 export const RANDOM_EDITS: Record<string, Edit> = {
   createProject: ({ store }) => createCabinet(store),
-  renameProject: withItem(listProjectIds, (id, { choice }) => renameProject(id, NAMES[choice % 4])),
-  duplicateProject: withItem(listProjectIds, duplicateProject),
-  deleteProject: withItem(listProjectIds, deleteProject),
-  changeSettings: withItem(openProject, (id, { choice }) =>
+  renameProject: createItemEdit(listProjectIds, (id, { choice }) =>
+    renameProject(id, NAMES[choice % 4]),
+  ),
+  duplicateProject: createItemEdit(listProjectIds, duplicateProject),
+  deleteProject: createItemEdit(listProjectIds, deleteProject),
+  changeSettings: createItemEdit(openProject, (id, { choice }) =>
     updateProject(id, {
       kerfMm: (choice % 4) * 1.5875,
       edgeTrimMm: choice % 11,
@@ -121,62 +123,64 @@ export const RANDOM_EDITS: Record<string, Edit> = {
       currency: choice % 2 ? 'JPY' : 'EUR',
     }),
   ),
-  addPart: withItem(listPartsOfSmallProject, ({ projectId, materialId }, { choice }) =>
+  addPart: createItemEdit(listPartsOfSmallProject, ({ projectId, materialId }, { choice }) =>
     addPart(projectId, buildPartValues(materialId, { lengthMm: 100.05 + choice })),
   ),
-  updatePart: withItem(listParts, (part, { store, choice }) =>
+  updatePart: createItemEdit(listParts, (part, { store, choice }) =>
     updatePart(part.projectId, part.id, {
       name: NAMES[choice % 4],
       bands: buildBands(chooseItem(listBandTypeIds(store), choice) ?? null),
     }),
   ),
-  copyPart: withItem(listPartsOfSmallProject, part => copyPart(part.projectId, part.id)),
-  movePart: withItem(listParts, (part, { choice }) =>
+  copyPart: createItemEdit(listPartsOfSmallProject, part => copyPart(part.projectId, part.id)),
+  movePart: createItemEdit(listParts, (part, { choice }) =>
     movePart(part.projectId, part.id, choice % 5),
   ),
-  deletePart: withItem(listParts, (part, context) =>
-    withUndo(deletePart(part.projectId, part.id), restorePart, context),
+  deletePart: createItemEdit(listParts, (part, context) =>
+    createUndoableDeletion(deletePart(part.projectId, part.id), restorePart, context),
   ),
-  updateStockItem: withItem(listStock, (item, { choice }) =>
+  updateStockItem: createItemEdit(listStock, (item, { choice }) =>
     updateStockItem(item.projectId, item.id, { priceMinor: choice }),
   ),
-  deleteStockItem: withItem(listStock, (item, context) =>
-    withUndo(deleteStockItem(item.projectId, item.id), restoreStockItem, context),
+  deleteStockItem: createItemEdit(listStock, (item, context) =>
+    createUndoableDeletion(deleteStockItem(item.projectId, item.id), restoreStockItem, context),
   ),
   undo: ({ store, undoActions }) => undoActions.length > 0 && store.dispatch(undoActions.pop()!),
-  updateMaterial: withItem(listMaterialIds, (id, { choice }) =>
+  updateMaterial: createItemEdit(listMaterialIds, (id, { choice }) =>
     updateMaterial(id, { kerfMm: choice % 2 ? 0 : null }),
   ),
-  deleteMaterial: withItem(listMaterialIds, deleteMaterial),
+  deleteMaterial: createItemEdit(listMaterialIds, deleteMaterial),
   createBandType: ({ store }) => store.dispatch(createBandType(buildBandType())),
-  updateBandType: withItem(listBandTypeIds, (id, { choice }) =>
+  updateBandType: createItemEdit(listBandTypeIds, (id, { choice }) =>
     updateBandType(id, { thicknessMm: choice % 3 }),
   ),
-  deleteBandType: withItem(listBandTypeIds, deleteBandType),
-  addOffcut: withItem(
+  deleteBandType: createItemEdit(listBandTypeIds, deleteBandType),
+  addOffcut: createItemEdit(
     listMaterialIds,
     (id, { store }) =>
       () =>
         createOffcut(store, id),
   ),
-  reserveOffcut: withItem(openProject, (id, { store, choice }) =>
+  reserveOffcut: createItemEdit(openProject, (id, { store, choice }) =>
     reserveOffcut(id, chooseItem(listRackOffcuts(store), choice)?.id ?? 'missing'),
   ),
-  deleteOffcut: withItem(listRackOffcuts, (offcut, context) =>
-    withUndo(deleteOffcut(offcut.id), () => restoreOffcut(offcut), context),
+  deleteOffcut: createItemEdit(listRackOffcuts, (offcut, context) =>
+    createUndoableDeletion(deleteOffcut(offcut.id), () => restoreOffcut(offcut), context),
   ),
-  optimize: withItem(openProject, (id, { choice }) =>
+  optimize: createItemEdit(openProject, (id, { choice }) =>
     optimizeProject(id, { shouldReverseSave: choice % 2 === 0 }),
   ),
-  saveOffcuts: withItem(listLayouts, layout => saveOffcuts(layout.projectId, layout.material.id)),
-  undoSaveOffcuts: withItem(listLayouts, layout =>
+  saveOffcuts: createItemEdit(listLayouts, layout =>
+    saveOffcuts(layout.projectId, layout.material.id),
+  ),
+  undoSaveOffcuts: createItemEdit(listLayouts, layout =>
     undoSaveOffcuts(layout.projectId, layout.material.id),
   ),
-  recut: withItem(listLayouts, ({ projectId, id }) =>
+  recut: createItemEdit(listLayouts, ({ projectId, id }) =>
     recutPiece(projectId, { layoutId: id, copyIndex: 0, placementIndex: 0 }),
   ),
-  undoRecut: withItem(listLayouts, ({ projectId, id }) => undoRecut(projectId, id)),
-  checkStep: withItem(listLayouts, ({ projectId, id, layout }, { choice }) => dispatch => {
+  undoRecut: createItemEdit(listLayouts, ({ projectId, id }) => undoRecut(projectId, id)),
+  checkStep: createItemEdit(listLayouts, ({ projectId, id, layout }, { choice }) => dispatch => {
     const stepNumber = chooseItem(layout.cuts, choice)?.stepNumber;
     const step = { projectId, layoutId: id, copyIndex: 0, isChecked: choice % 3 > 0 };
     return stepNumber && dispatch(setStepChecked({ ...step, stepNumber }));

@@ -56,7 +56,7 @@ it('adds the saw size where it differs', () => {
 
 describe('a round trip', () => {
   // The steps are 1/40,000 mm, 0.001 mm, 0.5 mm, 0.001" and 1/64".
-  const anyLength = (minMm: number, maxMm: number) =>
+  const generateLength = (minMm: number, maxMm: number) =>
     fc.constantFrom(1, 40, 20_000, 1016, 15_875).chain(step =>
       fc
         .integer({
@@ -65,7 +65,7 @@ describe('a round trip', () => {
         })
         .map(count => toMillimetres(count * step)),
     );
-  const awkwardName = fc.constantFrom(
+  const edgeCaseNameArbitrary = fc.constantFrom(
     ...[
       '=1+1',
       "'=1",
@@ -82,36 +82,36 @@ describe('a round trip', () => {
       'Полка ⅜',
     ],
   );
-  const anyName = fc
-    .oneof(awkwardName, fc.string(), fc.string({ unit: 'grapheme' }))
+  const nameArbitrary = fc
+    .oneof(edgeCaseNameArbitrary, fc.string(), fc.string({ unit: 'grapheme' }))
     .map(name => collapseWhitespace(name).normalize('NFC'));
-  const recordName = anyName.filter(name => name !== '');
+  const recordNameArbitrary = nameArbitrary.filter(name => name !== '');
   const uniqueByName = {
     minLength: 1,
     maxLength: 3,
     selector: (record: { name: string }) => record.name.toLowerCase(),
   };
-  const anyMaterials = fc.uniqueArray(
+  const materialsArbitrary = fc.uniqueArray(
     fc.record({
-      name: recordName,
+      name: recordNameArbitrary,
       kind: fc.constantFrom('sheet', 'linear'),
-      thicknessMm: fc.option(anyLength(0.5, 60)),
+      thicknessMm: fc.option(generateLength(0.5, 60)),
     }),
     uniqueByName,
   );
-  const anyBandTypes = fc.uniqueArray(
+  const bandTypesArbitrary = fc.uniqueArray(
     fc.record({
-      name: recordName,
-      thicknessMm: anyLength(0, 9),
-      widthMm: fc.option(anyLength(1, 60)),
+      name: recordNameArbitrary,
+      thicknessMm: generateLength(0, 9),
+      widthMm: fc.option(generateLength(1, 60)),
     }),
     uniqueByName,
   );
-  const anyParts = fc.array(
+  const partsArbitrary = fc.array(
     fc.record({
-      name: anyName,
-      lengthMm: anyLength(20, 10_000),
-      widthMm: anyLength(20, 10_000),
+      name: nameArbitrary,
+      lengthMm: generateLength(20, 10_000),
+      widthMm: generateLength(20, 10_000),
       quantity: fc.integer({ min: 1, max: 9999 }),
       grain: fc.constantFrom('fixed', 'free'),
       materialIndex: fc.nat(),
@@ -122,13 +122,13 @@ describe('a round trip', () => {
     }),
     { minLength: 1, maxLength: 8 },
   );
-  const anyFormat = fc.record({
+  const formatArbitrary = fc.record({
     units: fc.constantFrom('mm', 'in_frac', 'in_dec'),
     fractionDenominator: fc.constantFrom(16, 32),
     decimalSeparator: fc.constantFrom('.', ','),
   });
-  const anyInput = fc
-    .tuple(anyParts, anyMaterials, anyBandTypes, fc.boolean())
+  const inputArbitrary = fc
+    .tuple(partsArbitrary, materialsArbitrary, bandTypesArbitrary, fc.boolean())
     .map(([drafts, materialValues, bandValues, isBandingDeducted]) => {
       const materials = materialValues.map((values, index) =>
         buildMaterial({ ...values, id: `m${index}` }),
@@ -166,7 +166,7 @@ describe('a round trip', () => {
 
   it('gives the same parts, materials and bands on another device', () => {
     fc.assert(
-      fc.property(anyInput, anyFormat, (input, format) => {
+      fc.property(inputArbitrary, formatArbitrary, (input, format) => {
         const plan = planList(buildPartsCsv(input, format), { project: input.project });
         expect(describeParts(plan.parts, plan.newMaterials, plan.newBandTypes)).toEqual(
           describeParts(input.parts, input.materials, input.bandTypes),
@@ -178,7 +178,7 @@ describe('a round trip', () => {
 
   it('creates no material or band type on the same device', () => {
     fc.assert(
-      fc.property(anyInput, anyFormat, (input, format) => {
+      fc.property(inputArbitrary, formatArbitrary, (input, format) => {
         const plan = planList(buildPartsCsv(input, format), input);
         expect(input.parts).toMatchObject(plan.parts);
       }),

@@ -1,7 +1,7 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { App } from '../../src/App';
-import { createTestConnection, createTestServices } from '../support';
+import { App } from './App';
+import { createTestConnection, createTestServices } from '../tests/support';
 
 async function createProject(name) {
   await userEvent.press(await screen.findByRole('button', { name: 'Create project' }));
@@ -16,27 +16,30 @@ function leaveForeground() {
 }
 
 describe('start-up', () => {
-  function failToOpenOnce() {
+  function createOpenerThatFailsOnce() {
     return jest
       .fn(createTestConnection)
       .mockRejectedValueOnce(new Error('unable to open database file'));
   }
 
   it('shows an error screen with the cause when the database cannot be opened', async () => {
-    render(<App services={createTestServices({ openDatabase: failToOpenOnce() })} />);
+    render(<App services={createTestServices({ openDatabase: createOpenerThatFailsOnce() })} />);
     expect(await screen.findByText('Your projects could not be opened')).toBeOnTheScreen();
     expect(screen.getByText(/unable to open database file/)).toBeOnTheScreen();
   });
 
   it('hides the splash screen even when the database cannot be opened', async () => {
     const hideSplashScreen = jest.fn();
-    const services = createTestServices({ openDatabase: failToOpenOnce(), hideSplashScreen });
+    const services = createTestServices({
+      openDatabase: createOpenerThatFailsOnce(),
+      hideSplashScreen,
+    });
     render(<App services={services} />);
     await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
   });
 
   it('opens the app when "Try again" succeeds', async () => {
-    render(<App services={createTestServices({ openDatabase: failToOpenOnce() })} />);
+    render(<App services={createTestServices({ openDatabase: createOpenerThatFailsOnce() })} />);
     await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
     expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
   });
