@@ -41,7 +41,7 @@ function countSourceParts(cuts: SplitCut[], layout: Layout, replay: CutReplay): 
   replay.pieces.forEach((piece, pieceNumber) => {
     partCounts.set(pieceNumber, partKeys.has(getRectangleKey(piece)) ? 1 : 0);
   });
-  const sourcePartCounts = new Array<number>(cuts.length);
+  const sourcePartCounts = cuts.map(() => 0);
   for (let index = cuts.length - 1; index >= 0; index--) {
     const { sourcePieceNumber, stepNumber } = cuts[index];
     const partCount = (partCounts.get(sourcePieceNumber) ?? 0) + (partCounts.get(stepNumber) ?? 0);

@@ -63,8 +63,9 @@ export function refuteMix(refuter: MixRefuter, stockCounts: number[]): CapacityC
     },
   );
   function addPatterns(patterns: Pattern[]): boolean {
-    const improving = patterns.filter(({ stock, root }) =>
-      addPattern(master, { stock: stocks[stock.index], root }),
+    const improving = patterns.filter(
+      ({ stock, root }) =>
+        !control.shouldStop() && addPattern(master, { stock: stocks[stock.index], root }),
     );
     optimizeMaster(master, control);
     return improving.length > 0;

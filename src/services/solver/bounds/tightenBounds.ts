@@ -7,14 +7,16 @@ import type { Resolution } from './raster';
 import { refuteMix, type MixRefuter, type WarmStart } from './refuteMix';
 
 interface Effort extends Resolution {
-  /** Limits the work of all knapsack solutions together, whatever the speed of the device. */
-  maxSolvedCellCount: number;
+  /** In table cells filled. It limits the time alike on every device. */
+  maxWork: number;
 }
 
-const COARSE: Effort = { rounding: 'down', maxCellCount: 12_000, maxSolvedCellCount: 200_000 };
-const TRIAL: Effort = { rounding: 'up', maxCellCount: 6_000, maxSolvedCellCount: 150_000 };
-const FINE: Effort = { rounding: 'down', maxCellCount: 160_000, maxSolvedCellCount: 1_000_000 };
+const COARSE: Effort = { rounding: 'down', maxCellCount: 12_000, maxWork: 200_000 };
+const TRIAL: Effort = { rounding: 'up', maxCellCount: 6_000, maxWork: 200_000 };
+const FINE: Effort = { rounding: 'down', maxCellCount: 160_000, maxWork: 1_200_000 };
 
+/** Each knapsack solution leads to about one pivot per item, on a matrix of items × items. */
+const SIMPLEX_WORK_FACTOR = 0.04;
 const MAX_ROW_COUNT = 100;
 const MAX_MIX_COUNT = 40;
 /** With more items, a coarse raster rarely proves the incumbent, and serves only to narrow a gap. */
@@ -77,15 +79,16 @@ function createRefuter(
     createGuillotineKnapsack(problem, stock, effort, control),
   );
   const ignoredItemIndexes = new Set(knapsacks.flatMap(knapsack => knapsack.ignoredItemIndexes));
-  let solvedCellCount = 0;
+  const simplexWork = SIMPLEX_WORK_FACTOR * problem.items.length ** 3;
+  let work = 0;
   return {
     problem,
     control: {
-      shouldStop: () => solvedCellCount > effort.maxSolvedCellCount || control.shouldStop(),
+      shouldStop: () => work > effort.maxWork || control.shouldStop(),
     },
     quantities: problem.items.map(item => (ignoredItemIndexes.has(item.index) ? 0 : item.quantity)),
     solveKnapsack({ index }, itemValues) {
-      solvedCellCount += knapsacks[index].cellCount;
+      work += knapsacks[index].cellCount + simplexWork;
       return knapsacks[index].solve(itemValues);
     },
     warmStart,
