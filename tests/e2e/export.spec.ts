@@ -27,9 +27,7 @@ async function getPageSize(bytes: Uint8Array): Promise<number[]> {
   return [Math.round(width), Math.round(height)];
 }
 
-test('acceptance 10: the PDF has the diagrams, the parts list and the numbered cuts', async ({
-  page,
-}) => {
+test('the PDF has the diagrams, the parts list and the numbered cuts', async ({ page }) => {
   await planProject(page, PARTS);
   const { fileName, bytes } = await shareWithButton(page, 'Export PDF');
 

@@ -38,9 +38,7 @@ test.beforeEach(async ({ page }) => {
   await createProject(page);
 });
 
-test('acceptance check 3: pasted rows are mapped and added, and an invalid row has its reason', async ({
-  page,
-}) => {
+test('pasted rows are mapped and added, and an invalid row has its reason', async ({ page }) => {
   await pasteText(page, 'Side;720;560;2\nShelf;562,5;500;3\nPlinth;tbc;150;1\nTop;600;580;1');
   await expect(getButton(page, 'Separator: Semicolon (detected)')).toBeVisible();
   for (const [index, label] of ['Name', 'Length', 'Width', 'Qty'].entries()) {

@@ -20,7 +20,7 @@ test.beforeEach(async ({ page }) => {
   await createProject(page);
 });
 
-test('acceptance check 2: copying a row of 12 gives two rows and 24 parts', async ({ page }) => {
+test('copying a row of 12 gives two rows and 24 parts', async ({ page }) => {
   await addPart(page, { name: 'Shelf', length: 560, width: 300, quantity: 12 });
   await tapButton(page, 'Copy #1 Shelf');
   await expect(getPartRows(page)).toHaveText([/Shelf560 × 300 mm.*×12/, /Shelf560 × 300 mm.*×12/]);

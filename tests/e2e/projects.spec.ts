@@ -15,9 +15,7 @@ import { expect, test } from './support';
 
 test.beforeEach(({ page }) => page.goto('/'));
 
-test('acceptance check 1: a fresh install is empty, and a new project has no parts', async ({
-  page,
-}) => {
+test('a fresh install is empty, and a new project has no parts', async ({ page }) => {
   await expect(page.getByText('No projects yet')).toBeVisible();
   await createProject(page, 'Cabinet');
   await expect(page.getByRole('heading', { name: 'Cabinet' })).toBeVisible();

@@ -25,9 +25,7 @@ test.describe('in the United States', () => {
     await fillFields(page, { Width: 10, Length: 23 });
   });
 
-  test('acceptance check 4: 23 and ¼ shows as 23-1/4" and is stored as 590.55 mm', async ({
-    page,
-  }) => {
+  test('23 and ¼ shows as 23-1/4" and is stored as 590.55 mm', async ({ page }) => {
     await tapButton(page, 'One quarter');
     await tapButton(page, 'Save');
     await expect(getPartRows(page)).toHaveText([/23-1\/4" × 10"/]);
