@@ -24,6 +24,7 @@ export type ColumnField =
   | 'quantity'
   | 'material'
   | 'thickness'
+  | 'colour'
   | 'section'
   | 'grain'
   | 'rotation'

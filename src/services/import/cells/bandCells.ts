@@ -13,6 +13,9 @@ export const THICKNESS_SUFFIX = ' thick';
 
 const MAX_CELL_LENGTH = MAX_NAME_LENGTH + 60;
 const NAME_AND_SIZE = /^(.+) \(([^()]+)\)$/;
+/** `2mm` in "2mm ABS", or `0.8` in "ABS 23x0.8" and "ABS 0.8x23". No band is over 3 mm thick. */
+const THICKNESS_IN_NAME =
+  /(?:^|[^\d.,/])([0-3](?:[.,]\d+)?) ?(?:mm|мм|[x×] ?\d\d)|(?:^|[^\d/])\d\d ?[x×] ?([0-3](?:[.,]\d+)?)(?![\d/])/i;
 const ALL_EDGES = /^(all|all (4|four)|all round|all around|4|four)( edges| sides)?$/;
 const EDGE_TOKEN = /([012]) ?x? ?(long|short|[lws])|([lw][12])|(long|short|front|[lws])/g;
 
@@ -43,6 +46,11 @@ function readBandSize(
     : null;
 }
 
+function findThicknessInName(name: string): number | null {
+  const match = THICKNESS_IN_NAME.exec(name);
+  return match && Number((match[1] ?? match[2]).replace(',', '.'));
+}
+
 /** Reads `name` or `name (thickness x width)`. Returns null for a bare mark such as `x`. */
 export function readBandType(cell: string, notation: LengthNotation): ImportedBandType | null {
   if (isUnbanded(cell) || readFlag(cell) === true) {
@@ -52,7 +60,7 @@ export function readBandType(cell: string, notation: LengthNotation): ImportedBa
   const match = NAME_AND_SIZE.exec(text);
   const size = match && readBandSize(match[2], notation);
   const name = unguardText(match && size ? match[1] : text).slice(0, MAX_NAME_LENGTH);
-  return { name, thicknessMm: null, widthMm: null, ...size };
+  return { name, thicknessMm: findThicknessInName(name), widthMm: null, ...size };
 }
 
 /** Reads how many of two parallel edges are banded. Returns null if the cell does not say. */

@@ -1,11 +1,13 @@
 const YES_WORDS = 'yes y true 1 x ✓ ✔ ☑ * + ja j wahr oui o vrai si sí sim tak да'.split(' ');
-const NO_WORDS = 'no n false 0 ☐ nein falsch non faux nie não нет'.split(' ');
+const NO_WORDS = 'no n false 0 ☐ nein nee nej nei falsch non faux nie não нет'.split(' ');
 const ABSENT_WORDS = 'n/a na n.a. #n/a none null - -- --- – — /'.split(' ');
 
 const YES_WORD_SET = new Set(YES_WORDS);
 const NO_WORD_SET = new Set(NO_WORDS);
 const ABSENT_WORD_SET = new Set(ABSENT_WORDS);
 
+const MATERIAL_WORD =
+  /ply|mdf|mfc|hdf|osb|m[eé]lamin|hardboard|chipboard|particle|birch|oak|pine|maple|walnut|acrylic|steel|spanplatte|sperrholz|multiplex|дсп|мдф|фанера/i;
 const TOTALS_LABEL =
   /^(?:(?:grand |sub[ -]?|sous-)?total(?:s|e|es)?|sum|summe|gesamt|итого|всего)(?: (?:parts|pieces|panels|area|length|qty))? ?:?$/i;
 
@@ -25,6 +27,10 @@ export function readFlag(cell: string): boolean | null {
     return true;
   }
   return NO_WORD_SET.has(word) ? false : null;
+}
+
+export function hasMaterialWord(cell: string): boolean {
+  return MATERIAL_WORD.test(cell);
 }
 
 export function isTotalsLabel(cell: string): boolean {

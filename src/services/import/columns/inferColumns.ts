@@ -1,4 +1,5 @@
 import { MM_PER_UNIT, type LengthUnit } from '../../../utils/length';
+import { hasMaterialWord } from '../cells/cellWords';
 import { isSizeText } from '../cells/sizeCells';
 import type { ColumnIndexes, Row } from '../types';
 import { countColumns, profileColumn, type ColumnProfile } from './profileColumn';
@@ -9,8 +10,6 @@ const MAX_THICKNESS_MM = 60;
 const MIN_USUAL_WIDTH_MM = 30;
 const MIN_USUAL_WIDTH_INCHES = 9;
 const BOARD_THICKNESS_MM = /^(15|16|18|19|22|25)\b/;
-const MATERIAL_WORD =
-  /ply|mdf|mfc|hdf|osb|m[eé]lamin|hardboard|chipboard|particle|birch|oak|pine|maple|walnut|acrylic|steel|spanplatte|sperrholz|multiplex|дсп|мдф|фанера/i;
 
 function isLeadingItemNumber({ index, isConsecutive }: ColumnProfile): boolean {
   return index === 0 && isConsecutive;
@@ -51,7 +50,11 @@ function isThickness(column: ColumnProfile, integerColumnCount: number, unit: Le
   }
   return integerColumnCount > 1
     ? column.median >= MIN_USUAL_THICKNESS_MM
-    : column.cells.length > 1 && column.cells.every(cell => BOARD_THICKNESS_MM.test(cell));
+    : column.cells.length > 1 && getBoardThicknessShare(column) === 1;
+}
+
+function getBoardThicknessShare({ cells }: ColumnProfile): number {
+  return cells.filter(cell => BOARD_THICKNESS_MM.test(cell)).length / cells.length;
 }
 
 function mapNumberColumns(profiles: ColumnProfile[], unit: LengthUnit): ColumnIndexes {
@@ -65,7 +68,9 @@ function mapNumberColumns(profiles: ColumnProfile[], unit: LengthUnit): ColumnIn
   const integers = others.filter(column => column.isInteger && column.median >= 1);
   const thickness = others
     .filter(column => isThickness(column, integers.length, unit))
-    .sort((a, b) => b.median - a.median)[0];
+    .sort(
+      (a, b) => getBoardThicknessShare(b) - getBoardThicknessShare(a) || b.median - a.median,
+    )[0];
   const isWoodworkingOrder =
     sides.length === 2 &&
     thickness?.index === sides[0].index - 1 &&
@@ -81,7 +86,7 @@ function mapNumberColumns(profiles: ColumnProfile[], unit: LengthUnit): ColumnIn
 }
 
 function getMaterialShare({ cells }: ColumnProfile): number {
-  return cells.filter(cell => MATERIAL_WORD.test(cell)).length / cells.length;
+  return cells.filter(hasMaterialWord).length / cells.length;
 }
 
 function mapTextColumns(profiles: ColumnProfile[]): ColumnIndexes {

@@ -2,13 +2,15 @@ import type { LengthUnit } from '../../../utils/length';
 import { readUnit } from '../cells/sizeCells';
 import type { ColumnIndexes, Row } from '../types';
 import type { HeaderMeaning } from './headerSynonyms';
-import { matchHeader } from './matchHeader';
+import { LAST_RESORT_QUANTITY, matchHeader } from './matchHeader';
 import { profileColumn, type ColumnProfile } from './profileColumn';
 
 type MeaningIndexes = Partial<Record<HeaderMeaning, number>>;
 
 const UNSUITED_CONTENT_RANK = 100_000;
 const NOTES_HEADER = /note|comment|remark|info/i;
+/** "Nombre" is also a name in Spanish, and "Units" also heads a column of mm or in. */
+const QUANTITY_IF_INTEGER = /^(nombre|units)$/i;
 const SIDE_NAME = /top|bottom|left|right|oben|unten|links|rechts/i;
 
 /** "No." heads item numbers in some lists and quantities in others. */
@@ -25,6 +27,9 @@ function rankContent(meaning: HeaderMeaning, profile: ColumnProfile): number | n
         return 2 * UNSUITED_CONTENT_RANK;
       }
       return profile.content === 'text' ? 0 : UNSUITED_CONTENT_RANK;
+    case 'colour':
+      // A drawing program exports the display colour of a part as #rrggbb.
+      return profile.cells.some(cell => cell.startsWith('#')) ? null : 0;
     case 'unit':
       return profile.cells.some(cell => readUnit(cell) !== null) ? 0 : null;
     case 'number':
@@ -43,11 +48,11 @@ function findBestColumns(header: Row, dataRows: Row[], unit: LengthUnit): Meanin
       return;
     }
     const profile = profileColumn(dataRows, index, unit);
-    // "Nombre" is a name in Spanish and a quantity in French.
-    const meaning = /^nombre$/i.test(cell) && profile.isInteger ? 'quantity' : match.meaning;
+    const { meaning, rank } =
+      QUANTITY_IF_INTEGER.test(cell) && profile.isInteger ? LAST_RESORT_QUANTITY : match;
     const contentRank = rankContent(meaning, profile);
-    if (contentRank !== null && match.rank + contentRank < (bestRanks[meaning] ?? Infinity)) {
-      bestRanks[meaning] = match.rank + contentRank;
+    if (contentRank !== null && rank + contentRank < (bestRanks[meaning] ?? Infinity)) {
+      bestRanks[meaning] = rank + contentRank;
       indexes[meaning] = index;
     }
   });

@@ -14,6 +14,9 @@ const QUANTITY_WORD = /qty|quantit|\b(pcs|pieces|copies)\b|anzahl|menge/i;
 const OTHER_COUNT_WORD = /edge|band|hole|sheet|stock|price|cost|kante/i;
 const INEXACT_RANK = 10_000;
 
+/** Gives the quantity only if no other header does. */
+export const LAST_RESORT_QUANTITY: HeaderMatch = { meaning: 'quantity', rank: 2 * INEXACT_RANK };
+
 let matchByKey: Map<string, HeaderMatch> | undefined;
 
 function createKey(text: string): string {
@@ -55,9 +58,7 @@ export function matchHeader(header: string): HeaderMatch | null {
     return { ...inexactMatch, rank: inexactMatch.rank + INEXACT_RANK };
   }
   // An unmapped quantity would import too few parts, so one quantity word is enough.
-  return QUANTITY_WORD.test(header) && !OTHER_COUNT_WORD.test(header)
-    ? { meaning: 'quantity', rank: 2 * INEXACT_RANK }
-    : null;
+  return QUANTITY_WORD.test(header) && !OTHER_COUNT_WORD.test(header) ? LAST_RESORT_QUANTITY : null;
 }
 
 /** Returns the last unit that `text` names, so that "Length in cm" gives centimetres. */

@@ -5,8 +5,7 @@ import { findHeaderIndex, getFullHeader } from './findHeader';
 import { inferColumns } from './inferColumns';
 import { mapHeaderColumns } from './mapHeaderColumns';
 import { findStatedUnit } from './matchHeader';
-
-const UNIT_REMARK = /\b(units?|sizes|dimensions|measurements|maße|einheit|unités?)\b/i;
+import { findRemarkUnit, hasInchSizes } from './tableUnit';
 
 export function hasLengthColumn({ length, sawLength, size }: ColumnIndexes): boolean {
   return (length ?? sawLength ?? size) !== undefined;
@@ -45,19 +44,12 @@ export function findColumnUnit(
   );
 }
 
-/** Finds the unit of a title such as "All sizes in cm". */
-function findTitleUnit({ rows }: Table, headerIndex: number | null): LengthUnit | null {
-  const titles = rows.slice(0, headerIndex ?? 1).map(row => row.cells.join(' ').trim());
-  const remark = titles.find(title => UNIT_REMARK.test(title) && !/\d/.test(title));
-  // "in" is a unit only as the last word.
-  return remark === undefined ? null : findStatedUnit(remark.replace(/\bin |'s\b/gi, ''));
-}
-
 /** Proposes how to read `table`. `defaultUnit` applies unless the table states its own. */
 export function proposeMapping(table: Table, defaultUnit: LengthUnit): Mapping {
   const headerIndex = findHeaderIndex(table.rows);
   const dataRows = getDataRows(table, headerIndex);
-  const tableUnit = findTitleUnit(table, headerIndex) ?? defaultUnit;
+  const remarkUnit = findRemarkUnit(table, headerIndex);
+  const tableUnit = remarkUnit ?? defaultUnit;
   const namedColumns =
     headerIndex === null
       ? {}
@@ -70,7 +62,7 @@ export function proposeMapping(table: Table, defaultUnit: LengthUnit): Mapping {
   return {
     headerIndex,
     columns,
-    unit: headerUnit ?? tableUnit,
+    unit: headerUnit ?? remarkUnit ?? (hasInchSizes(dataRows, columns) ? 'in' : defaultUnit),
     decimalSeparator: null,
     prefersSawSizes: false,
   };

@@ -3,21 +3,17 @@ import { sortBands } from '../../../utils/edges';
 import { MAX_NAME_LENGTH } from '../../../utils/limits';
 import { acceptValue, rejectValue } from '../../../utils/parsed';
 import { collapseWhitespace, truncateText } from '../../../utils/text';
-import { parseName, parseQuantity } from '../../../utils/validation';
-import { isBlankOrAbsent, isTotalsLabel, quoteCell, readFlag } from '../cells/cellWords';
+import { parseQuantity } from '../../../utils/validation';
+import { isTotalsLabel, quoteCell, readFlag } from '../cells/cellWords';
 import { readGrain, type GrainReading } from '../cells/grainCells';
 import { unguardText } from '../cells/textGuard';
 import type { ImportedPart, Row } from '../types';
-import { readRowBands, type BandTypeCache } from './readRowBands';
+import type { SizeWithThickness } from '../cells/sizeCells';
+import type { ReadContext } from './readContext';
+import { readRowBands } from './readRowBands';
+import { readMaterialName } from './readRowMaterial';
 import { readRowSize, readStatedSawSize } from './readRowSize';
 import { getCell, type RowFormat } from './rowFormat';
-
-/** Shared by the rows of one table. `warnings` collects the assumptions that were made. */
-export interface ReadContext {
-  format: RowFormat;
-  bandTypeCache: BandTypeCache;
-  warnings: Set<string>;
-}
 
 const QUANTITY_AFFIX = /^[x×] ?| ?(?:[x×]|pcs?|pieces?|off|ea|no|stk|st|шт)\.?$/gi;
 const TRANSPOSED_EDGE: Record<BandEdge, BandEdge> = { L1: 'W1', L2: 'W2', W1: 'L1', W2: 'L2' };
@@ -42,15 +38,6 @@ function readQuantity(row: Row, format: RowFormat): Parsed<number> {
   return quantity.isValid
     ? quantity
     : rejectValue(`quantity ${quantity.problem.replace(/^Must/, `${quoteCell(cell)} must`)}`);
-}
-
-/** The cross-section is part of a linear material's name: 2x4 pine is not 2x6 pine. */
-function readMaterialName(row: Row, isLinear: boolean, format: RowFormat): Parsed<string | null> {
-  const cells = [getCell(row, 'material', format), isLinear ? getCell(row, 'section', format) : ''];
-  const name = parseName(unguardText(cells.filter(cell => !isBlankOrAbsent(cell)).join(' ')));
-  return name.isValid
-    ? acceptValue(name.value || null)
-    : rejectValue(`material ${name.problem.toLowerCase()}`);
 }
 
 function readName(row: Row, { format, warnings }: ReadContext): string {
@@ -91,6 +78,20 @@ function transposePart(part: ImportedPart): ImportedPart {
   };
 }
 
+/** In a bounding box the smallest size is the thickness, whichever axis it lies along. */
+function orientSize(size: SizeWithThickness, { format, warnings }: ReadContext): SizeWithThickness {
+  const { lengthMm, widthMm, thicknessMm } = size;
+  if (!format.hasAxisSizes || !widthMm || !thicknessMm) {
+    return size;
+  }
+  const [longest, middle, shortest] = [lengthMm, widthMm, thicknessMm].sort((a, b) => b - a);
+  if (thicknessMm === shortest) {
+    return size;
+  }
+  warnings.add('The smallest of three sizes is read as the thickness. Check the grain.');
+  return { lengthMm: longest, widthMm: middle, thicknessMm: shortest };
+}
+
 function findExclusion(row: Row, format: RowFormat): string | null {
   const firstCell = row.cells.find(cell => cell !== '') ?? '';
   if (isTotalsLabel(firstCell) || isTotalsLabel(getCell(row, 'name', format))) {
@@ -111,8 +112,8 @@ export function readPart(row: Row, context: ReadContext): Parsed<ImportedPart> {
   if (!quantity.isValid) {
     return quantity;
   }
-  const { lengthMm, widthMm, thicknessMm } = size.value;
-  const materialName = readMaterialName(row, widthMm === null, format);
+  const { lengthMm, widthMm, thicknessMm } = orientSize(size.value, context);
+  const materialName = readMaterialName(row, widthMm === null, context);
   if (!materialName.isValid) {
     return materialName;
   }

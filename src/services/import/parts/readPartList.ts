@@ -1,21 +1,34 @@
 import type { Parsed } from '../../../types';
 import { rejectValue } from '../../../utils/parsed';
-import { formatCount } from '../../../utils/text';
+import { hasMaterialWord } from '../cells/cellWords';
 import { isAmbiguousSize, isSizeText } from '../cells/sizeCells';
 import { getDataRows, hasLengthColumn } from '../columns/proposeMapping';
 import type { ImportedPart, InvalidRow, Mapping, PartList, Row, Table } from '../types';
-import { readPart, type ReadContext } from './readPart';
+import type { ReadContext } from './readContext';
+import { readPart } from './readPart';
 import { classifyHeaderRow, createMissingWidthTest, createShiftedRowTest } from './rowChecks';
 import { createRowFormat, listSizeCells } from './rowFormat';
+import { listTableWarnings } from './tableWarnings';
 
 const MAX_CELL_WARNING_COUNT = 4;
-const MIN_USUAL_LENGTH_MM = 130;
-const MAX_USUAL_WIDTH_MM = 3_300;
+const STOCK_HEADING = /^(?:available )?(?:stock(?: sheets| sizes)?|sheets available):?$/i;
+
+/** Returns the text of a row that has one cell, which is not a size. */
+function readHeading({ cells }: Row): string | null {
+  const texts = cells.filter(Boolean);
+  return texts.length === 1 && !isSizeText(texts[0]) ? texts[0] : null;
+}
+
+/** The digit tells "18mm oak" from "Oak top", which is a part that lacks its sizes. */
+function isMaterialHeading(heading: string): boolean {
+  return hasMaterialWord(heading) && /\d/.test(heading);
+}
 
 function readRows(table: Table, mapping: Mapping, context: ReadContext): Parsed<ImportedPart>[] {
   const header = mapping.headerIndex === null ? undefined : table.rows[mapping.headerIndex];
   const isShiftedRow = createShiftedRowTest(table, mapping);
   let foreignHeader: Row | null = null;
+  let stockHeading: Row | null = null;
   return getDataRows(table, mapping.headerIndex).map(row => {
     const part = isShiftedRow(row)
       ? rejectValue('has too many cells. Put quotes around a name or size that has a comma')
@@ -28,41 +41,32 @@ function readRows(table: Table, mapping: Mapping, context: ReadContext): Parsed<
     if (foreignHeader !== null) {
       return rejectValue(`is under the different header of row ${foreignHeader.lineNumber}`);
     }
-    const isTitle =
-      !part.isValid && row.cells.filter(Boolean).length === 1 && !row.cells.some(isSizeText);
-    return isTitle ? rejectValue('has no sizes') : part;
+    const heading = part.isValid ? null : readHeading(row);
+    if (heading === null) {
+      return stockHeading
+        ? rejectValue(`is stock, under the heading of row ${stockHeading.lineNumber}`)
+        : part;
+    }
+    stockHeading = STOCK_HEADING.test(heading) ? row : null;
+    if (mapping.columns.material === undefined && isMaterialHeading(heading)) {
+      context.headingMaterial = heading;
+      return rejectValue('a heading, used as the material of the rows below');
+    }
+    return rejectValue('has no sizes');
   });
-}
-
-function listTableWarnings(table: Table, mapping: Mapping, parts: ImportedPart[]): string[] {
-  if (parts.length === 0) {
-    return [];
-  }
-  const warnings: string[] = [];
-  if (parts.every(part => Math.max(part.lengthMm, part.widthMm ?? 0) < MIN_USUAL_LENGTH_MM)) {
-    warnings.push('These parts are all very small. Check “Sizes are in”.');
-  } else if (parts.some(part => Math.min(part.lengthMm, part.widthMm ?? 0) > MAX_USUAL_WIDTH_MM)) {
-    warnings.push('Some parts are larger than any usual sheet. Check “Sizes are in”.');
-  }
-  if (mapping.columns.quantity === undefined) {
-    warnings.push('No column is set to Qty, so each row counts as one part.');
-  }
-  const skippedRows = table.rows
-    .slice(0, mapping.headerIndex ?? 0)
-    .filter(row => row.cells.filter(isSizeText).length >= 2);
-  if (skippedRows.length > 0) {
-    warnings.push(
-      `Left out above the header: ${formatCount(skippedRows.length, 'row')} with sizes.`,
-    );
-  }
-  return warnings;
 }
 
 /** Reads every row below the header as a part, or says why it is none. */
 export function readPartList(table: Table, mapping: Mapping): PartList {
   const rows = getDataRows(table, mapping.headerIndex);
   const format = createRowFormat(table, mapping);
-  const context: ReadContext = { format, bandTypeCache: new Map(), warnings: new Set() };
+  const context: ReadContext = {
+    format,
+    bandTypeCache: new Map(),
+    warnings: new Set(),
+    headingMaterial: null,
+    previousMaterial: '',
+  };
   const outcomes = hasLengthColumn(mapping.columns)
     ? readRows(table, mapping, context)
     : rows.map(() => rejectValue('no column is set to Length'));
