@@ -1,6 +1,5 @@
 import { joinBlocks, listOrientations } from '../model/blocks';
-import { sumBy } from '../model/solution';
-import type { ItemBlock, Problem, SearchControl, Stock } from '../model/types';
+import type { Block, ItemBlock, Problem, SearchControl, Stock } from '../model/types';
 import { getTotalValue } from './capacityConstraint';
 import { createRasterAxis, fillTable, splitCell, type Cell } from './guillotineTable';
 import { createRasters, type Resolution } from './raster';
@@ -11,11 +10,15 @@ export interface GuillotineKnapsack {
   ignoredItemIndexes: number[];
   /** The size of the table, to which the time of `solve` is proportional. */
   cellCount: number;
-  /**
-   * The patterns only list items for the linear programme. They may exceed the quantities and,
-   * since sizes can be rounded down, the stock.
-   */
+  /** The patterns may exceed the quantities and, where sizes are rounded down, the stock. */
   solve(itemValues: number[]): KnapsackResult;
+}
+
+/** One orientation of an item, with the smallest cell that holds it. */
+interface Entry {
+  block: ItemBlock;
+  xIndex: number;
+  yIndex: number;
 }
 
 /**
@@ -32,23 +35,12 @@ export function createGuillotineKnapsack(
   const rasters = createRasters(stock, blocks, resolution);
   const [x, y] = [rasters.x, rasters.y].map(raster => createRasterAxis(raster.points));
   const [lastX, lastY] = [rasters.x, rasters.y].map(raster => raster.points.length - 1);
-  const entries = blocks.map((block, index) => {
+  const entries = blocks.map((block, index): Entry => {
     const [xIndex, yIndex] = [rasters.x, rasters.y].map(({ points, blockSizes }) =>
       points.findIndex(point => point >= blockSizes[index]),
     );
     return { block, xIndex, yIndex };
   });
-
-  /** The two ways in which two cuts free a piece in the corner, each as the two other pieces. */
-  function listCornerRests(xIndex: number, yIndex: number): Cell[][] {
-    const [restX, restY] = [x.rests[lastX][xIndex], y.rests[lastY][yIndex]];
-    const besideItem: Cell = [restX, yIndex];
-    const belowItem: Cell = [xIndex, restY];
-    return [
-      [besideItem, [lastX, restY]],
-      [belowItem, [restX, lastY]],
-    ];
-  }
 
   function solve(itemValues: number[]): KnapsackResult {
     const valuedEntries = entries.filter(({ block }) => itemValues[block.item.index] > 0);
@@ -63,22 +55,30 @@ export function createGuillotineKnapsack(
     if (control.shouldStop())
       return { upperBound: getTotalValue(problem, itemValues), patterns: [] };
 
-    function getValue(cells: Cell[]): number {
-      return sumBy(cells, ([xIndex, yIndex]) => table[xIndex][yIndex]);
-    }
-    function listBlocks(cell: Cell): ItemBlock[] {
-      if (table[cell[0]][cell[1]] === 0) return [];
-      return splitCell(table, x, y, cell)?.flatMap(listBlocks) ?? [blocksByCell[cell[0]][cell[1]]];
+    /** Returns no block for a cell without value, and one otherwise. */
+    function buildBlocks(cell: Cell): Block[] {
+      const [xIndex, yIndex] = cell;
+      if (table[xIndex][yIndex] === 0) return [];
+      const cells = splitCell(table, x, y, cell);
+      if (cells === null) return [blocksByCell[xIndex][yIndex]];
+      return [joinBlocks(cells[0][0] < xIndex ? 'x' : 'y', cells.flatMap(buildBlocks))];
     }
 
-    // Besides the best pattern, the best one with each item in a corner is a useful column.
-    const cornerLeaves = valuedEntries.map(({ block, xIndex, yIndex }) => {
-      const [first, second] = listCornerRests(xIndex, yIndex);
-      return [block, ...(getValue(first) > getValue(second) ? first : second).flatMap(listBlocks)];
-    });
-    const patterns = [listBlocks([lastX, lastY]), ...cornerLeaves]
-      .filter(leaves => leaves.length > 0)
-      .map(leaves => ({ stock, root: joinBlocks('x', leaves) }));
+    /** The best pattern with one item in the corner, which a cut along either axis can free first. */
+    function buildCornerBlock({ block, xIndex, yIndex }: Entry): Block {
+      const [restX, restY] = [x.rests[lastX][xIndex], y.rests[lastY][yIndex]];
+      const isRowBetter =
+        table[restX][yIndex] + table[lastX][restY] > table[xIndex][restY] + table[restX][lastY];
+      if (isRowBetter) {
+        const row = joinBlocks('x', [block, ...buildBlocks([restX, yIndex])]);
+        return joinBlocks('y', [row, ...buildBlocks([lastX, restY])]);
+      }
+      const column = joinBlocks('y', [block, ...buildBlocks([xIndex, restY])]);
+      return joinBlocks('x', [column, ...buildBlocks([restX, lastY])]);
+    }
+
+    const roots = [...buildBlocks([lastX, lastY]), ...valuedEntries.map(buildCornerBlock)];
+    const patterns = roots.map(root => ({ stock, root }));
     return { upperBound: table[lastX][lastY], patterns };
   }
 
