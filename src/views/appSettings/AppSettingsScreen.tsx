@@ -41,13 +41,13 @@ function BackupSection() {
         <ListRow
           leading={<Icon name="tray-arrow-up" color="primary" />}
           title="Back up"
-          subtitle="Save all projects, materials and the rack as one file"
+          subtitle="Save your projects, materials and offcut rack as one file."
           onPress={backUp}
         />
         <ListRow
           leading={<Icon name="backup-restore" color="primary" />}
           title="Restore"
-          subtitle="Add what a backup holds. Nothing here is overwritten"
+          subtitle="Add a backup’s projects. Nothing here is overwritten."
           onPress={restore}
         />
       </RowCard>

@@ -1,4 +1,9 @@
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   BUTTON_HEIGHT,
   createThemedStyles,
@@ -22,6 +27,7 @@ const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
 };
 
 const TEXT_VARIANTS = { small: 'secondary', medium: 'body', large: 'header' } as const;
+const MAX_FONT_SCALE_WITH_ICON = 1.15;
 
 interface ButtonProps extends PressProps {
   label: string;
@@ -51,6 +57,9 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const color = CONTENT_COLORS[variant];
+  // Buttons that share a row need its whole width for enlarged labels.
+  const hasRoomForIcon =
+    useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON || !isStretched;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -60,7 +69,9 @@ export function Button({
       {...pressProps}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon name={icon} color={color} size={size === 'small' ? 18 : 22} />}
+      {!isBusy && icon && hasRoomForIcon && (
+        <Icon name={icon} color={color} size={size === 'small' ? 18 : 22} />
+      )}
       <Text
         variant={TEXT_VARIANTS[size]}
         weight={variant === 'outlined' ? 'medium' : 'semiBold'}

@@ -4,6 +4,7 @@ import { useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONE_COLORS, type Tone } from './tones';
+import { useIsShortWindow } from './windowSize';
 
 interface EmptyStateProps {
   title: string;
@@ -25,8 +26,9 @@ export function EmptyState({
 }: EmptyStateProps) {
   const { colors } = useTheme();
   const { content, container } = TONE_COLORS[tone];
+  const isShortWindow = useIsShortWindow();
   return (
-    <ScrollView contentContainerStyle={styles.container}>
+    <ScrollView contentContainerStyle={[styles.container, isShortWindow && styles.row]}>
       {typeof illustration === 'string' ? (
         <View style={[styles.iconCircle, { backgroundColor: colors[container] }]}>
           <Icon name={illustration} size={40} color={content} />
@@ -34,13 +36,15 @@ export function EmptyState({
       ) : (
         illustration
       )}
-      <Text role="heading" variant="heading" style={styles.title}>
-        {title}
-      </Text>
-      <Text color="textSecondary" style={styles.message}>
-        {message}
-      </Text>
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <Text color="textSecondary" style={styles.message}>
+          {message}
+        </Text>
+        {children ? <View style={styles.actions}>{children}</View> : null}
+      </View>
     </ScrollView>
   );
 }
@@ -50,10 +54,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 24,
     paddingHorizontal: 24,
     paddingTop: 16,
     paddingBottom: 40,
   },
+  row: { flexDirection: 'row', gap: 32, paddingBottom: 16 },
+  texts: { width: '100%', maxWidth: 360, alignItems: 'center' },
   iconCircle: {
     width: 88,
     height: 88,
@@ -61,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  title: { marginTop: 24, textAlign: 'center' },
+  title: { textAlign: 'center' },
   message: { marginTop: 8, maxWidth: 320, textAlign: 'center' },
   actions: { width: '100%', maxWidth: 312, gap: 8, marginTop: 24 },
 });

@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme, type ColorName } from '../theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible label. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps) {
+export const Icon = memo(function IconContent({ name, size = 22, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -75,10 +75,12 @@ interface ValueRowProps {
 export function ValueRow({ label, value, onPress }: ValueRowProps) {
   return (
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
-      <Text style={styles.valueLabel}>{label}</Text>
-      <Text variant="secondary" color="textSecondary" style={styles.value}>
-        {value}
-      </Text>
+      <View style={styles.labelAndValue}>
+        <Text style={styles.shrinkable}>{label}</Text>
+        <Text variant="secondary" color="textSecondary" style={styles.shrinkable}>
+          {value}
+        </Text>
+      </View>
       <Icon name="chevron-down" color="textSecondary" />
     </Touchable>
   );
@@ -100,6 +102,14 @@ const styles = StyleSheet.create({
   beforeAction: { paddingRight: 0 },
   action: { paddingRight: 4 },
   texts: { flex: 1 },
-  valueLabel: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  // A value that does not fit beside its label moves beneath it.
+  labelAndValue: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  shrinkable: { flexShrink: 1 },
 });

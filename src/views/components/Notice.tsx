@@ -48,7 +48,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { gap: 4, padding: 14, borderRadius: RADII.card },
-  titleRow: { flexDirection: 'row', gap: 8 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 8 },
 });

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLUMN_STYLE } from '../theme';
+import { COLUMN_STYLE, TYPOGRAPHY } from '../theme';
 import { IconButton } from './IconButton';
+import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
 
 interface ScreenHeaderProps {
@@ -25,13 +26,19 @@ export function ScreenHeader({ title, detail, exit = 'back', children }: ScreenH
         onPress={navigation.goBack}
         shouldIgnoreDoubleTap
       />
-      <Text role="heading" variant="header" numberOfLines={2} style={styles.title}>
-        {title}
-        {detail !== undefined && (
-          <Text variant="secondary" color="textSecondary">{` ${detail}`}</Text>
-        )}
-      </Text>
-      {children}
+      <PinnedContent>
+        <Text role="heading" variant="header" numberOfLines={2} style={styles.title}>
+          {title}
+          {detail !== undefined && (
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              style={styles.detail}
+            >{` ${detail}`}</Text>
+          )}
+        </Text>
+        {children}
+      </PinnedContent>
     </View>
   );
 }
@@ -45,5 +52,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: 8,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 4 },
+  // On a phone, the line height of a nested text applies to the whole line.
+  detail: { lineHeight: TYPOGRAPHY.header.lineHeight },
 });

@@ -33,7 +33,7 @@ export function buildHatchPath(width: number, height: number): string {
     .join('');
 }
 
-function buildGrainPath(width: number, height: number, grain: StockGrain): string {
+export function buildGrainPath(width: number, height: number, grain: StockGrain): string {
   if (grain === 'none') return '';
   const lines =
     grain === 'length'

@@ -1,5 +1,8 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { FONTS, MAX_FONT_SCALE, TYPOGRAPHY, useTheme, type ColorName } from '../theme';
+import { useContext } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { mapValues } from '../../utils/collections';
+import { createThemedStyles, FONTS, MAX_FONT_SCALES, TYPOGRAPHY, type ColorName } from '../theme';
+import { MaxFontScaleContext } from './PinnedContent';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -7,18 +10,32 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', weight, color = 'text', style, ...props }: TextProps) {
-  const { colors } = useTheme();
+/** Keeps a figure and its unit on one line. */
+function joinUnits(text: string): string {
+  return text.replace(/(\d) (?=(mm|m|ft)\b)/g, '$1\u00A0');
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  style,
+  children,
+  ...props
+}: TextProps) {
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const colorStyles = useColorStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        TYPOGRAPHY[variant],
-        weight && { fontFamily: FONTS[weight] },
-        { color: colors[color] },
-        style,
-      ]}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_FONT_SCALES[variant] ?? maxFontScale)}
+      style={[variantStyles[variant], weight && weightStyles[weight], colorStyles[color], style]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? joinUnits(children) : children}
+    </NativeText>
   );
 }
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+const weightStyles = StyleSheet.create(mapValues(FONTS, fontFamily => ({ fontFamily })));
+const useColorStyles = createThemedStyles(colors => mapValues(colors, color => ({ color })));

@@ -1,9 +1,12 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage, type Message } from 'react-native-flash-message';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Parsed } from '../../types';
 import { COLUMN_STYLE, createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../theme';
 import { Icon } from './Icon';
+import { OVERLAY_ANIMATION_MS } from './overlay/Scrim';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,7 +35,12 @@ function Toast({ message: { message, isError, action } }: { message: Message & T
   const styles = useStyles();
   return (
     <View style={styles.column}>
-      <View role="status" style={[styles.toast, !action && styles.passiveToast]}>
+      <Animated.View
+        key={message}
+        role="status"
+        entering={FadeIn.duration(OVERLAY_ANIMATION_MS)}
+        style={[styles.toast, !action && styles.passiveToast]}
+      >
         {isError && <Icon name="alert-circle-outline" color="inversePrimary" />}
         <Text variant="secondary" color="onInverseSurface" style={styles.message}>
           {message}
@@ -51,16 +59,27 @@ function Toast({ message: { message, isError, action } }: { message: Message & T
             </Text>
           </Touchable>
         )}
-      </View>
+      </Animated.View>
     </View>
   );
 }
 
-/** Shows the messages of `showToast` above the bottom bar. */
+/**
+ * Shows the messages of `showToast` above the bottom bar and the keyboard. The library's animation
+ * is off, because the end of its fade-out would remove a message that was shown during it.
+ */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  const position = { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE };
-  return <FlashMessage position={position} MessageComponent={Toast} />;
+  const { bottom, left, right } = useSafeAreaInsets();
+  const position = { bottom: bottom + BOTTOM_BAR_CLEARANCE, left, right };
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <FlashMessage animated={false} position={position} MessageComponent={Toast} />
+    </KeyboardStickyView>
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({

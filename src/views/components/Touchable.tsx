@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useDoubleTapDetector } from './useDoubleTapDetector';
+import { useDoubleTapDetector } from './doubleTap';
 
 export interface PressProps {
   onPress: () => void;

@@ -10,6 +10,8 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
         contentContainerStyle={styles.content}
         // Otherwise a row inserted at the top would land above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
+        // The default of two rows takes about twice as many layout passes to fill the screen.
+        overrideProps={{ initialDrawBatchSize: 8 }}
         {...props}
       />
     </View>

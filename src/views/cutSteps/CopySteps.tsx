@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { selectCutProgress } from '../../store/results/cutProgressSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { LayoutCopy } from '../../types';
 import { buildCutSteps, describeCutStep, findNextOpenCopy } from '../../utils/cutSteps';
+import { PinnedContent, useAnnouncement } from '../components';
 import { useMeasuredSize } from '../drawing/useMeasuredSize';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { useSpoiledPieceMenu } from '../layout/useSpoiledPieceMenu';
@@ -48,11 +48,9 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
   const maxDrawingHeight = getMaxDrawingHeight((body ?? window).height, isSideBySide);
   const cardProps = { ...openLayout, maxDrawingHeight, spoiledPlacementIndexes };
 
-  const announcement =
-    step && `${step.stepNumber}. ${describeCutStep(step, report.partsById, format).instruction}`;
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(
+    step && `${step.stepNumber}. ${describeCutStep(step, report.partsById, format).instruction}`,
+  );
 
   return (
     <>
@@ -61,11 +59,13 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
           alwaysBounceVertical={false}
           style={isSideBySide ? styles.sideCard : styles.topCard}
         >
-          {step ? (
-            <CurrentStepCard {...cardProps} step={step} />
-          ) : (
-            <FinishedCard {...cardProps} copyIndex={copyIndex} nextCopy={nextCopy} />
-          )}
+          <PinnedContent>
+            {step ? (
+              <CurrentStepCard {...cardProps} step={step} />
+            ) : (
+              <FinishedCard {...cardProps} copyIndex={copyIndex} nextCopy={nextCopy} />
+            )}
+          </PinnedContent>
         </ScrollView>
         <View style={styles.list}>
           {/* Remounted when the window turns, so that it opens at the current step again. */}

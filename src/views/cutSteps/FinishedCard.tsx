@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LayoutCopy } from '../../types';
 import { getStockNoun, listOffcuts } from '../../utils/cutSteps';
 import { formatCount } from '../../utils/text';
-import { Card, Icon, Text } from '../components';
+import { Card, Icon, Text, useAnnouncement } from '../components';
 import { LayoutDrawing } from '../drawing/LayoutDrawing';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { describeStock, formatCopyName } from '../layout/wording';
@@ -20,6 +20,8 @@ export function FinishedCard(props: FinishedCardProps) {
   const offcutCount = listOffcuts(reportLayout).length;
   const parts = formatCount(reportLayout.layout.placements.length, 'part');
   const offcuts = offcutCount > 0 ? ` and ${formatCount(offcutCount, 'offcut')}` : '';
+  const title = getTitle(props);
+  useAnnouncement(title);
   return (
     <Card isPadded>
       <LayoutDrawing
@@ -29,10 +31,10 @@ export function FinishedCard(props: FinishedCardProps) {
         maxHeight={props.maxDrawingHeight}
         spoiledPlacementIndexes={props.spoiledPlacementIndexes}
       />
-      <View aria-live="polite" style={styles.titleRow}>
+      <View style={styles.titleRow}>
         <Icon name="check-circle" color="success" size={32} />
         <Text role="heading" variant="heading" style={styles.title}>
-          {getTitle(props)}
+          {title}
         </Text>
       </View>
       <Text>

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { buildCutSteps, describeCutStep, listFreedParts, type CutStep } from '../../utils/cutSteps';
-import { CardSegment } from '../components';
+import { buildCutSteps, listFreedParts, type CutStep } from '../../utils/cutSteps';
+import { CardSegment, useStableCallback } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { createThemedStyles, RADII } from '../theme';
 import { StepRow } from './StepRow';
@@ -31,6 +31,8 @@ export function StepList({
   const listRef = useRef<FlashListRef<CutStep>>(null);
   const [initialIndex] = useState((currentStepNumber ?? 1) - 1);
   const [isLoaded, setIsLoaded] = useState(false);
+  const toggleStep = useStableCallback(progress.toggleStep);
+  const showPieceMenu = useStableCallback(onShowPieceMenu);
 
   useEffect(() => {
     if (!isLoaded || currentStepNumber === null) return;
@@ -43,21 +45,20 @@ export function StepList({
 
   function renderStep({ item: step }: { item: CutStep }) {
     const { stepNumber } = step;
-    const isCurrent = stepNumber === currentStepNumber;
-    const isChecked = progress.checkedStepNumbers.has(stepNumber);
-    const placementIndexes = listFreedParts(step).map(part => part.placementIndex);
-    const hasMenu = placementIndexes.length > 0 && (isCurrent || isChecked);
     return (
       <CardSegment isFirst={stepNumber === 1} isLast={stepNumber === steps.length}>
         <StepRow
-          stepNumber={stepNumber}
-          text={describeCutStep(step, report.partsById, format)}
-          isChecked={isChecked}
-          isCurrent={isCurrent}
-          hasSpoiledPart={placementIndexes.some(index => spoiledPlacementIndexes.includes(index))}
-          onToggle={() => progress.toggleStep(stepNumber)}
-          onSelect={() => progress.selectStep(stepNumber)}
-          onShowMenu={hasMenu ? () => onShowPieceMenu(placementIndexes) : undefined}
+          step={step}
+          partsById={report.partsById}
+          format={format}
+          isChecked={progress.checkedStepNumbers.has(stepNumber)}
+          isCurrent={stepNumber === currentStepNumber}
+          hasSpoiledPart={listFreedParts(step).some(part =>
+            spoiledPlacementIndexes.includes(part.placementIndex),
+          )}
+          onToggle={toggleStep}
+          onSelect={progress.selectStep}
+          onShowMenu={showPieceMenu}
         />
       </CardSegment>
     );

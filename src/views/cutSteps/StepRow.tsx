@@ -1,25 +1,29 @@
+import { memo } from 'react';
 import { View } from 'react-native';
-import type { CutStepText } from '../../utils/cutSteps';
+import type { LengthFormat } from '../../types';
+import { describeCutStep, listFreedParts, type CutStep } from '../../utils/cutSteps';
+import type { Report } from '../../utils/report';
 import { Icon, IconButton, Text, Touchable } from '../components';
 import { createThemedStyles } from '../theme';
 
 const CHECK_SIZE = 30;
 
 interface StepRowProps {
-  stepNumber: number;
-  text: CutStepText;
+  step: CutStep;
+  partsById: Report['partsById'];
+  format: LengthFormat;
   isChecked: boolean;
   isCurrent: boolean;
   hasSpoiledPart: boolean;
-  onToggle: () => void;
-  onSelect: () => void;
-  /** Undefined when the row has no menu. */
-  onShowMenu?: () => void;
+  onToggle: (stepNumber: number) => void;
+  onSelect: (stepNumber: number) => void;
+  onShowMenu: (placementIndexes: number[]) => void;
 }
 
-export function StepRow({
-  stepNumber,
-  text,
+export const StepRow = memo(function StepRowContent({
+  step,
+  partsById,
+  format,
   isChecked,
   isCurrent,
   hasSpoiledPart,
@@ -28,6 +32,10 @@ export function StepRow({
   onShowMenu,
 }: StepRowProps) {
   const styles = useStyles();
+  const { stepNumber } = step;
+  const text = describeCutStep(step, partsById, format);
+  const placementIndexes = listFreedParts(step).map(part => part.placementIndex);
+  const hasMenu = placementIndexes.length > 0 && (isCurrent || isChecked);
   const color = isChecked ? 'textSecondary' : 'text';
   return (
     <View style={[styles.row, isCurrent && styles.currentRow]}>
@@ -35,14 +43,18 @@ export function StepRow({
         role="checkbox"
         aria-label={`Step ${stepNumber} done`}
         aria-checked={isChecked}
-        onPress={onToggle}
+        onPress={() => onToggle(stepNumber)}
         style={styles.checkTarget}
       >
         <View style={[styles.check, isCurrent && styles.currentCheck, isChecked && styles.checked]}>
           {isChecked && <Icon name="check" color="surface" size={20} />}
         </View>
       </Touchable>
-      <Touchable accessibilityHint="Shows this cut" onPress={onSelect} style={styles.texts}>
+      <Touchable
+        accessibilityHint="Shows this cut"
+        onPress={() => onSelect(stepNumber)}
+        style={styles.texts}
+      >
         <Text color={color}>
           {stepNumber}. {text.action}{' '}
           <Text weight="semiBold" color={color}>
@@ -59,17 +71,17 @@ export function StepRow({
           {text.summary}
         </Text>
       </Touchable>
-      {onShowMenu && (
+      {hasMenu && (
         <IconButton
           icon="dots-vertical"
           label={`Spoiled a piece in step ${stepNumber}?`}
           color="textSecondary"
-          onPress={onShowMenu}
+          onPress={() => onShowMenu(placementIndexes)}
         />
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', minHeight: 58 },

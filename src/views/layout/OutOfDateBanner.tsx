@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { Report } from '../../utils/report';
-import { Icon, Text, Touchable } from '../components';
+import { Icon, PinnedContent, Text, Touchable } from '../components';
 import { COLUMN_STYLE, createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../theme';
 import { useShowResults } from './useShowResults';
 
@@ -13,9 +13,11 @@ export function OutOfDateBanner({ report }: { report: Report }) {
     <View style={styles.column}>
       <Touchable onPress={showResults} style={styles.banner}>
         <Icon name="refresh" color="warning" size={20} />
-        <Text variant="secondary" weight="semiBold" color="warning" style={styles.text}>
-          Out of date — re-optimize
-        </Text>
+        <PinnedContent>
+          <Text variant="secondary" weight="semiBold" color="warning" style={styles.text}>
+            Out of date — re-optimize
+          </Text>
+        </PinnedContent>
         <Icon name="chevron-right" color="warning" size={20} />
       </Touchable>
     </View>

@@ -59,10 +59,10 @@ export function BandTypeFormScreen({
       pricePerMeterMinor: parseMoney(draft.pricePerMeterMinor, format),
     }),
   );
-  const commitAndExit = useFormExit(form.formState.isDirty);
+  const exit = useFormExit();
 
   const saveBandType = form.handleSubmit(fields =>
-    commitAndExit(() => {
+    exit.commitAndExit(() => {
       const values = { ...fields, thicknessMm: fields.thicknessMm ?? 0, currency };
       if (stored) {
         dispatch(updateBandType(stored.id, values));
@@ -76,13 +76,14 @@ export function BandTypeFormScreen({
     <FormScreen
       title={stored ? 'Edit band type' : 'New band type'}
       form={form}
+      exit={exit}
       headerAction={
         stored && (
           <DeleteRecordButton
             noun="band type"
             name={stored.name}
             onDelete={() => dispatch(deleteBandType(stored.id))}
-            onDeleted={commitAndExit}
+            onDeleted={exit.commitAndExit}
           />
         )
       }

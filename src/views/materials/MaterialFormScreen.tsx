@@ -46,11 +46,11 @@ export function MaterialFormScreen({
   const form = useDraftForm(createMaterialDraft(stored, format), draft =>
     parseMaterialDraft(draft, stored, materials, format),
   );
-  const commitAndExit = useFormExit(form.formState.isDirty);
+  const exit = useFormExit();
   const isSheet = useWatch({ control: form.control, name: 'kind' }) === 'sheet';
 
   const saveMaterial = form.handleSubmit(values =>
-    commitAndExit(() => {
+    exit.commitAndExit(() => {
       if (stored) {
         dispatch(updateMaterial(stored.id, values));
       } else {
@@ -63,13 +63,14 @@ export function MaterialFormScreen({
     <FormScreen
       title={stored ? 'Edit material' : 'New material'}
       form={form}
+      exit={exit}
       headerAction={
         stored && (
           <DeleteRecordButton
             noun="material"
             name={stored.name}
             onDelete={() => dispatch(deleteMaterial(stored.id))}
-            onDeleted={commitAndExit}
+            onDeleted={exit.commitAndExit}
           />
         )
       }
@@ -94,6 +95,7 @@ export function MaterialFormScreen({
       <LengthFieldGroup>
         <FormLengthField
           name="thicknessMm"
+          nextName="kerfMm"
           label="Thickness"
           placeholder="Optional"
           format={format}

@@ -54,12 +54,12 @@ export function OffcutFormScreen() {
       };
     },
   );
-  const commitAndExit = useFormExit(form.formState.isDirty);
+  const exit = useFormExit();
   const materialId = useWatch({ control: form.control, name: 'materialId' });
   const isLinear = materialsById[materialId]?.kind === 'linear';
 
   const saveOffcut = form.handleSubmit(values =>
-    commitAndExit(() => {
+    exit.commitAndExit(() => {
       dispatch(addOffcut(values));
     }),
   );
@@ -68,6 +68,7 @@ export function OffcutFormScreen() {
     <FormScreen
       title="Add offcut"
       form={form}
+      exit={exit}
       buttons={<Button label="Save" isStretched onPress={saveOffcut} />}
     >
       <FormMaterialField

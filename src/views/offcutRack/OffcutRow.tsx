@@ -5,8 +5,7 @@ import type { DisplayFormat, Offcut } from '../../types';
 import { formatRecentDate } from '../../utils/date';
 import { formatSize } from '../../utils/length';
 import { STOCK_GRAIN_LABELS } from '../../utils/materials';
-import { IconButton, ListRow, StockSwatch } from '../components';
-import { useIsCompactWindow } from '../components/useIsCompactWindow';
+import { IconButton, ListRow, StockSwatch, useIsCompactWindow } from '../components';
 import { useServices } from '../ServicesContext';
 
 interface OffcutRowProps {

@@ -3,8 +3,7 @@ import { deleteOffcut, restoreOffcut } from '../../store/offcuts/offcutThunks';
 import { selectProject } from '../../store/projects/projectsSlice';
 import type { LengthFormat, Offcut } from '../../types';
 import { formatSize } from '../../utils/length';
-import { showProblem, showToast, useOverlay } from '../components';
-import { useDoubleTapDetector } from '../components/useDoubleTapDetector';
+import { showProblem, showToast, useDoubleTapDetector, useOverlay } from '../components';
 
 /** A free offcut is deleted at once, with Undo. One that a project has reserved asks first. */
 export function useDeleteOffcut(format: LengthFormat): (offcut: Offcut) => Promise<void> {

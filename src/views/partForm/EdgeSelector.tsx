@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { BandEdge } from '../../types';
 import { getPartFill } from '../../utils/diagram/partFills';
 import { BandStripes, Icon, Text, Touchable } from '../components';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../theme';
+import { createThemedStyles, MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '../theme';
 
 interface EdgeSelectorProps {
   partNumber: number;
@@ -37,7 +37,7 @@ export function EdgeSelector({
             variant="caption"
             weight="semiBold"
             color={isBanded ? 'onBand' : 'textSecondary'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           >
             {edge}
           </Text>
@@ -54,7 +54,7 @@ export function EdgeSelector({
         <View aria-hidden style={[styles.part, { backgroundColor: getPartFill(partNumber) }]}>
           <BandStripes edges={bandedEdges} thickness={4} />
           <Icon name="arrow-left-right" size={16} color="onPart" />
-          <Text variant="caption" color="onPart" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="onPart" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {isGrainFixed ? 'Grain' : 'Length'}
           </Text>
         </View>

@@ -60,7 +60,7 @@ function PartForm({ project, partId }: { project: Project; partId: string }) {
     createPartDraft(stored, selectLatestMaterial(getState(), project.id), format),
     draft => parsePartDraft(draft, context),
   );
-  const commitAndExit = useFormExit(form.formState.isDirty);
+  const exit = useFormExit();
   const materialId = useWatch({ control: form.control, name: 'materialId' });
   const isLinear = materialsById[materialId]?.kind === 'linear';
 
@@ -71,7 +71,7 @@ function PartForm({ project, partId }: { project: Project; partId: string }) {
   }
 
   const saveAndExit = form.handleSubmit(values =>
-    commitAndExit(() => showProblem(storePart(values))),
+    exit.commitAndExit(() => showProblem(storePart(values))),
   );
 
   const saveAndAddNext = form.handleSubmit(values => {
@@ -87,13 +87,14 @@ function PartForm({ project, partId }: { project: Project; partId: string }) {
     <FormScreen
       title={stored ? 'Edit part' : 'Add part'}
       form={form}
+      exit={exit}
       headerAction={
         stored && (
           <IconButton
             icon="trash-can-outline"
             label="Delete part"
             color="textSecondary"
-            onPress={() => commitAndExit(() => deleteRow(stored))}
+            onPress={() => exit.commitAndExit(() => deleteRow(stored))}
           />
         )
       }
@@ -113,7 +114,7 @@ function PartForm({ project, partId }: { project: Project; partId: string }) {
       <FieldRow>
         <FormTextField
           name="name"
-          nextName="lengthMm"
+          nextName="quantity"
           label="Name"
           placeholder="Optional"
           maxLength={MAX_NAME_LENGTH}

@@ -3,11 +3,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectPartProblem } from '../../store/parts/partSelectors';
 import { selectProject } from '../../store/projects/projectsSlice';
 import type { LengthFormat, Part } from '../../types';
 import { getSawSize, hasSawSize, type PartProblem } from '../../utils/jobs';
 import { formatSize } from '../../utils/length';
-import { formatPartLabel } from '../../utils/text';
+import { formatInteger, formatPartLabel } from '../../utils/text';
 import {
   CardSegment,
   Icon,
@@ -17,6 +18,7 @@ import {
   Tag,
   Text,
   Touchable,
+  useIsCompactWindow,
   useOverlay,
 } from '../components';
 import { usePartActions } from './usePartActions';
@@ -44,7 +46,6 @@ function useSawSizeText(part: Part, format: LengthFormat): string | null {
 
 interface PartRowProps {
   part: Part;
-  problem: PartProblem | undefined;
   format: LengthFormat;
   isFirst: boolean;
   isLast: boolean;
@@ -52,7 +53,6 @@ interface PartRowProps {
 
 export const PartRow = memo(function PartRowContent({
   part,
-  problem,
   format,
   isFirst,
   isLast,
@@ -60,7 +60,11 @@ export const PartRow = memo(function PartRowContent({
   const navigation = useNavigation();
   const { showMenu } = useOverlay();
   const { copyRow, deleteRow, moveRow } = usePartActions();
+  const problem = useAppSelector(state => selectPartProblem(state, part));
   const sawSizeText = useSawSizeText(part, format);
+  // An inch size needs the row's whole width in a compact window, so the quantity joins the name.
+  const isCompactWindow = useIsCompactWindow();
+  const quantity = <Text variant="header">×{formatInteger(part.quantity)}</Text>;
   const label = formatPartLabel(part);
   const sizeText = formatSize(part.lengthMm, part.widthMm, format);
   const isGrainFixed = part.widthMm !== null && part.grain === 'fixed';
@@ -111,13 +115,18 @@ export const PartRow = memo(function PartRowContent({
           aria-label={spokenLabel}
           onPress={openForm}
           onLongPress={openMenu}
-          style={styles.content}
+          style={[styles.content, isCompactWindow && styles.compactContent]}
         >
           <PartSwatch part={part} />
           <View style={styles.texts}>
-            <Text weight="semiBold">{part.name || `Part ${part.partNumber}`}</Text>
+            <View style={styles.nameRow}>
+              <Text weight="semiBold" style={styles.name}>
+                {part.name || `Part ${part.partNumber}`}
+              </Text>
+              {isCompactWindow && quantity}
+            </View>
             <Text variant="secondary" color="textSecondary">
-              {sizeText}{' '}
+              {`${sizeText}\u00A0`}
               {isGrainFixed && <Icon name="lock-outline" size={14} color="textSecondary" />}
             </Text>
             {sawSizeText !== null && (
@@ -127,7 +136,7 @@ export const PartRow = memo(function PartRowContent({
             )}
             {problemLabel && <Tag label={problemLabel} tone="warning" icon="alert-outline" />}
           </View>
-          <Text variant="header">×{part.quantity}</Text>
+          {!isCompactWindow && quantity}
         </Touchable>
         <IconButton
           icon="content-copy"
@@ -144,5 +153,8 @@ export const PartRow = memo(function PartRowContent({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
   content: { ...ROW_STYLE, flex: 1, minHeight: 64, paddingRight: 6 },
+  compactContent: { gap: 10, paddingLeft: 12, paddingRight: 0 },
+  nameRow: { alignSelf: 'stretch', flexDirection: 'row', gap: 8 },
+  name: { flex: 1 },
   texts: { flex: 1, alignItems: 'flex-start' },
 });

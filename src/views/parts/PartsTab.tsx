@@ -4,35 +4,39 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectParts } from '../../store/parts/partsSlice';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
-import { selectPartProblems } from '../../store/results/reportSelectors';
-import { BottomBar, Button, EmptyState, VirtualList } from '../components';
+import { BottomBar, Button, EmptyState, useIsCompactWindow, VirtualList } from '../components';
 import { usePartsTransfer } from '../importMapping/usePartsTransfer';
 import { OptimizeButton } from '../project/OptimizeButton';
 import type { ProjectTabProps } from '../project/projectTab';
 import { MaterialHeader } from './MaterialHeader';
 import { buildPartListItems } from './partListItems';
 import { PartRow } from './PartRow';
+import { PartsIllustration } from './PartsIllustration';
 
 const TRANSFER_BUTTON_PROPS = {
   variant: 'outlined',
   size: 'small',
   shouldIgnoreDoubleTap: true,
+  style: { flexGrow: 1, paddingHorizontal: 8 },
 } as const;
 
 function TransferButtons({ projectId, hasParts }: { projectId: string; hasParts: boolean }) {
   const { pasteParts, importCsv, exportCsv } = usePartsTransfer(projectId);
+  const hasShortLabels = useIsCompactWindow() && hasParts;
   return (
-    <View style={[styles.transferButtons, !hasParts && styles.centred]}>
+    <View style={[styles.transferButtons, hasParts && styles.aboveList]}>
       <Button label="Paste" icon="content-paste" onPress={pasteParts} {...TRANSFER_BUTTON_PROPS} />
       <Button
-        label="Import CSV"
+        label={hasShortLabels ? 'Import' : 'Import CSV'}
+        accessibilityLabel="Import CSV"
         icon="tray-arrow-down"
         onPress={importCsv}
         {...TRANSFER_BUTTON_PROPS}
       />
       {hasParts && (
         <Button
-          label="Export CSV"
+          label={hasShortLabels ? 'Export' : 'Export CSV'}
+          accessibilityLabel="Export CSV"
           icon="tray-arrow-up"
           onPress={exportCsv}
           {...TRANSFER_BUTTON_PROPS}
@@ -45,7 +49,6 @@ function TransferButtons({ projectId, hasParts }: { projectId: string; hasParts:
 export function PartsTab({ projectId, onShowTab }: ProjectTabProps) {
   const navigation = useNavigation();
   const parts = useAppSelector(state => selectParts(state, projectId));
-  const problems = useAppSelector(state => selectPartProblems(state, projectId));
   const format = useAppSelector(state => selectDisplayFormat(state, projectId));
   const items = useMemo(() => buildPartListItems(parts), [parts]);
   const hasParts = parts.length > 0;
@@ -65,7 +68,6 @@ export function PartsTab({ projectId, onShowTab }: ProjectTabProps) {
             ) : (
               <PartRow
                 part={item.part}
-                problem={problems.get(item.part.id)}
                 format={format}
                 isFirst={item.isFirst}
                 isLast={item.isLast}
@@ -75,7 +77,7 @@ export function PartsTab({ projectId, onShowTab }: ProjectTabProps) {
         />
       ) : (
         <EmptyState
-          illustration="ruler-square"
+          illustration={<PartsIllustration />}
           title="No parts yet"
           message="Add the pieces you need to cut, or bring in a list from a spreadsheet."
         >
@@ -97,6 +99,6 @@ export function PartsTab({ projectId, onShowTab }: ProjectTabProps) {
 }
 
 const styles = StyleSheet.create({
-  transferButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 8 },
-  centred: { justifyContent: 'center', paddingTop: 0 },
+  transferButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  aboveList: { paddingTop: 8 },
 });

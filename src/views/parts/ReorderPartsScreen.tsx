@@ -92,6 +92,8 @@ export function ReorderPartsScreen({ route }: StaticScreenProps<{ projectId: str
       <ScreenHeader title="Reorder parts" />
       <ReorderableList
         data={items}
+        // Keeps the iOS back swipe working. `panGesture` does not accept Gesture Handler 3's types.
+        panActivateAfterLongPress={DRAG_DELAY_MS + 20}
         keyExtractor={item => item.key}
         contentContainerStyle={SCROLL_CONTENT_STYLE}
         onReorder={({ from, to }) => {

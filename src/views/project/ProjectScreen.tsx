@@ -13,9 +13,11 @@ import {
   EmptyState,
   IconButton,
   LoadingState,
+  PinnedContent,
   Screen,
   ScreenHeader,
   SegmentedControl,
+  useIsShortWindow,
   useOverlay,
   type MenuOption,
   type Segment,
@@ -69,6 +71,7 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
   const dispatch = useAppDispatch();
   const project = useAppSelector(state => selectProject(state, projectId));
   const loadStatus = useAppSelector(state => selectProjectLoadStatus(state, projectId));
+  const isShortWindow = useIsShortWindow();
   const [tab, setTab] = useState<ProjectTab>('parts');
 
   useEffect(() => {
@@ -90,12 +93,9 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
   if (!project) return null;
 
   const TabComponent = TAB_COMPONENTS[tab];
-  return (
-    <Screen>
-      <ScreenHeader title={project.name}>
-        <ProjectMenuButton project={project} />
-      </ScreenHeader>
-      <View style={styles.tabs}>
+  const tabs = (
+    <View style={isShortWindow ? styles.headerTabs : styles.tabs}>
+      <PinnedContent>
         <SegmentedControl
           label="Project sections"
           segmentRole="tab"
@@ -103,7 +103,16 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
           value={tab}
           onChange={showTab}
         />
-      </View>
+      </PinnedContent>
+    </View>
+  );
+  return (
+    <Screen>
+      <ScreenHeader title={project.name}>
+        {isShortWindow && tabs}
+        <ProjectMenuButton project={project} />
+      </ScreenHeader>
+      {!isShortWindow && tabs}
       {loadStatus === 'loading' && <LoadingState label="Opening the project" />}
       {loadStatus === 'loaded' && <TabComponent projectId={projectId} onShowTab={showTab} />}
       {loadStatus === 'failed' && (
@@ -126,4 +135,5 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
 
 const styles = StyleSheet.create({
   tabs: { ...COLUMN_STYLE, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+  headerTabs: { width: 320 },
 });

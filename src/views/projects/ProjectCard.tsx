@@ -1,17 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { ProjectOverview } from '../../services/database/types';
 import type { Project } from '../../types';
 import { formatRecentDate } from '../../utils/date';
 import { formatCount } from '../../utils/text';
-import { Card, Icon, IconButton, Tag, Text, Touchable, useOverlay } from '../components';
+import {
+  Card,
+  Icon,
+  IconButton,
+  Tag,
+  Text,
+  Touchable,
+  useIsCompactWindow,
+  useOverlay,
+} from '../components';
 import { LayoutThumbnail } from '../drawing/LayoutThumbnail';
 import { useServices } from '../ServicesContext';
 import { createThemedStyles, RADII } from '../theme';
 import { useProjectActions } from './useProjectActions';
-
-const COMPACT_WINDOW_WIDTH = 360;
 
 function StatusTag({ overview: { result, isOutOfDate } }: { overview: ProjectOverview }) {
   if (result === null) return <Tag label="Not optimized" />;
@@ -40,8 +47,7 @@ export const ProjectCard = memo(function ProjectCardContent({
   const services = useServices();
   const { showMenu } = useOverlay();
   const listProjectActions = useProjectActions();
-  const { width, fontScale } = useWindowDimensions();
-  const frameWidth = width / fontScale < COMPACT_WINDOW_WIDTH ? 72 : 104;
+  const frameWidth = useIsCompactWindow() ? 72 : 104;
   const thumbnail = overview.result?.thumbnail;
   const updatedDate = formatRecentDate(
     project.updatedAt,
@@ -69,9 +75,7 @@ export const ProjectCard = memo(function ProjectCardContent({
           )}
         </View>
         <View style={styles.texts}>
-          <Text weight="semiBold" numberOfLines={3}>
-            {project.name}
-          </Text>
+          <Text weight="semiBold">{project.name}</Text>
           <Text variant="secondary" color="textSecondary" style={styles.detail}>
             {formatCount(overview.partCount, 'part')} · {updatedDate}
           </Text>

@@ -11,6 +11,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  PinnedContent,
   Screen,
   SheetIllustration,
   Text,
@@ -24,22 +25,26 @@ function AppHeader() {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <View style={styles.brand}>
-        <AppMark size={28} />
-        <Text variant="header">Ripwise</Text>
-      </View>
-      <Button
-        label="Offcut rack"
-        icon="bookshelf"
-        variant="outlined"
-        size="small"
-        onPress={() => navigation.navigate('OffcutRack')}
-      />
-      <IconButton
-        icon="cog-outline"
-        label="App settings"
-        onPress={() => navigation.navigate('AppSettings')}
-      />
+      <PinnedContent>
+        <View style={styles.brand}>
+          <AppMark size={28} />
+          <Text variant="header" allowFontScaling={false}>
+            Ripwise
+          </Text>
+        </View>
+        <Button
+          label="Offcut rack"
+          icon="bookshelf"
+          variant="outlined"
+          size="small"
+          onPress={() => navigation.navigate('OffcutRack')}
+        />
+        <IconButton
+          icon="cog-outline"
+          label="App settings"
+          onPress={() => navigation.navigate('AppSettings')}
+        />
+      </PinnedContent>
     </View>
   );
 }

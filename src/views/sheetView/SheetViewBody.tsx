@@ -1,9 +1,10 @@
 import { useMemo, useState, type Ref } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { PieceReference } from '../../utils/diagram';
+import { PinnedContent, useIsShortWindow } from '../components';
 import { useMeasuredSize } from '../drawing/useMeasuredSize';
 import type { OpenLayout } from '../layout/LayoutGate';
-import { COLUMN_STYLE, createThemedStyles, MAX_FONT_SCALE } from '../theme';
+import { COLUMN_STYLE, createThemedStyles } from '../theme';
 import { PartKey } from './PartKey';
 import { SelectionDetails } from './SelectionDetails';
 import { ZoomableDrawing, type ZoomableDrawingHandle } from './ZoomableDrawing';
@@ -11,8 +12,6 @@ import { ZoomableDrawing, type ZoomableDrawingHandle } from './ZoomableDrawing';
 /** A title and two lines at the default text size. */
 const DETAILS_HEIGHT = 74;
 const BAR_FRAME_HEIGHT = 120;
-/** A lower window has the details beside the drawing. */
-const MIN_STACKED_HEIGHT = 480;
 
 interface SheetViewBodyProps extends OpenLayout {
   drawingRef: Ref<ZoomableDrawingHandle>;
@@ -22,7 +21,8 @@ interface SheetViewBodyProps extends OpenLayout {
 export function SheetViewBody({ drawingRef, onShowLayout, ...openLayout }: SheetViewBodyProps) {
   const { report, reportLayout, format } = openLayout;
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const isStacked = !useIsShortWindow();
+  const [stockDetails, measureStockDetails] = useMeasuredSize();
   const [frame, measureFrame] = useMeasuredSize();
   const [selectedPiece, setSelectedPiece] = useState<PieceReference | null>(null);
   const spoiledPlacementIndexes = useMemo(
@@ -33,10 +33,9 @@ export function SheetViewBody({ drawingRef, onShowLayout, ...openLayout }: Sheet
     [report.recuts, reportLayout.id],
   );
   const isLinear = reportLayout.job.kind === 'linear';
-  const isStacked = window.height >= MIN_STACKED_HEIGHT;
-  const detailsHeight = DETAILS_HEIGHT * Math.min(window.fontScale, MAX_FONT_SCALE);
+  const detailsHeight = stockDetails?.height ?? DETAILS_HEIGHT;
 
-  // Long details grow over the drawing, because resizing it would reset the zoom.
+  // Longer details than the stock's grow over the drawing, as resizing it would reset the zoom.
   return (
     <View
       style={[
@@ -68,19 +67,26 @@ export function SheetViewBody({ drawingRef, onShowLayout, ...openLayout }: Sheet
         )}
       </View>
       <View
-        style={isStacked ? [styles.bottomPanel, { minHeight: detailsHeight }] : styles.sidePanel}
+        onLayout={event => selectedPiece === null && measureStockDetails(event)}
+        style={
+          isStacked
+            ? [styles.bottomPanel, selectedPiece && { minHeight: detailsHeight }]
+            : styles.sidePanel
+        }
       >
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.scroll}
           contentContainerStyle={styles.details}
         >
-          <SelectionDetails
-            {...openLayout}
-            piece={selectedPiece}
-            spoiledPlacementIndexes={spoiledPlacementIndexes}
-            onShowLayout={onShowLayout}
-          />
+          <PinnedContent>
+            <SelectionDetails
+              {...openLayout}
+              piece={selectedPiece}
+              spoiledPlacementIndexes={spoiledPlacementIndexes}
+              onShowLayout={onShowLayout}
+            />
+          </PinnedContent>
         </ScrollView>
       </View>
     </View>

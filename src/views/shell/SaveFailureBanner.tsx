@@ -4,8 +4,10 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { flushChanges } from '../../store/persistence/autosave';
 import { selectHasSaveFailed } from '../../store/persistence/autosaveSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { Button, Icon, Text } from '../components';
+import { Button, Icon, PinnedContent, Text, useAnnouncement } from '../components';
 import { COLUMN_STYLE, createThemedStyles, SCREEN_MARGIN } from '../theme';
+
+const MESSAGE = 'Your changes are not saved yet. Keep Ripwise open and free up some storage.';
 
 /** Sits above `children` for as long as edits exist only in memory. */
 export function SaveFailureBanner({ children }: { children: ReactNode }) {
@@ -14,21 +16,24 @@ export function SaveFailureBanner({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
   const hasSaveFailed = useAppSelector(selectHasSaveFailed);
   const padding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  useAnnouncement(hasSaveFailed ? MESSAGE : null);
   return (
     <>
       {hasSaveFailed && (
-        <View role="alert" aria-live="assertive" style={[styles.banner, padding]}>
+        <View role="alert" style={[styles.banner, padding]}>
           <View style={styles.content}>
-            <Icon name="content-save-alert-outline" color="error" />
-            <Text variant="secondary" maxFontSizeMultiplier={1.3} style={styles.message}>
-              Your changes are not saved yet. Keep Ripwise open and free up some storage.
-            </Text>
-            <Button
-              label="Retry"
-              variant="outlined"
-              size="small"
-              onPress={() => dispatch(flushChanges())}
-            />
+            <PinnedContent>
+              <Icon name="content-save-alert-outline" color="error" />
+              <Text variant="secondary" style={styles.message}>
+                {MESSAGE}
+              </Text>
+              <Button
+                label="Retry"
+                variant="outlined"
+                size="small"
+                onPress={() => dispatch(flushChanges())}
+              />
+            </PinnedContent>
           </View>
         </View>
       )}

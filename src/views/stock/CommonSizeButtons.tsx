@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { LengthFormat, MaterialKind } from '../../types';
 import { formatSizeValue } from '../../utils/length';
 import { listCommonStockSizes, type StockSize } from '../../utils/stockSizes';
@@ -30,8 +31,11 @@ export function CommonSizeButtons({
           variant="outlined"
           size="small"
           shouldIgnoreDoubleTap
+          style={styles.button}
           onPress={() => onSelect(size)}
         />
       );
     });
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 8 } });

@@ -4,12 +4,14 @@ import { formatSize } from '../../utils/length';
 import { STOCK_GRAIN_LABELS } from '../../utils/materials';
 import { formatMoney } from '../../utils/money';
 import { formatInteger } from '../../utils/text';
-import { IconButton, ListRow, StockSwatch, Tag, Text } from '../components';
+import { IconButton, ListRow, StockSwatch, Tag, Text, useIsCompactWindow } from '../components';
 import { useStockActions } from './useStockActions';
 
 export function StockRow({ item, format }: { item: StockItem; format: DisplayFormat }) {
   const navigation = useNavigation();
   const { deleteItem } = useStockActions(item.projectId);
+  // A compact window has no room beside the size.
+  const hasTrailing = !useIsCompactWindow();
   const title = formatSize(item.lengthMm, item.widthMm, format);
   const swatch = (
     <StockSwatch
@@ -26,7 +28,7 @@ export function StockRow({ item, format }: { item: StockItem; format: DisplayFor
         leading={swatch}
         title={title}
         subtitle="From your rack"
-        trailing={<Tag label="Offcut" tone="success" />}
+        trailing={hasTrailing && <Tag label="Offcut" tone="success" />}
         action={
           <IconButton
             icon="close"
@@ -41,16 +43,18 @@ export function StockRow({ item, format }: { item: StockItem; format: DisplayFor
   }
 
   const supply = item.count === null ? 'Unlimited' : `${formatInteger(item.count)} in stock`;
+  const price = item.priceMinor !== null && formatMoney(item.priceMinor, format);
+  const details = [
+    !hasTrailing && price,
+    supply,
+    item.widthMm !== null && STOCK_GRAIN_LABELS[item.grain],
+  ];
   return (
     <ListRow
       leading={swatch}
       title={title}
-      subtitle={item.widthMm === null ? supply : `${supply} · ${STOCK_GRAIN_LABELS[item.grain]}`}
-      trailing={
-        item.priceMinor !== null && (
-          <Text weight="semiBold">{formatMoney(item.priceMinor, format)}</Text>
-        )
-      }
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={hasTrailing && price && <Text weight="semiBold">{price}</Text>}
       onPress={() =>
         navigation.navigate('StockForm', { projectId: item.projectId, stockItemId: item.id })
       }

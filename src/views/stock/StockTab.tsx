@@ -21,6 +21,7 @@ import type { ProjectTabProps } from '../project/projectTab';
 import { CommonSizeButtons } from './CommonSizeButtons';
 import { RackOffer } from './RackOffer';
 import { buildStockGroups, type StockGroup } from './stockGroups';
+import { StockIllustration } from './StockIllustration';
 import { StockRow } from './StockRow';
 import { useStockActions } from './useStockActions';
 
@@ -97,7 +98,7 @@ export function StockTab({ projectId, onShowTab }: ProjectTabProps) {
         />
       ) : (
         <EmptyState
-          illustration="layers-outline"
+          illustration={<StockIllustration />}
           title="No stock yet"
           message="Add the sheets and lengths you can buy or already have. Or enter your parts first, and pick from common sizes."
         />

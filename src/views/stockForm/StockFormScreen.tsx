@@ -73,7 +73,7 @@ export function StockFormScreen({
       };
     },
   );
-  const commitAndExit = useFormExit(form.formState.isDirty);
+  const exit = useFormExit();
   const [materialId, isUnlimited] = useWatch({
     control: form.control,
     name: ['materialId', 'isUnlimited'],
@@ -88,7 +88,7 @@ export function StockFormScreen({
   }
 
   const saveStockItem = form.handleSubmit(values =>
-    commitAndExit(() => {
+    exit.commitAndExit(() => {
       if (stored) {
         dispatch(updateStockItem(projectId, stored.id, values));
       } else {
@@ -101,13 +101,14 @@ export function StockFormScreen({
     <FormScreen
       title={stored ? 'Edit stock' : 'Add stock'}
       form={form}
+      exit={exit}
       headerAction={
         stored && (
           <IconButton
             icon="trash-can-outline"
             label="Delete stock"
             color="textSecondary"
-            onPress={() => commitAndExit(() => deleteItem(stored))}
+            onPress={() => exit.commitAndExit(() => deleteItem(stored))}
           />
         )
       }

@@ -21,6 +21,14 @@ export const SCREEN_MARGIN = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const BUTTON_HEIGHT = 52;
 export const MAX_FONT_SCALE = 2;
+export const MAX_PINNED_FONT_SCALE = 1.3;
+
+/** As in the systems' own type scales, text that is already large grows less. */
+export const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+  title: 1.4,
+  heading: 1.6,
+  header: 1.8,
+};
 
 /** Centres content in one column on tablets and in landscape. */
 export const COLUMN_STYLE = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADII, type ColorName, type Colors } from '../../theme';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface FieldFrameProps {
   /** Null where a row's title names the field. */
@@ -42,8 +43,9 @@ export function FieldFrame({
 }
 
 export function FieldProblem({ problem }: { problem: string }) {
+  useAnnouncement(problem);
   return (
-    <Text role="alert" aria-live="polite" variant="secondary" color="error">
+    <Text role="alert" variant="secondary" color="error">
       {problem}
     </Text>
   );

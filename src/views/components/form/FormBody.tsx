@@ -4,14 +4,16 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCROLL_CONTENT_STYLE } from '../../theme';
 import { BottomBar } from '../BottomBar';
+import { useIsShortWindow } from '../windowSize';
 import { FractionKeyTargetContext, type FractionKeyTarget } from './fractionKeyTarget';
 
 /** From the caret to the bottom of the fraction keys. */
 const FRACTION_KEYS_CLEARANCE = 128;
+const SINGLE_KEY_ROW_CLEARANCE = 72;
 
 interface FormBodyProps {
   children: ReactNode;
-  /** The bottom bar's buttons, which stay above the keyboard. */
+  /** The bottom bar's buttons, which stay above the keyboard unless they would cover the field. */
   buttons?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -19,6 +21,7 @@ interface FormBodyProps {
 /** A scrolling body that keeps the focused field, its fraction keys and `buttons` visible. */
 export function FormBody({ children, buttons, contentStyle }: FormBodyProps) {
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const [barHeight, setBarHeight] = useState(0);
   const [target, setTarget] = useState<FractionKeyTarget | null>(null);
   const targetContext = useMemo(() => ({ target, setTarget }), [target]);
@@ -26,7 +29,9 @@ export function FormBody({ children, buttons, contentStyle }: FormBodyProps) {
   return (
     <FractionKeyTargetContext value={targetContext}>
       <KeyboardAwareScrollView
-        bottomOffset={barHeight + FRACTION_KEYS_CLEARANCE}
+        bottomOffset={
+          isShortWindow ? SINGLE_KEY_ROW_CLEARANCE : barHeight + FRACTION_KEYS_CLEARANCE
+        }
         keyboardShouldPersistTaps="handled"
         style={styles.body}
         contentContainerStyle={[SCROLL_CONTENT_STYLE, contentStyle]}
@@ -35,6 +40,7 @@ export function FormBody({ children, buttons, contentStyle }: FormBodyProps) {
       </KeyboardAwareScrollView>
       {buttons !== undefined && (
         <KeyboardStickyView
+          enabled={!isShortWindow}
           offset={{ opened: insets.bottom }}
           onLayout={event => setBarHeight(event.nativeEvent.layout.height - insets.bottom)}
         >

@@ -3,11 +3,14 @@ import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { StyleSheet } from 'react-native';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
+import { DiscardGuard } from './DiscardGuard';
 import { FormBody } from './FormBody';
+import type { FormExit } from './useFormExit';
 
 interface FormScreenProps<Draft extends FieldValues, Values> {
   title: string;
   form: UseFormReturn<Draft, unknown, Values>;
+  exit: FormExit;
   headerAction?: ReactNode;
   buttons: ReactNode;
   children: ReactNode;
@@ -16,6 +19,7 @@ interface FormScreenProps<Draft extends FieldValues, Values> {
 export function FormScreen<Draft extends FieldValues, Values>({
   title,
   form,
+  exit,
   headerAction,
   buttons,
   children,
@@ -26,6 +30,7 @@ export function FormScreen<Draft extends FieldValues, Values>({
         {headerAction}
       </ScreenHeader>
       <FormProvider {...form}>
+        <DiscardGuard exit={exit} />
         <FormBody buttons={buttons} contentStyle={styles.fields}>
           {children}
         </FormBody>

@@ -1,11 +1,15 @@
 import { View } from 'react-native';
 import { applyFractionKey, FRACTION_KEYS, type FractionKey } from '../../../utils/length';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../../theme';
+import { createThemedStyles, MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsShortWindow } from '../windowSize';
 
 /** The numeric keyboard has no letters, so the last key of each row types a unit. */
-type Key = FractionKey | 'mm' | 'in';
+const UNIT_KEYS = ['mm', 'in'] as const;
+
+type UnitKey = (typeof UNIT_KEYS)[number];
+type Key = FractionKey | UnitKey;
 
 const KEY_ROWS: Key[][] = [
   [...FRACTION_KEYS.slice(0, 5), 'mm'],
@@ -27,7 +31,7 @@ const SPOKEN_LABELS: Record<Key, string> = {
   in: 'In inches',
 };
 
-function isUnitKey(key: Key): key is 'mm' | 'in' {
+function isUnitKey(key: Key): key is UnitKey {
   return key === 'mm' || key === 'in';
 }
 
@@ -43,9 +47,10 @@ interface FractionKeysProps {
 
 export function FractionKeys({ onEditText }: FractionKeysProps) {
   const styles = useStyles();
+  const rows = useIsShortWindow() ? [[...FRACTION_KEYS, ...UNIT_KEYS]] : KEY_ROWS;
   return (
     <View style={styles.keys}>
-      {KEY_ROWS.map(keys => (
+      {rows.map(keys => (
         <View key={keys[0]} style={styles.row}>
           {keys.map(key => (
             <Touchable
@@ -58,7 +63,7 @@ export function FractionKeys({ onEditText }: FractionKeysProps) {
                 <Text
                   variant={isUnitKey(key) ? 'secondary' : 'header'}
                   weight="medium"
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                 >
                   {key}
                 </Text>

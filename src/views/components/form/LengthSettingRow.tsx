@@ -73,9 +73,11 @@ export function LengthSettingRow({
           />
         </View>
         {!length.isValid && !isIncomplete && (
-          <FieldProblem
-            problem={`${length.problem}. It stays at ${formatLength(valueMm, format)}.`}
-          />
+          <View style={styles.problem}>
+            <FieldProblem
+              problem={`${length.problem}. It stays at ${formatLength(valueMm, format)}.`}
+            />
+          </View>
         )}
       </LengthFieldGroup>
       {children}
@@ -86,5 +88,6 @@ export function LengthSettingRow({
 const styles = StyleSheet.create({
   container: { gap: 10, paddingHorizontal: 14, paddingVertical: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  problem: { marginTop: 6 },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

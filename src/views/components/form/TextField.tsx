@@ -58,6 +58,8 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          accessibilityHint={problem ?? hint}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           disableFullscreenUI
           autoComplete="off"

@@ -4,7 +4,9 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_STYLE, createThemedStyles } from '../../theme';
 import { IconButton } from '../IconButton';
+import { PinnedContent } from '../PinnedContent';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import { OVERLAY_ANIMATION_MS, Scrim } from './Scrim';
 
 interface BottomSheetProps {
@@ -17,20 +19,26 @@ interface BottomSheetProps {
 export function BottomSheet({ title, message, onDismiss, children }: BottomSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const padding = { paddingLeft: insets.left, paddingRight: insets.right };
+  useAnnouncement(title);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.container]} onAccessibilityEscape={onDismiss}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.container, padding]}
+      onAccessibilityEscape={onDismiss}
+    >
       <Scrim onDismiss={onDismiss} />
       <Animated.View
         role="dialog"
-        aria-modal
         aria-label={title}
         entering={FadeInDown.duration(OVERLAY_ANIMATION_MS)}
         style={styles.sheet}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="header" numberOfLines={3} style={styles.title}>
-            {title}
-          </Text>
+          <PinnedContent>
+            <Text role="heading" variant="header" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+          </PinnedContent>
           <IconButton icon="close" label="Close" color="textSecondary" onPress={onDismiss} />
         </View>
         <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + 12 }}>

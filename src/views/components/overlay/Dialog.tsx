@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import { Scrim } from './Scrim';
 
 interface DialogProps {
@@ -18,11 +19,12 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const margin = { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 };
+  useAnnouncement(title);
   return (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onDismiss}>
       <Scrim onDismiss={onDismiss} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, margin]}>
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
+        <View role="dialog" aria-label={title} style={[styles.dialog, margin]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" variant="heading">
               {title}
@@ -42,13 +44,14 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 20,
-    pointerEvents: 'box-none',
   },
   dialog: {
     flexShrink: 1,
     width: '100%',
     maxWidth: 400,
     borderRadius: 24,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   content: { gap: 8, padding: 20 },

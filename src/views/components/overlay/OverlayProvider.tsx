@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useIsPastDoubleTap } from '../doubleTap';
 
 /** Resolves with the value passed to `close`, or with null when the user dismisses the overlay. */
 export type ShowOverlay = <Value>(
@@ -21,6 +22,11 @@ interface Overlay {
 }
 
 export const OverlayContext = createContext<ShowOverlay | null>(null);
+
+/** Covers a new overlay briefly, or the second tap of a double tap would answer or dismiss it. */
+function DoubleTapBlocker() {
+  return useIsPastDoubleTap() ? null : <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
 
 /**
  * Shows one dialog or bottom sheet at a time above `children`. It avoids `Modal`, because iOS
@@ -58,7 +64,12 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
       <View aria-hidden={overlay !== null} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {overlay && <Fragment key={overlay.key}>{overlay.content}</Fragment>}
+      {overlay && (
+        <Fragment key={overlay.key}>
+          {overlay.content}
+          <DoubleTapBlocker />
+        </Fragment>
+      )}
     </OverlayContext>
   );
 }
