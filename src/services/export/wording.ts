@@ -24,10 +24,6 @@ export interface ExportSource {
   format: DisplayFormat;
 }
 
-export function hasDistinctSawSize(part: ReportPart): boolean {
-  return part.sawLengthMm !== part.lengthMm || part.sawWidthMm !== part.widthMm;
-}
-
 /** One entry per band type, such as "L1 L2: White ABS · 1 × 23 mm". */
 export function describeBands(part: ReportPart, { report, format }: ExportSource): string[] {
   const bands = sortBands(part.bands);

@@ -2,5 +2,5 @@ export { buildJobs, isSameJob } from './buildJobs';
 export { describeUnplacedPart } from './describeUnplacedPart';
 export { canFit, findFitProblem, findPartProblems, type PartProblem } from './fit';
 export { computeInputHash } from './inputHash';
-export { getSawSize, hasSawSize, type SawSize } from './sawSize';
+export { getSawSize, hasDistinctSawSize, hasSawSize, type SawSize } from './sawSize';
 export { STOCK_NOUNS } from './stockNouns';

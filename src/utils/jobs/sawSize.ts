@@ -40,3 +40,8 @@ export function getSawSize(
 export function hasSawSize({ sawLengthMm, sawWidthMm }: SawSize): boolean {
   return sawLengthMm > 0 && (sawWidthMm === null || sawWidthMm > 0);
 }
+
+/** Whether the banding deduction makes the saw size differ from the finished size. */
+export function hasDistinctSawSize(part: Pick<Part, 'lengthMm' | 'widthMm'> & SawSize): boolean {
+  return part.sawLengthMm !== part.lengthMm || part.sawWidthMm !== part.widthMm;
+}

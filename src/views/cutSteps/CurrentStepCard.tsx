@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { describeCutStep, describeEdge, listFreedParts, type CutStep } from '../../utils/cutSteps';
+import { hasDistinctSawSize } from '../../utils/jobs';
 import { formatCount, formatInteger } from '../../utils/text';
 import { Card, Text } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
-import { describeStock, formatPartSizes, isSawnUndersize } from '../layout/wording';
+import { describeStock, formatPartSizes } from '../layout/wording';
 import { TYPOGRAPHY } from '../theme';
 import { CutDrawing } from './CutDrawing';
 import { Measurement } from './Measurement';
@@ -21,7 +22,7 @@ export function CurrentStepCard({ maxDrawingHeight, ...props }: CurrentStepCardP
   const stepCount = reportLayout.layout.cuts.length;
   const undersizeParts = listFreedParts(step)
     .map(({ partId }) => report.partsById[partId])
-    .filter(isSawnUndersize);
+    .filter(hasDistinctSawSize);
   const sentences = [
     step.stepNumber === 1 && `Start with ${describeStock(reportLayout, format)}.`,
     `Gives ${gives}${leaves ? ` and leaves ${leaves}` : ''}.`,

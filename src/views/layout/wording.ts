@@ -1,5 +1,6 @@
 import type { LengthFormat } from '../../types';
 import { getStockNoun } from '../../utils/cutSteps';
+import { hasDistinctSawSize } from '../../utils/jobs';
 import { formatMaterialName, formatSize, formatSizeValue } from '../../utils/length';
 import type { ReportLayout, ReportPart } from '../../utils/report';
 import { capitalize, formatInteger } from '../../utils/text';
@@ -20,14 +21,10 @@ export function formatPartName({ name, partNumber }: ReportPart): string {
   return name || `Part ${partNumber}`;
 }
 
-export function isSawnUndersize(part: ReportPart): boolean {
-  return part.sawLengthMm !== part.lengthMm || part.sawWidthMm !== part.widthMm;
-}
-
 /** "720 × 560 mm", or "Saw 712 × 392 · finished 716 × 396 mm" where banding is deducted. */
 export function formatPartSizes(part: ReportPart, format: LengthFormat): string {
   const finishedSize = formatSize(part.lengthMm, part.widthMm, format);
-  if (!isSawnUndersize(part)) return finishedSize;
+  if (!hasDistinctSawSize(part)) return finishedSize;
   const sawSize = formatSizeValue(part.sawLengthMm, part.sawWidthMm, format);
   return `Saw ${sawSize} · finished ${finishedSize}`;
 }

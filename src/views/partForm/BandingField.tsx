@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import type { BandEdge, DisplayFormat, EdgeBand } from '../../types';
 import { sortBands } from '../../utils/edges';
-import { hasSawSize } from '../../utils/jobs';
+import { hasDistinctSawSize, hasSawSize } from '../../utils/jobs';
 import { formatBandTypeName, formatSize } from '../../utils/length';
 import { ActionRow, FieldFrame, RowCard, Text, ValueRow } from '../components';
 import { NO_BAND_TYPE_LABEL, useBandTypePicker } from '../materials/useBandTypePicker';
@@ -13,8 +13,7 @@ function SawSizeNote({ context }: { context: PartDraftContext }) {
   const form = useFormContext<PartDraft>();
   useWatch({ control: form.control, name: ['lengthMm', 'widthMm', 'bands'] });
   const sizes = getDraftSizes(form.getValues(), context);
-  if (sizes === null || !hasSawSize(sizes)) return null;
-  if (sizes.sawLengthMm === sizes.lengthMm && sizes.sawWidthMm === sizes.widthMm) return null;
+  if (sizes === null || !hasSawSize(sizes) || !hasDistinctSawSize(sizes)) return null;
   return (
     <Text variant="secondary" color="textSecondary">
       Sawn at {formatSize(sizes.sawLengthMm, sizes.sawWidthMm, context.format)}, to finish at{' '}

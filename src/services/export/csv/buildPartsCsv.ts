@@ -1,7 +1,7 @@
 import type { BandType, EdgeBand, LengthFormat, ProjectInput } from '../../../types';
 import { BAND_EDGES } from '../../../utils/edges';
 import { indexById } from '../../../utils/collections';
-import { getSawSize, hasSawSize } from '../../../utils/jobs';
+import { getSawSize, hasDistinctSawSize, hasSawSize } from '../../../utils/jobs';
 import { THICKNESS_SUFFIX } from '../../import/cells/bandCells';
 import { LINEAR_WIDTH } from '../../import/cells/sizeCells';
 import { guardText } from '../../import/cells/textGuard';
@@ -30,9 +30,8 @@ export function buildPartsCsv(input: ProjectInput, format: LengthFormat): string
   const materialsById = indexById(input.materials);
   const bandTypesById = indexById(input.bandTypes);
   const sawSizes = input.parts.map(part => getSawSize(part, input.project, bandTypesById));
-  const hasSawColumns = input.parts.some(
-    ({ lengthMm, widthMm }, index) =>
-      sawSizes[index].sawLengthMm !== lengthMm || sawSizes[index].sawWidthMm !== widthMm,
+  const hasSawColumns = input.parts.some((part, index) =>
+    hasDistinctSawSize({ ...part, ...sawSizes[index] }),
   );
 
   function formatSizeFields(lengthMm: number, widthMm: number | null): string[] {

@@ -3,12 +3,13 @@ import { getStockNoun } from '../../../utils/cutSteps';
 import { layOutBands } from '../../../utils/diagram/bands';
 import { BAND_COLOR, getPartFill } from '../../../utils/diagram/partFills';
 import { CAP_HEIGHT } from '../../../utils/diagram/textMetrics';
+import { hasDistinctSawSize } from '../../../utils/jobs';
 import { formatMaterialName, formatSize } from '../../../utils/length';
 import { STOCK_GRAIN_LABELS } from '../../../utils/materials';
 import type { Canvas } from '../pdf/Canvas';
 import { COLORS, TEXT, type Span, type TextStyle } from '../pdf/styles';
 import { measureSpan, truncateSpan } from '../pdf/textLayout';
-import { describeBands, formatLayoutName, hasDistinctSawSize, type ExportSource } from '../wording';
+import { describeBands, formatLayoutName, type ExportSource } from '../wording';
 import type { Label } from './listLabels';
 
 /** The content is designed for this size, in points, and scaled to the label. */

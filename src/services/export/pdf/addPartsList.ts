@@ -1,8 +1,9 @@
 import { groupBy } from '../../../utils/collections';
+import { hasDistinctSawSize } from '../../../utils/jobs';
 import { formatMaterialName, formatSizeValue } from '../../../utils/length';
 import type { MaterialReport, ReportPart } from '../../../utils/report';
 import { formatInteger } from '../../../utils/text';
-import { describeBands, hasDistinctSawSize, type ExportSource } from '../wording';
+import { describeBands, type ExportSource } from '../wording';
 import type { Cell, Column } from './measureTable';
 import type { PageFlow } from './PageFlow';
 import { createPartNumberTag, PART_NUMBER_TAG_WIDTH } from './partNumberTag';

@@ -1,5 +1,6 @@
 import { groupBy } from '../../../utils/collections';
 import { buildCutSteps, describeCutStep } from '../../../utils/cutSteps';
+import { hasDistinctSawSize } from '../../../utils/jobs';
 import { formatMaterialName, formatSize } from '../../../utils/length';
 import type { MaterialReport, ReportLayout, ReportPart } from '../../../utils/report';
 import { SAFETY_NOTICE } from '../../../utils/safetyNotice';
@@ -13,7 +14,6 @@ import {
   describeSawSettings,
   describeStockUsed,
   formatLayoutName,
-  hasDistinctSawSize,
   listMaterialFigures,
   listUnplacedParts,
   NO_CUTS_TEXT,
