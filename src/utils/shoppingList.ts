@@ -3,7 +3,7 @@ import { sumBy } from './collections';
 import { formatBandTypeName, formatLongLength, formatMaterialName, formatSize } from './length';
 import { STOCK_GRAIN_LABELS } from './materials';
 import { formatMoney } from './money';
-import { formatStockCount } from './report';
+import { countUnplacedParts, formatStockCount } from './report';
 import type { BandingTotal, MaterialReport, Report, StockUsage } from './report';
 import { formatCount } from './text';
 
@@ -115,8 +115,7 @@ function buildTotal(lines: ShoppingLine[], format: DisplayFormat): ShoppingTotal
 }
 
 function describeUnplacedCount(report: Report): string | null {
-  const unplacedParts = report.materials.flatMap(material => material.unplacedParts);
-  const count = sumBy(unplacedParts, part => part.quantity);
+  const count = countUnplacedParts(report);
   if (count === 0) return null;
   const parts = formatCount(count, 'part is', 'parts are');
   return `${parts} not in the plan, so this list has no stock for ${count === 1 ? 'it' : 'them'}.`;

@@ -1,6 +1,6 @@
 import type { Job, JobPart, JobStock, Offcut, RecutSource } from '../../types';
 import { canFit } from '../../utils/jobs';
-import { getRemainderKey, getStockArea } from '../../utils/report';
+import { getObjectiveValue, getRemainderKey, getStockArea } from '../../utils/report';
 import type { MaterialReport, ReportOffcut } from '../../utils/report';
 
 export interface RecutChoice {
@@ -9,7 +9,7 @@ export interface RecutChoice {
   job: Job;
 }
 
-/** The offcuts that a recut may take. The caller has removed those that are spoken for. */
+/** The offcuts that a recut may take. The caller has removed reserved and used ones. */
 export interface AvailableOffcuts {
   planOffcuts: ReportOffcut[];
   rackOffcuts: Offcut[];
@@ -18,7 +18,7 @@ export interface AvailableOffcuts {
 interface Candidate {
   source: RecutSource;
   stock: JobStock;
-  /** The lowest wins. */
+  /** The candidate with the lowest cost is chosen. */
   cost: number;
 }
 
@@ -40,7 +40,7 @@ function listNewStockCandidates({ job, plan, newStock }: MaterialReport): Candid
     .map(stock => ({
       source: { kind: 'new-stock', stockItemId: stock.id },
       stock: { ...stock, count: 1 },
-      cost: plan.objective === 'cost' ? (stock.priceMinor ?? 0) : getStockArea(stock),
+      cost: getObjectiveValue(stock, plan),
     }));
 }
 

@@ -115,7 +115,7 @@ export async function findSuggestions(
   onSuggestion: (suggestion: Suggestion) => void,
 ): Promise<void> {
   for (const [targetIndex, baseline] of baselines.entries()) {
-    // After a search that was cut short, a saving may owe nothing to the relaxation.
+    // Against a partial plan, a saving could come from more search time alone.
     if (baseline.plan.status === 'partial' || !canSaveStock(baseline)) {
       continue;
     }

@@ -1,4 +1,4 @@
 export { describeSuggestion } from './describeSuggestion';
 export { findSuggestions } from './findSuggestions';
 export { applyRelaxation } from './relaxations';
-export type { Relaxation, SolveFunction, Suggestion } from './types';
+export type { SolveFunction, Suggestion } from './types';

@@ -1,16 +1,12 @@
-import type { Job, JobStock, MaterialPlan, Plan } from '../../types';
+import type { Job, MaterialPlan, Plan } from '../../types';
 import { indexById, sumBy } from '../../utils/collections';
-import { getPlacedArea, getStockArea } from '../../utils/report';
+import { getObjectiveValue, getPlacedArea, getStockArea } from '../../utils/report';
 
 interface PlanTotals {
   newStockCount: number;
   /** The area or the price of the new stock, whichever `plan.objective` names. */
   objectiveValue: number;
   unplacedCount: number;
-}
-
-function getObjectiveValue(stock: JobStock, plan: Plan): number {
-  return plan.objective === 'cost' ? (stock.priceMinor ?? 0) : getStockArea(stock);
 }
 
 export function getPlanTotals(job: Job, plan: Plan): PlanTotals {
@@ -26,7 +22,7 @@ export function getPlanTotals(job: Job, plan: Plan): PlanTotals {
   };
 }
 
-/** Whether `plan`, for a relaxation of `baseline.job`, places as much at no greater expense. */
+/** Whether `plan`, for a relaxation of `baseline.job`, is no worse in unplaced parts or objective. */
 export function isNoWorse(plan: Plan, baseline: MaterialPlan): boolean {
   const totals = getPlanTotals(baseline.job, plan);
   const baselineTotals = getPlanTotals(baseline.job, baseline.plan);

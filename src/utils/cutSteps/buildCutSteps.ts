@@ -1,4 +1,5 @@
 import type { Cut, Rectangle } from '../../types';
+import { getStockNoun } from '../jobs';
 import {
   getSourcePieceNumber,
   getStockRectangle,
@@ -10,7 +11,7 @@ import {
   type UnitRectangle,
 } from '../replayCuts';
 import type { CutOutcome, CutStep, FreedPart, LayoutSource, Workpiece } from './types';
-import { createWorkpieceNamer, getStockNoun } from './workpieceNames';
+import { createWorkpieceNamer } from './workpieceNames';
 
 const stepsBySource = new WeakMap<LayoutSource, CutStep[]>();
 

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { MILLIMETRE_FORMAT, type InputOverrides } from '../../../tests/support/builders/records';
 import { buildSolvedReport } from '../../../tests/support/builders/solved';
+import { getStockNoun } from '../jobs';
 import type { Report, ReportLayout } from '../report';
-import { buildCutSteps, describeCutStep, getStockNoun, listOffcuts } from '.';
+import { buildCutSteps, describeCutStep, listOffcuts } from '.';
 
 const SOLVER_TIME_LIMIT_MS = 30;
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 120 };

@@ -6,7 +6,7 @@ export {
 } from './buildCutSteps';
 export { describeCutStep, describeEdge, formatPieceSize } from './describeCutStep';
 export type { CutStep, CutStepText, LayoutSource, Workpiece } from './types';
-export { getStockNoun } from './workpieceNames';
+
 export {
   countCheckedSteps,
   findNextOpenCopy,

@@ -1,4 +1,4 @@
-import type { JobStock, Rectangle } from '../../types';
+import type { Rectangle } from '../../types';
 import type { Workpiece } from './types';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -8,11 +8,6 @@ function getStripLetter(index: number): string {
   const prefix =
     index < ALPHABET.length ? '' : getStripLetter(Math.floor(index / ALPHABET.length) - 1);
   return prefix + ALPHABET[index % ALPHABET.length];
-}
-
-export function getStockNoun(stock: JobStock): 'offcut' | 'length' | 'sheet' {
-  if (stock.isOffcut) return 'offcut';
-  return stock.widthMm === null ? 'length' : 'sheet';
 }
 
 /**

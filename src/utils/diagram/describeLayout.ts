@@ -1,5 +1,6 @@
 import type { LengthFormat } from '../../types';
-import { getStockNoun, listOffcuts, type LayoutSource } from '../cutSteps';
+import { listOffcuts, type LayoutSource } from '../cutSteps';
+import { getStockNoun } from '../jobs';
 import { formatSize } from '../length';
 import { formatCount, formatPartLabel } from '../text';
 import type { DiagramPartsById } from './types';

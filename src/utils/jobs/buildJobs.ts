@@ -6,13 +6,11 @@ import type {
   MaterialJob,
   Project,
   ProjectInput,
-  SheetEdge,
   StockItem,
 } from '../../types';
 import { groupBy, indexById } from '../collections';
+import { SHEET_EDGES } from '../edges';
 import { getSawSize, hasSawSize } from './sawSize';
-
-const SHEET_EDGES: SheetEdge[] = ['top', 'bottom', 'left', 'right'];
 
 /** Settings that cannot affect a layout of `material` get a constant value. */
 function getJobSettings(project: Project, material: Material): Omit<Job, 'parts' | 'stock'> {

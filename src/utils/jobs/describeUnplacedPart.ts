@@ -4,7 +4,7 @@ import { formatLength, formatSize } from '../length';
 import { formatCount } from '../text';
 import { canFit, getUsableSize, type PartProblem } from './fit';
 import type { SawSize } from './sawSize';
-import { STOCK_NOUNS } from './stockNouns';
+import { getStockNoun, STOCK_NOUNS } from './stockNouns';
 
 /** Returns the stock that `part` overhangs by the least, which is the one worth naming. */
 function findClosestStock(part: JobPart, job: Job): JobStock {
@@ -22,8 +22,7 @@ function describeTooLarge(part: JobPart, job: Job, format: LengthFormat): string
   const usable = getUsableSize(stock, job);
   const partSize = formatSize(part.lengthMm, part.widthMm, format);
   const stockSize = formatSize(stock.lengthMm, stock.widthMm, format);
-  const noun = stock.isOffcut ? 'offcut' : STOCK_NOUNS[job.kind];
-  const opening = `It is ${partSize}, and the ${stockSize} ${noun}`;
+  const opening = `It is ${partSize}, and the ${stockSize} ${getStockNoun(stock)}`;
   if (usable.lengthMm === stock.lengthMm && usable.widthMm === stock.widthMm) {
     return `${opening} is too ${job.kind === 'sheet' ? 'small' : 'short'}.`;
   }

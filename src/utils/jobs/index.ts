@@ -3,4 +3,4 @@ export { describeUnplacedPart } from './describeUnplacedPart';
 export { canFit, findFitProblem, findPartProblems, type PartProblem } from './fit';
 export { computeInputHash } from './inputHash';
 export { getSawSize, hasDistinctSawSize, hasSawSize, type SawSize } from './sawSize';
-export { STOCK_NOUNS } from './stockNouns';
+export { getStockNoun, STOCK_NOUNS } from './stockNouns';

@@ -1,9 +1,7 @@
 import type { BandType, Part, Project } from '../../types';
 import { groupBy, sumBy } from '../collections';
-import { toLengthUnits, toMillimetres } from '../length';
+import { MM_PER_UNIT, toLengthUnits, toMillimetres } from '../length';
 import type { BandingTotal } from './types';
-
-const MILLIMETRES_PER_METRE = 1000;
 
 function getCostMinor(
   bandType: BandType | null,
@@ -13,7 +11,7 @@ function getCostMinor(
   if (bandType === null || bandType.pricePerMeterMinor === null || bandType.currency !== currency) {
     return null;
   }
-  return Math.round((bandType.pricePerMeterMinor * lengthMm) / MILLIMETRES_PER_METRE);
+  return Math.round((bandType.pricePerMeterMinor * lengthMm) / MM_PER_UNIT.m);
 }
 
 /** Totals the banded edges of `parts` per band type, at finished size plus the allowance. */

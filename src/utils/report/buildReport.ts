@@ -1,5 +1,5 @@
 import type { MinimumOffcutSize, ProjectInput, Result } from '../../types';
-import { groupBy, indexById } from '../collections';
+import { groupBy, indexById, sumBy } from '../collections';
 import { computeInputHash, getSawSize } from '../jobs';
 import { getBandingTotals } from './banding';
 import { buildReportLayouts } from './layouts';
@@ -44,4 +44,9 @@ export function buildReport(
     recuts: result.recuts,
     banding: getBandingTotals(parts, project, bandTypesById),
   };
+}
+
+export function countUnplacedParts(report: Report): number {
+  const unplacedParts = report.materials.flatMap(material => material.unplacedParts);
+  return sumBy(unplacedParts, part => part.quantity);
 }

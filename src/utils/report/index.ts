@@ -1,5 +1,5 @@
 export { getBadge } from './badge';
-export { buildReport } from './buildReport';
+export { buildReport, countUnplacedParts } from './buildReport';
 export {
   describeRecutSource,
   findRecutOfPiece,
@@ -17,6 +17,7 @@ export {
   DEFAULT_MINIMUM_OFFCUT_SIZE,
   getCopyKey,
   getLayoutId,
+  getObjectiveValue,
   getPlacedArea,
   getStockArea,
   isOffcut,

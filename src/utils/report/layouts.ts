@@ -4,6 +4,7 @@ import type {
   MaterialKind,
   MaterialPlan,
   MinimumOffcutSize,
+  Plan,
   ProjectInput,
   Rectangle,
   Recut,
@@ -32,6 +33,11 @@ export function getCopyKey({ layoutId, copyIndex }: LayoutCopy): string {
 /** Linear stock counts as 1 mm wide. */
 export function getStockArea(stock: Pick<JobStock, 'lengthMm' | 'widthMm'>): number {
   return stock.lengthMm * (stock.widthMm ?? 1);
+}
+
+/** The price or the area of one piece of new `stock`, whichever `plan.objective` names. */
+export function getObjectiveValue(stock: JobStock, plan: Plan): number {
+  return plan.objective === 'cost' ? (stock.priceMinor ?? 0) : getStockArea(stock);
 }
 
 export function getPlacedArea(placements: Rectangle[]): number {

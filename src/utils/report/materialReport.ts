@@ -3,7 +3,7 @@ import { groupBy, sumBy } from '../collections';
 import { hasSawSize } from '../jobs';
 import { getBadge } from './badge';
 import { getPlacedArea, getStockArea } from './layouts';
-import { listOffcuts } from './offcuts';
+import { listReportOffcuts } from './offcuts';
 import type {
   BandingTotal,
   MaterialReport,
@@ -47,7 +47,7 @@ export function buildMaterialReport(
   const usage = getStockUsage(layouts);
   const newStock = usage.filter(({ stock }) => !stock.isOffcut);
   const newStockCount = sumBy(newStock, ({ count }) => count);
-  const offcuts = listOffcuts(layouts);
+  const offcuts = listReportOffcuts(layouts);
 
   const stockArea = sumBy(usage, ({ stock, count }) => count * getStockArea(stock));
   const partArea = sumBy(

@@ -26,7 +26,7 @@ function getOffcutShape(
 }
 
 /** Lists the offcuts of every copy of `layouts`, except those that a recut among them uses. */
-export function listOffcuts(layouts: ReportLayout[]): ReportOffcut[] {
+export function listReportOffcuts(layouts: ReportLayout[]): ReportOffcut[] {
   const usedKeys = new Set(
     layouts.flatMap(({ recut }) =>
       recut?.source.kind === 'plan-offcut' ? [getRemainderKey(recut.source)] : [],

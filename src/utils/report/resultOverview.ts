@@ -3,7 +3,7 @@ import { sumBy } from '../collections';
 import { buildThumbnail } from '../diagram';
 import type { Thumbnail } from '../diagram/types';
 import { formatCount } from '../text';
-import { buildReport } from './buildReport';
+import { buildReport, countUnplacedParts } from './buildReport';
 import { DEFAULT_MINIMUM_OFFCUT_SIZE } from './layouts';
 import type { MaterialReport } from './types';
 import { formatPercent, formatStockCount } from './wording';
@@ -52,10 +52,7 @@ function describeStockUsed(materials: MaterialReport[]): string {
 export function createResultOverview(result: Result): ResultOverview {
   const report = buildReport(result, result.snapshot, DEFAULT_MINIMUM_OFFCUT_SIZE);
   const thumbnail = buildThumbnail(report.layouts, report.partsById);
-  const unplacedCount = sumBy(
-    report.materials.flatMap(material => material.unplacedParts),
-    part => part.quantity,
-  );
+  const unplacedCount = countUnplacedParts(report);
   if (unplacedCount > 0) {
     const label = `${formatCount(unplacedCount, 'part')} not placed`;
     return { status: 'incomplete', label, thumbnail };

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { LayoutCopy } from '../../types';
-import { getStockNoun } from '../../utils/cutSteps';
+import { getStockNoun } from '../../utils/jobs';
 import { BottomBar, Button, IconButton } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { useShowResults } from '../layout/useShowResults';

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { LayoutCopy } from '../../types';
-import { getStockNoun, listOffcuts } from '../../utils/cutSteps';
+import { listOffcuts } from '../../utils/cutSteps';
+import { getStockNoun } from '../../utils/jobs';
 import { formatCount } from '../../utils/text';
 import { Card, Icon, Text, useAnnouncement } from '../components';
 import { LayoutDrawing } from '../drawing/LayoutDrawing';

@@ -1,4 +1,4 @@
-import { getStockNoun } from '../../utils/cutSteps';
+import { getStockNoun } from '../../utils/jobs';
 import type { ReportLayout } from '../../utils/report';
 import { useOverlay, type MenuOption } from '../components';
 import { formatCopyName } from './wording';

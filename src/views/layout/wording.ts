@@ -1,6 +1,5 @@
 import type { LengthFormat } from '../../types';
-import { getStockNoun } from '../../utils/cutSteps';
-import { hasDistinctSawSize } from '../../utils/jobs';
+import { getStockNoun, hasDistinctSawSize } from '../../utils/jobs';
 import { formatMaterialName, formatSize, formatSizeValue } from '../../utils/length';
 import type { ReportLayout, ReportPart } from '../../utils/report';
 import { capitalize, formatInteger } from '../../utils/text';

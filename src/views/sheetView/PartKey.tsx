@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { getStockNoun } from '../../utils/cutSteps';
 import { groupPlacementIndexes } from '../../utils/diagram';
+import { getStockNoun } from '../../utils/jobs';
 import { formatCount, formatInteger } from '../../utils/text';
 import { CardSegment, ListRow, PartSwatch, SectionHeader, Text, VirtualList } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';

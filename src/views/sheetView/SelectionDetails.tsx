@@ -1,10 +1,6 @@
-import {
-  buildCutSteps,
-  getStockNoun,
-  listFreedParts,
-  type LayoutSource,
-} from '../../utils/cutSteps';
+import { buildCutSteps, listFreedParts, type LayoutSource } from '../../utils/cutSteps';
 import { getPieceRectangle, type PieceReference } from '../../utils/diagram';
+import { getStockNoun } from '../../utils/jobs';
 import { formatMaterialName, formatSize } from '../../utils/length';
 import { describeRecutSource, findRecutOfPiece, formatPercent } from '../../utils/report';
 import { formatCount, formatInteger } from '../../utils/text';

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useRef } from 'react';
-import { getStockNoun } from '../../utils/cutSteps';
+import { getStockNoun } from '../../utils/jobs';
 import { formatCount, formatInteger } from '../../utils/text';
 import { BottomBar, Button, IconButton, Screen, ScreenHeader } from '../components';
 import { LayoutGate, type OpenLayout } from '../layout/LayoutGate';

@@ -1,9 +1,8 @@
 import type { Rectangle } from '../../../types';
-import { getStockNoun } from '../../../utils/cutSteps';
 import { layOutBands } from '../../../utils/diagram/bands';
 import { BAND_COLOR, getPartFill } from '../../../utils/diagram/partFills';
 import { CAP_HEIGHT } from '../../../utils/diagram/textMetrics';
-import { hasDistinctSawSize } from '../../../utils/jobs';
+import { getStockNoun, hasDistinctSawSize } from '../../../utils/jobs';
 import { formatMaterialName, formatSize } from '../../../utils/length';
 import { STOCK_GRAIN_LABELS } from '../../../utils/materials';
 import type { Canvas } from '../pdf/Canvas';

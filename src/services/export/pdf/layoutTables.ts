@@ -1,9 +1,5 @@
-import {
-  buildCutSteps,
-  describeCutStep,
-  getStockNoun,
-  type CutStep,
-} from '../../../utils/cutSteps';
+import { buildCutSteps, describeCutStep, type CutStep } from '../../../utils/cutSteps';
+import { getStockNoun } from '../../../utils/jobs';
 import { formatSizeValue } from '../../../utils/length';
 import type { ReportLayout, ReportPart } from '../../../utils/report';
 import { formatInteger } from '../../../utils/text';
