@@ -1,5 +1,5 @@
 import { createTestServices, unwrapValue } from '../../../tests/support';
-import { createOptimizedStore } from '../../../tests/support/builders/projectStore';
+import { createOptimizedStore } from '../../../tests/support/store/projectStore';
 import {
   createBackupText,
   loadAllRecords,

@@ -1,16 +1,11 @@
-import {
-  createProjectStore,
-  type ProjectStore,
-} from '../../../tests/support/builders/projectStore';
-import { flushChanges } from '../persistence/autosave';
-import { createStore } from '../createStore';
+import { restartStore } from '../../../tests/support/store';
+import { createProjectStore, type ProjectStore } from '../../../tests/support/store/projectStore';
 import { selectRackOffcuts } from './offcutsSlice';
 import { endRun } from '../optimization/optimizationSlice';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { updatePart } from '../parts/partThunks';
 import { createProject } from '../projects/projectThunks';
 import { saveOffcuts, undoSaveOffcuts } from './saveOffcutsThunks';
-import { startApp } from '../persistence/startupThunks';
 import { selectStock } from '../stock/stockSlice';
 import { reserveOffcut } from '../stock/stockThunks';
 
@@ -64,11 +59,9 @@ describe('saveOffcuts', () => {
   });
 
   it('survives a restart', async () => {
-    const { savePlanOffcuts, dispatch, services, getRack } = await createPlanOnRackOffcut();
+    const { savePlanOffcuts, store, services, getRack } = await createPlanOnRackOffcut();
     savePlanOffcuts();
-    await dispatch(flushChanges());
-    const restarted = createStore(services);
-    await restarted.dispatch(startApp());
+    const restarted = await restartStore(store, services);
     expect(selectRackOffcuts(restarted.getState())).toEqual(getRack());
   });
 });

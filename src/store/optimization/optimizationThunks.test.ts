@@ -1,5 +1,5 @@
-import { createManualSolver } from '../../../tests/support/builders/manualSolver';
-import { createProjectStore } from '../../../tests/support/builders/projectStore';
+import { createManualSolver } from '../../../tests/support/createManualSolver';
+import { createProjectStore } from '../../../tests/support/store/projectStore';
 import { startInProcessSolver } from '../../../tests/support/startInProcessSolver';
 import type { SolverOutcome, SolverRequest } from '../../services/types';
 import type { Plan } from '../../types';

@@ -19,7 +19,7 @@ import {
 } from '../projects/projectSelectors';
 import { selectProject } from '../projects/projectsSlice';
 import { selectResult } from '../results/resultsSlice';
-import { setResult, updateResult } from '../results/resultThunks';
+import { createResult, updateResult } from '../results/resultThunks';
 import { skipDeepFreeze } from '../skipDeepFreeze';
 import { solveUntil } from './solverThunks';
 import type { AppThunk, RootState } from '../types';
@@ -55,24 +55,6 @@ function choosePlan(next: MaterialPlan, previousPlans: MaterialPlan[]): Plan {
   }
   const hasNewerProof = order === 0 && next.plan.status === 'ok';
   return hasNewerProof ? { ...previous.plan, status: 'ok', proof: next.plan.proof } : previous.plan;
-}
-
-/** Stores `materialPlans`, which were made for `input`, as the project's new result. */
-export function createResult(input: ProjectInput, materialPlans: MaterialPlan[]): AppThunk {
-  return (dispatch, _getState, services) => {
-    dispatch(
-      setResult({
-        id: services.createId(),
-        projectId: input.project.id,
-        inputHash: computeInputHash(input),
-        snapshot: input,
-        materialPlans,
-        recuts: [],
-        savedOffcutMaterialIds: [],
-        createdAt: services.getCurrentDate().toISOString(),
-      }),
-    );
-  };
 }
 
 function storePlans(

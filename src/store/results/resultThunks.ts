@@ -1,4 +1,5 @@
-import type { Result } from '../../types';
+import type { MaterialPlan, ProjectInput, Result } from '../../types';
+import { computeInputHash } from '../../utils/jobs';
 import { changeOffcuts, releaseOffcuts } from '../offcuts/offcutThunks';
 import { beginProjectEdit } from '../projects/projectEdit';
 import { selectAvailableStock } from '../projects/projectSelectors';
@@ -49,5 +50,23 @@ export function updateResult(result: Result, offcutChanges: OffcutChanges = {}):
     // A restored copy can put back an offcut that its deleted original had consumed.
     const { projects } = getState();
     dispatch(releaseOffcuts(({ reservedByProjectId: id }) => id !== null && !(id in projects)));
+  };
+}
+
+/** Stores `materialPlans`, which were made for `input`, as the project's new result. */
+export function createResult(input: ProjectInput, materialPlans: MaterialPlan[]): AppThunk {
+  return (dispatch, _getState, services) => {
+    dispatch(
+      setResult({
+        id: services.createId(),
+        projectId: input.project.id,
+        inputHash: computeInputHash(input),
+        snapshot: input,
+        materialPlans,
+        recuts: [],
+        savedOffcutMaterialIds: [],
+        createdAt: services.getCurrentDate().toISOString(),
+      }),
+    );
   };
 }

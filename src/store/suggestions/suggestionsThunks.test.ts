@@ -1,8 +1,8 @@
-import { createManualSolver } from '../../../tests/support/builders/manualSolver';
+import { createManualSolver } from '../../../tests/support/createManualSolver';
 import {
   createOptimizedStore,
   createProjectStore,
-} from '../../../tests/support/builders/projectStore';
+} from '../../../tests/support/store/projectStore';
 import {
   buildMaterial,
   PLYWOOD,

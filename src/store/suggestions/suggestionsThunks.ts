@@ -5,11 +5,11 @@ import {
   type Suggestion,
 } from '../../services/suggestions';
 import { computeInputHash } from '../../utils/jobs';
-import { createResult } from '../optimization/optimizationThunks';
 import { updatePart } from '../parts/partThunks';
 import { selectOptimizationInput } from '../projects/projectSelectors';
 import { updateProject } from '../projects/projectThunks';
 import { selectResult } from '../results/resultsSlice';
+import { createResult } from '../results/resultThunks';
 import { skipDeepFreeze } from '../skipDeepFreeze';
 import { solveUntil } from '../optimization/solverThunks';
 import { selectCanSuggest, selectSuggestions } from './suggestionsSelectors';

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { createOptimizedStore } from '../../../tests/support/builders/projectStore';
+import { createOptimizedStore } from '../../../tests/support/store/projectStore';
 import { deleteProject } from '../../store/projects/projectThunks';
 import { getLayoutId } from '../../utils/report';
 import { OverlayProvider } from '../components';

@@ -1,8 +1,5 @@
 import fc from 'fast-check';
-import {
-  createOptimizedStore,
-  type ProjectStore,
-} from '../../../tests/support/builders/projectStore';
+import { createOptimizedStore, type ProjectStore } from '../../../tests/support/store/projectStore';
 import { sumBy } from '../../utils/collections';
 import { getStockArea } from '../../utils/report';
 import { recutPiece, undoRecut } from './recutThunks';

@@ -3,8 +3,8 @@ import type {
   SolverOutcome,
   SolverProgress,
   SolverRequest,
-} from '../../../src/services/types';
-import { startInProcessSolver } from '../startInProcessSolver';
+} from '../../src/services/types';
+import { startInProcessSolver } from './startInProcessSolver';
 
 export interface ManualRun {
   request: SolverRequest;

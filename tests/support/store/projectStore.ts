@@ -1,5 +1,4 @@
 import type { Services } from '../../../src/services/types';
-import { createStore } from '../../../src/store/createStore';
 import { createBandType, createMaterial } from '../../../src/store/materials/materialThunks';
 import { addOffcut, type OffcutValues } from '../../../src/store/offcuts/offcutThunks';
 import { selectRackOffcuts } from '../../../src/store/offcuts/offcutsSlice';
@@ -8,10 +7,10 @@ import { addParts } from '../../../src/store/parts/partThunks';
 import { createProject } from '../../../src/store/projects/projectThunks';
 import { selectReport } from '../../../src/store/results/reportSelectors';
 import { selectResult } from '../../../src/store/results/resultsSlice';
-import { startApp } from '../../../src/store/persistence/startupThunks';
 import { addStockItem } from '../../../src/store/stock/stockThunks';
 import { createTestServices } from '../createTestServices';
-import { buildProjectInput, type InputOverrides } from './records';
+import { buildProjectInput, type InputOverrides } from '../builders/records';
+import { startStore } from './lifecycle';
 
 function omitKeys<Value extends object, Key extends keyof Value>(value: Value, keys: Key[]) {
   const entries = Object.entries(value).filter(([key]) => !keys.includes(key as Key));
@@ -25,9 +24,8 @@ export async function createProjectStore(
 ) {
   const input = buildProjectInput(overrides);
   const services = createTestServices(serviceOverrides);
-  const store = createStore(services);
+  const store = await startStore(services);
   const { dispatch, getState } = store;
-  await dispatch(startApp());
 
   const storeIds = new Map<string | null, string>();
   for (const { id, ...values } of input.materials) {
