@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { createBackup, restoreBackup } from '../../store/backup/backupThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { useOverlay } from '../components';
 import { useShareFile } from '../export/useShareFile';
+import { useExclusiveRunner } from '../useExclusiveRunner';
 import { describeRestore } from './describeRestore';
 
 const BACKUP_FAILURE_TITLE = 'Couldn’t back up';
@@ -26,16 +27,15 @@ export function useBackupActions(): BackupActions {
   const shareFile = useShareFile();
   const { showDialog } = useOverlay();
   const [isBusy, setIsBusy] = useState(false);
-  // The second tap of a double tap arrives before the state has been rendered.
-  const isRunning = useRef(false);
+  const runExclusively = useExclusiveRunner();
 
   async function runAction(action: () => Promise<Message | null>, failure: Message) {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setIsBusy(true);
-    const message = await action().catch(() => failure);
-    isRunning.current = false;
-    setIsBusy(false);
+    const message = await runExclusively(() => {
+      setIsBusy(true);
+      return action()
+        .catch(() => failure)
+        .finally(() => setIsBusy(false));
+    });
     if (message) await showDialog(message);
   }
 

@@ -1,7 +1,7 @@
-import { useCallback, useRef } from 'react';
 import type { SharedFile } from '../../services/types';
 import { shareFile } from '../../store/export/exportThunks';
 import { useAppDispatch } from '../../store/hooks';
+import { useExclusiveRunner } from '../useExclusiveRunner';
 import { showExportOutcome } from './showExportOutcome';
 
 type CreateFile = () => SharedFile | Promise<SharedFile>;
@@ -12,19 +12,13 @@ type CreateFile = () => SharedFile | Promise<SharedFile>;
  */
 export function useShareFile(): (createFile: CreateFile) => Promise<void> {
   const dispatch = useAppDispatch();
-  const isSharing = useRef(false);
-  return useCallback(
-    async createFile => {
-      if (isSharing.current) return;
-      isSharing.current = true;
-      try {
-        showExportOutcome({ status: await dispatch(shareFile(await createFile())) });
-      } catch {
-        showExportOutcome({ status: 'failed' });
-      } finally {
-        isSharing.current = false;
-      }
-    },
-    [dispatch],
-  );
+  const runExclusively = useExclusiveRunner();
+  return async createFile => {
+    try {
+      const status = await runExclusively(async () => dispatch(shareFile(await createFile())));
+      if (status !== null) showExportOutcome({ status });
+    } catch {
+      showExportOutcome({ status: 'failed' });
+    }
+  };
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { buildPartsCsv } from '../../services/export/csv';
 import { useAppStore } from '../../store/hooks';
 import { pickListFile, readClipboardList } from '../../store/import/importThunks';
@@ -9,6 +8,7 @@ import type { Parsed } from '../../types';
 import { createFileName } from '../../utils/text';
 import { showToast } from '../components';
 import { useShareFile } from '../export/useShareFile';
+import { useExclusiveRunner } from '../useExclusiveRunner';
 
 export type ListSource = 'clipboard' | 'file';
 
@@ -28,16 +28,14 @@ export function usePartsTransfer(projectId: string): PartsTransfer {
   const navigation = useNavigation();
   const store = useAppStore();
   const shareFile = useShareFile();
-  const isReading = useRef(false);
+  const runExclusively = useExclusiveRunner();
 
   async function openMapping(
     source: ListSource,
     readList: AppThunk<Promise<Parsed<string> | null>>,
   ): Promise<void> {
-    if (isReading.current) return;
-    isReading.current = true;
     try {
-      const text = await store.dispatch(readList);
+      const text = await runExclusively(() => store.dispatch(readList));
       if (text?.isValid) {
         navigation.navigate('ImportMapping', { projectId, text: text.value, source });
       } else if (text) {
@@ -45,8 +43,6 @@ export function usePartsTransfer(projectId: string): PartsTransfer {
       }
     } catch {
       showToast(READ_FAILURES[source], { isError: true });
-    } finally {
-      isReading.current = false;
     }
   }
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { recutPiece, undoRecut as undoRecutInStore } from '../../store/recuts/recutThunks';
 import { selectReport } from '../../store/results/reportSelectors';
@@ -10,9 +10,10 @@ import {
   type Report,
 } from '../../utils/report';
 import { showProblem, showToast } from '../components';
+import { useExclusiveRunner } from '../useExclusiveRunner';
 
 /** Where the replacement of a spoiled piece went. */
-export interface Replacement {
+interface Replacement {
   /** The id of the recut, and of its layout. */
   id: string;
   layoutNumber: number;
@@ -44,8 +45,7 @@ export function useRecut(projectId: string): RecutActions {
   const store = useAppStore();
   const report = useAppSelector(state => selectReport(state, projectId));
   const [isRecutting, setIsRecutting] = useState(false);
-  // State alone would let a second tap through before the next render.
-  const isPending = useRef(false);
+  const runExclusively = useExclusiveRunner();
 
   function undoRecut(recutId: string): void {
     if (showProblem(store.dispatch(undoRecutInStore(projectId, recutId)))) {
@@ -54,15 +54,11 @@ export function useRecut(projectId: string): RecutActions {
   }
 
   async function markSpoiled(piece: SpoiledPiece): Promise<string | null> {
-    if (isPending.current) {
-      return null;
-    }
-    isPending.current = true;
-    setIsRecutting(true);
-    const outcome = await store.dispatch(recutPiece(projectId, piece));
-    isPending.current = false;
-    setIsRecutting(false);
-    if (!showProblem(outcome)) {
+    const outcome = await runExclusively(() => {
+      setIsRecutting(true);
+      return store.dispatch(recutPiece(projectId, piece)).finally(() => setIsRecutting(false));
+    });
+    if (outcome === null || !showProblem(outcome)) {
       return null;
     }
     const { id, layoutNumber, description } = findReplacement(
