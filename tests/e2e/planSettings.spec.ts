@@ -2,15 +2,16 @@ import {
   addPart,
   addStock,
   chooseOption,
+  getButton,
   optimize,
   showTab,
   tapButton,
-  getButton,
+  type PartEntry,
 } from './flows/project';
 import { enterSheetProject, getLayoutCard, getSummary } from './flows/results';
 import { expect, test } from './support';
 
-const BANDED_DOOR: Parameters<typeof addPart>[1] = {
+const BANDED_DOOR: PartEntry = {
   name: 'Door',
   length: 716,
   width: 396,

@@ -80,7 +80,7 @@ export async function fillFields(page: Page, values: Record<string, string | num
   }
 }
 
-interface PartEntry {
+export interface PartEntry {
   name?: string;
   length: number | string;
   width?: number | string;
@@ -119,7 +119,7 @@ export async function addPart(page: Page, part: PartEntry) {
   await expect(page.getByRole('tab', { name: 'Parts' })).toBeVisible();
 }
 
-interface StockEntry {
+export interface StockEntry {
   length: number | string;
   /** Omitted for a linear material. */
   width?: number | string;
@@ -143,6 +143,14 @@ export async function addStock(page: Page, stock: StockEntry) {
   });
   await tapButton(page, 'Save');
   await expect(page.getByRole('tab', { name: 'Stock' })).toBeVisible();
+}
+
+/** Opens the app, and enters a new project. Ends on its Stock tab. */
+export async function enterProject(page: Page, parts: PartEntry[], stock: StockEntry) {
+  await page.goto('/');
+  await createProject(page);
+  for (const part of parts) await addPart(page, part);
+  await addStock(page, stock);
 }
 
 /** For example `{ Kerf: 3, 'Edge trim': 10 }`. Ends on the Settings tab. */

@@ -1,13 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { chooseMaterial, chooseOption, fillFields, getButton, tapButton } from './project';
-
-interface OffcutEntry {
-  length: number | string;
-  /** Omitted for a linear material. */
-  width?: number | string;
-  material?: string;
-  grain?: 'Along length' | 'Along width' | 'None';
-}
+import {
+  chooseMaterial,
+  chooseOption,
+  fillFields,
+  getButton,
+  tapButton,
+  type StockEntry,
+} from './project';
 
 /** Each offcut on the rack has one Delete button. */
 export function getOffcutDeleteButtons(page: Page): Locator {
@@ -15,7 +14,7 @@ export function getOffcutDeleteButtons(page: Page): Locator {
 }
 
 /** Starts and ends on the Offcut rack. */
-export async function addOffcut(page: Page, offcut: OffcutEntry) {
+export async function addOffcut(page: Page, offcut: Omit<StockEntry, 'count' | 'price'>) {
   await tapButton(page, 'Add offcut');
   await chooseMaterial(page, offcut.material ?? 'Plywood');
   if (offcut.grain) await chooseOption(page, offcut.grain);

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { addPart, addStock, createProject, getButton, setSawSettings } from './project';
+import { enterProject, getButton, setSawSettings, type PartEntry } from './project';
 
 /** The summary card of the material whose name starts with `material`. */
 export function getSummary(page: Page, material = ''): Locator {
@@ -13,14 +13,9 @@ export function getLayoutCard(page: Page, layoutNumber: number): Locator {
 /** Opens the app and enters `parts` with unlimited 2440 × 1220 plywood. Ends on Settings. */
 export async function enterSheetProject(
   page: Page,
-  parts: Parameters<typeof addPart>[1][],
+  parts: PartEntry[],
   sawSettings: Record<string, number> = {},
 ) {
-  await page.goto('/');
-  await createProject(page);
-  for (const part of parts) {
-    await addPart(page, part);
-  }
-  await addStock(page, { length: 2440, width: 1220, price: '68' });
+  await enterProject(page, parts, { length: 2440, width: 1220, price: '68' });
   await setSawSettings(page, sawSettings);
 }

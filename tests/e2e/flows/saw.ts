@@ -1,8 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { addPart, addStock, createProject, getButton, optimize, tapButton } from './project';
-
-type PartEntry = Parameters<typeof addPart>[1];
-type StockEntry = Parameters<typeof addStock>[1];
+import {
+  enterProject,
+  getButton,
+  optimize,
+  tapButton,
+  type PartEntry,
+  type StockEntry,
+} from './project';
 
 /** Starts the app, and ends on the Results tab of a new project. */
 export async function planProject(
@@ -10,10 +14,7 @@ export async function planProject(
   parts: PartEntry[],
   stock: StockEntry = { length: 2440, width: 1220 },
 ) {
-  await page.goto('/');
-  await createProject(page);
-  for (const part of parts) await addPart(page, part);
-  await addStock(page, stock);
+  await enterProject(page, parts, stock);
   await optimize(page);
 }
 
