@@ -3,27 +3,23 @@ import { useWatch } from 'react-hook-form';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materials/materialsSlice';
 import { selectRackOffcuts } from '../../store/offcuts/offcutsSlice';
-import { addOffcut, type OffcutValues } from '../../store/offcuts/offcutThunks';
+import { addOffcut } from '../../store/offcuts/offcutThunks';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import type { RootState } from '../../store/types';
 import type { Material } from '../../types';
 import { getDefaultStockGrain } from '../../utils/materials';
-import { acceptValue } from '../../utils/parsed';
 import {
   Button,
-  createSizeDraft,
   FormChoiceField,
   FormScreen,
   FormSizeFields,
-  parseSizeDraft,
   Text,
   useDraftForm,
   useFormExit,
-  type ParsedFields,
 } from '../components';
 import { FormMaterialField } from '../materials/FormMaterialField';
-import { parseMaterialChoice } from '../materials/materialDraft';
 import { STOCK_GRAIN_SEGMENTS } from '../stock/stockLabels';
+import { createPieceDraft, parsePieceDraft } from '../stockForm/pieceDraft';
 
 /** Offcuts are usually entered a material at a time, so the form starts with the latest one's. */
 function selectInitialMaterial(state: RootState): Material | undefined {
@@ -39,20 +35,8 @@ export function OffcutFormScreen() {
   const materialsById = useAppSelector(selectMaterialsById);
   const [initialMaterial] = useState(() => selectInitialMaterial(getState()));
 
-  const form = useDraftForm(
-    {
-      ...createSizeDraft(undefined, format),
-      materialId: initialMaterial?.id ?? '',
-      grain: initialMaterial ? getDefaultStockGrain(initialMaterial) : 'length',
-    },
-    (draft): ParsedFields<OffcutValues> => {
-      const material: Material | undefined = materialsById[draft.materialId];
-      return {
-        materialId: parseMaterialChoice(material),
-        ...parseSizeDraft(draft, undefined, material, format),
-        grain: acceptValue(material?.kind === 'linear' ? 'none' : draft.grain),
-      };
-    },
+  const form = useDraftForm(createPieceDraft(undefined, initialMaterial, format), draft =>
+    parsePieceDraft(draft, undefined, materialsById[draft.materialId], format),
   );
   const exit = useFormExit();
   const materialId = useWatch({ control: form.control, name: 'materialId' });

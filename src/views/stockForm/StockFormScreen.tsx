@@ -23,17 +23,16 @@ import {
   FormSizeFields,
   FormTextField,
   IconButton,
-  parseSizeDraft,
   useDraftForm,
   useFormExit,
   type ParsedFields,
 } from '../components';
 import { FormMaterialField } from '../materials/FormMaterialField';
-import { parseMaterialChoice } from '../materials/materialDraft';
 import { selectLatestMaterial } from '../../store/materials/materialSelectors';
 import { CommonSizeButtons } from '../stock/CommonSizeButtons';
 import { STOCK_GRAIN_SEGMENTS } from '../stock/stockLabels';
 import { useStockActions } from '../stock/useStockActions';
+import { createPieceDraft, parsePieceDraft } from './pieceDraft';
 
 const SUPPLY_SEGMENTS = [
   { value: true, label: 'Unlimited' },
@@ -55,23 +54,16 @@ export function StockFormScreen({
 
   const form = useDraftForm(
     {
-      ...createSizeDraft(stored, format),
-      materialId: initialMaterial?.id ?? '',
-      grain: stored?.grain ?? (initialMaterial ? getDefaultStockGrain(initialMaterial) : 'length'),
+      ...createPieceDraft(stored, initialMaterial, format),
       isUnlimited: (stored?.count ?? null) === null,
       count: String(stored?.count ?? 1),
       priceMinor: formatMoneyInput(stored?.priceMinor ?? null, format),
     },
-    (draft): ParsedFields<StockValues> => {
-      const material: Material | undefined = materialsById[draft.materialId];
-      return {
-        materialId: parseMaterialChoice(material),
-        ...parseSizeDraft(draft, stored, material, format),
-        grain: acceptValue(material?.kind === 'linear' ? 'none' : draft.grain),
-        count: draft.isUnlimited ? acceptValue(null) : parseQuantity(draft.count),
-        priceMinor: parseMoney(draft.priceMinor, format),
-      };
-    },
+    (draft): ParsedFields<StockValues> => ({
+      ...parsePieceDraft(draft, stored, materialsById[draft.materialId], format),
+      count: draft.isUnlimited ? acceptValue(null) : parseQuantity(draft.count),
+      priceMinor: parseMoney(draft.priceMinor, format),
+    }),
   );
   const exit = useFormExit();
   const [materialId, isUnlimited] = useWatch({
