@@ -47,3 +47,8 @@ export function formatList(names: string[]): string {
 export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 }
+
+/** `Rail`, or `Part 3` for a part without a name. */
+export function formatPartName({ partNumber, name }: Pick<Part, 'partNumber' | 'name'>): string {
+  return name || `Part ${partNumber}`;
+}

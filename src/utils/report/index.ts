@@ -23,5 +23,11 @@ export {
   isOffcut,
 } from './layouts';
 export { getRemainderKey } from './offcuts';
-export { formatMaterialAmount, formatPercent, formatStockCount } from './wording';
+export {
+  formatMaterialAmount,
+  formatPercent,
+  formatStockCount,
+  OUT_OF_DATE_TEXT,
+  RACK_SOURCE_TEXT,
+} from './wording';
 export type * from './types';

@@ -2,6 +2,7 @@ import type { LayoutCopy, Recut, SpoiledPiece } from '../../types';
 import { STOCK_NOUNS } from '../jobs';
 import { getCopyKey } from './layouts';
 import type { Report, ReportLayout } from './types';
+import { RACK_SOURCE_TEXT } from './wording';
 
 export function listRecutsOfCopy(recuts: Recut[], copy: LayoutCopy): Recut[] {
   return recuts.filter(({ spoiledPiece }) => getCopyKey(spoiledPiece) === getCopyKey(copy));
@@ -33,7 +34,7 @@ export function describeRecutSource({ recut, job }: ReportLayout, report: Report
     return `From a new ${noun}`;
   }
   if (source.kind === 'rack-offcut') {
-    return 'From an offcut on your rack';
+    return RACK_SOURCE_TEXT;
   }
   const parent = report.layouts.find(layout => layout.id === source.layoutId)!;
   const copy = parent.layout.repeatCount > 1 ? `, ${noun} ${source.copyIndex + 1}` : '';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Report } from '../../utils/report';
+import { OUT_OF_DATE_TEXT, type Report } from '../../utils/report';
 import { Icon, PinnedContent, Text, Touchable } from '../components';
 import { COLUMN_STYLE, createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../theme';
 import { useShowResults } from './useShowResults';
@@ -15,7 +15,7 @@ export function OutOfDateBanner({ report }: { report: Report }) {
         <Icon name="refresh" color="warning" size={20} />
         <PinnedContent>
           <Text variant="secondary" weight="semiBold" color="warning" style={styles.text}>
-            Out of date — re-optimize
+            {OUT_OF_DATE_TEXT}
           </Text>
         </PinnedContent>
         <Icon name="chevron-right" color="warning" size={20} />

@@ -16,10 +16,6 @@ export function describeStock({ stock, material }: ReportLayout, format: LengthF
   return `the ${size} ${getStockNoun(stock)} of ${formatMaterialName(material, format)}`;
 }
 
-export function formatPartName({ name, partNumber }: ReportPart): string {
-  return name || `Part ${partNumber}`;
-}
-
 /** "720 × 560 mm", or "Saw 712 × 392 · finished 716 × 396 mm" where banding is deducted. */
 export function formatPartSizes(part: ReportPart, format: LengthFormat): string {
   const finishedSize = formatSize(part.lengthMm, part.widthMm, format);

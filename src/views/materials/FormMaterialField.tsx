@@ -7,10 +7,9 @@ import type { LengthFormat, Material, MaterialKind } from '../../types';
 import { isSameMaterial, listCommonMaterials } from '../../utils/materials';
 import { formatMaterialName } from '../../utils/length';
 import { SelectField, useOverlay } from '../components';
+import { KIND_LABELS } from './materialDraft';
 import { RecordPicker, type PickerEntry } from './RecordPicker';
 import { useCreatedRecord } from './useCreatedRecord';
-
-const KIND_LABELS: Record<MaterialKind, string> = { sheet: 'Sheets', linear: 'Lengths' };
 
 interface FormMaterialFieldProps {
   /** The draft field that holds the material's id, or an empty string. */

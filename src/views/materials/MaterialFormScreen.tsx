@@ -24,11 +24,11 @@ import {
   useFormExit,
 } from '../components';
 import { DeleteRecordButton } from './DeleteRecordButton';
-import { createMaterialDraft, parseMaterialDraft } from './materialDraft';
+import { createMaterialDraft, KIND_LABELS, parseMaterialDraft } from './materialDraft';
 
 const KIND_SEGMENTS = [
-  { value: 'sheet', label: 'Sheets' },
-  { value: 'linear', label: 'Lengths' },
+  { value: 'sheet', label: KIND_LABELS.sheet },
+  { value: 'linear', label: KIND_LABELS.linear },
 ];
 
 const GRAIN_SEGMENTS = [

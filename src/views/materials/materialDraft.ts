@@ -17,6 +17,8 @@ export interface MaterialDraft {
   trimMm: string;
 }
 
+export const KIND_LABELS: Record<MaterialKind, string> = { sheet: 'Sheets', linear: 'Lengths' };
+
 export function parseRequiredName(text: string): Parsed<string> {
   return text.trim() === '' ? rejectValue('Enter a name') : parseName(text);
 }

@@ -6,9 +6,9 @@ import { useAppSelector } from '../../store/hooks';
 import { selectPartProblem } from '../../store/parts/partSelectors';
 import { selectProject } from '../../store/projects/projectsSlice';
 import type { LengthFormat, Part } from '../../types';
-import { getSawSize, hasSawSize, type PartProblem } from '../../utils/jobs';
+import { getSawSize, hasDistinctSawSize, hasSawSize, type PartProblem } from '../../utils/jobs';
 import { formatSize } from '../../utils/length';
-import { formatInteger, formatPartLabel } from '../../utils/text';
+import { formatInteger, formatPartLabel, formatPartName } from '../../utils/text';
 import {
   CardSegment,
   Icon,
@@ -38,8 +38,7 @@ function useSawSizeText(part: Part, format: LengthFormat): string | null {
     const project = selectProject(state, part.projectId);
     if (!project || part.bands.length === 0) return null;
     const size = getSawSize(part, project, selectBandTypesById(state));
-    const isUnchanged = size.sawLengthMm === part.lengthMm && size.sawWidthMm === part.widthMm;
-    if (isUnchanged || !hasSawSize(size)) return null;
+    if (!hasDistinctSawSize({ ...part, ...size }) || !hasSawSize(size)) return null;
     return `Saw ${formatSize(size.sawLengthMm, size.sawWidthMm, format)}`;
   });
 }
@@ -121,7 +120,7 @@ export const PartRow = memo(function PartRowContent({
           <View style={styles.texts}>
             <View style={styles.nameRow}>
               <Text weight="semiBold" style={styles.name}>
-                {part.name || `Part ${part.partNumber}`}
+                {formatPartName(part)}
               </Text>
               {isCompactWindow && quantity}
             </View>

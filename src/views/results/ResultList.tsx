@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
-import type { Report } from '../../utils/report';
+import { OUT_OF_DATE_TEXT, type Report } from '../../utils/report';
 import { formatInteger } from '../../utils/text';
 import { ActionRow, CardSegment, Notice, SectionHeader, Text, VirtualList } from '../components';
 import type { ProjectTab } from '../project/projectTab';
@@ -96,7 +96,7 @@ export function ResultList({ report, onShowTab }: ResultListProps) {
           <Notice
             tone="warning"
             icon="refresh"
-            title="Out of date — re-optimize"
+            title={OUT_OF_DATE_TEXT}
             message="The parts, stock or settings have changed since this plan was made."
           />
         </View>

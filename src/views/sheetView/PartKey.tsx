@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { groupPlacementIndexes } from '../../utils/diagram';
 import { getStockNoun } from '../../utils/jobs';
-import { formatCount, formatInteger } from '../../utils/text';
+import { formatCount, formatInteger, formatPartName } from '../../utils/text';
 import { CardSegment, ListRow, PartSwatch, SectionHeader, Text, VirtualList } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
-import { formatPartName, formatPartSizes } from '../layout/wording';
+import { formatPartSizes } from '../layout/wording';
 
 interface PartKeyProps extends OpenLayout {
   onSelectPlacement: (placementIndex: number) => void;

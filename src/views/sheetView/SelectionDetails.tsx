@@ -2,13 +2,18 @@ import { buildCutSteps, listFreedParts, type LayoutSource } from '../../utils/cu
 import { getPieceRectangle, type PieceReference } from '../../utils/diagram';
 import { getStockNoun } from '../../utils/jobs';
 import { formatMaterialName, formatSize } from '../../utils/length';
-import { describeRecutSource, findRecutOfPiece, formatPercent } from '../../utils/report';
-import { formatCount, formatInteger } from '../../utils/text';
+import {
+  describeRecutSource,
+  findRecutOfPiece,
+  formatPercent,
+  RACK_SOURCE_TEXT,
+} from '../../utils/report';
+import { formatCount, formatInteger, formatPartName } from '../../utils/text';
 import { Button, PartSwatch, StockSwatch } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { useCopyPicker } from '../layout/useCopyPicker';
 import { useSpoiledPieceMenu } from '../layout/useSpoiledPieceMenu';
-import { formatPartName, formatPartSizes } from '../layout/wording';
+import { formatPartSizes } from '../layout/wording';
 import { DetailsPanel } from './DetailsPanel';
 
 interface SelectionDetailsProps extends OpenLayout {
@@ -31,7 +36,7 @@ function StockDetails({ report, reportLayout, format }: OpenLayout) {
     formatCount(layout.cuts.length, 'cut'),
     formatPercent(yieldPercent),
   ];
-  const hint = stock.isOffcut ? 'From an offcut on your rack' : 'Tap a part for its details';
+  const hint = stock.isOffcut ? RACK_SOURCE_TEXT : 'Tap a part for its details';
   return (
     <DetailsPanel
       swatch={<StockSwatch {...stock} />}

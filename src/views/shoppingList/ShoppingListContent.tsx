@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { DisplayFormat } from '../../types';
-import type { Report } from '../../utils/report';
+import { OUT_OF_DATE_TEXT, type Report } from '../../utils/report';
 import { buildShoppingList, formatLineCost, type ShoppingLine } from '../../utils/shoppingList';
 import { Notice, RowCard, SectionHeader } from '../components';
 import { SCROLL_CONTENT_STYLE } from '../theme';
@@ -38,7 +38,7 @@ export function ShoppingListContent({ report, format }: ShoppingListContentProps
           <Notice
             tone="warning"
             icon="update"
-            title="Out of date — re-optimize"
+            title={OUT_OF_DATE_TEXT}
             message="The project has changed since this list was made. Optimize again before you buy."
           />
         )}
