@@ -31,7 +31,9 @@ export function createGuillotineKnapsack(
   resolution: Resolution,
   control: SearchControl,
 ): GuillotineKnapsack {
-  const blocks = problem.items.flatMap(item => listOrientations(problem, item, stock));
+  // Rasters take time to build, and after a stop request `solve` no longer needs them.
+  const items = control.shouldStop() ? [] : problem.items;
+  const blocks = items.flatMap(item => listOrientations(problem, item, stock));
   const rasters = createRasters(stock, blocks, resolution);
   const [x, y] = [rasters.x, rasters.y].map(raster => createRasterAxis(raster.points));
   const [lastX, lastY] = [rasters.x, rasters.y].map(raster => raster.points.length - 1);

@@ -75,7 +75,7 @@ export function refuteMix(refuter: MixRefuter, stockCounts: number[]): CapacityC
   let bestCoverage = Infinity;
   let shouldSmooth = true;
   for (let round = 0; round < MAX_ROUND_COUNT && !control.shouldStop(); round++) {
-    const relaxation = readRelaxation(master, false);
+    const relaxation = readRelaxation(master);
     warmStart.patterns = relaxation.patterns;
     if (relaxation.cost < FEASIBLE_COST) return null;
 

@@ -17,7 +17,8 @@ const FINE: Effort = { rounding: 'down', maxCellCount: 160_000, maxWork: 1_200_0
 
 /** Each knapsack solution leads to about one pivot per item, on a matrix of items × items. */
 const SIMPLEX_WORK_FACTOR = 0.04;
-const MAX_ROW_COUNT = 100;
+const MAX_ITEM_COUNT = 100;
+const MAX_STOCK_COUNT = 12;
 const MAX_MIX_COUNT = 40;
 /** With more items, a coarse raster rarely proves the incumbent, and serves only to narrow a gap. */
 const MAX_COARSE_ITEM_COUNT = 20;
@@ -29,7 +30,7 @@ export function tightenBounds(
   incumbent: Incumbent,
   control: SearchControl,
 ): void {
-  if (problem.items.length + problem.stocks.length > MAX_ROW_COUNT) return;
+  if (problem.items.length > MAX_ITEM_COUNT || problem.stocks.length > MAX_STOCK_COUNT) return;
   const hasOneNewStock = problem.stocks.filter(stock => !stock.isOffcut).length === 1;
   const hasFewItems = problem.items.length <= MAX_COARSE_ITEM_COUNT;
   if (hasFewItems) refuteCheapestMixes(problem, incumbent, control);

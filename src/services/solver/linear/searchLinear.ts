@@ -27,11 +27,19 @@ const MAX_DIVE_COUNT = 8;
 export function searchLinear(problem: Problem, incumbent: Incumbent, control: SearchControl): void {
   const demand = getFullDemand(problem);
   const limitedStocks = problem.stocks.filter(stock => stock.count < Infinity);
-  if (problem.items.length === 0 || problem.items.length + limitedStocks.length > MAX_ROW_COUNT)
-    return;
+  const rowCount = problem.items.length + limitedStocks.length;
+  if (problem.items.length === 0 || rowCount > MAX_ROW_COUNT) return;
 
   const search = createColumnSearch(problem, control);
   const root = solveRelaxation(search, demand, incumbent.getSolution());
+  incumbent.offerSolution(
+    diveToSolution(search, root, {
+      residualInstanceCount: 0,
+      solveResidual: residual => constructSolution(problem, residual),
+    }),
+  );
+  if (control.shouldStop()) return;
+
   const refuter = createRefuter(problem, control, root.patterns);
   const rootConstraint = createConstraint(
     getTotalValue(problem, root.itemValues),
@@ -39,12 +47,6 @@ export function searchLinear(problem: Problem, incumbent: Incumbent, control: Se
   );
   const constraints = [rootConstraint, ...listQuickConstraints(problem)];
   incumbent.raiseBounds(deriveBounds(problem, constraints));
-  incumbent.offerSolution(
-    diveToSolution(search, root, {
-      residualInstanceCount: 0,
-      solveResidual: residual => constructSolution(problem, residual),
-    }),
-  );
 
   if (countInstances(demand) <= MAX_EXACT_INSTANCE_COUNT) {
     searchSmallProblem(refuter, incumbent, constraints);
