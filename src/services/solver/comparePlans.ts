@@ -1,5 +1,5 @@
 import type { Job, Layout, Plan } from '../../types';
-import { getStockCosts } from './model/buildProblem';
+import { getStockCosts } from './model/costs';
 import { compareScores, sumBy, type Score } from './model/solution';
 
 function sumOverCopies(plan: Plan, getTerm: (layout: Layout) => number): number {

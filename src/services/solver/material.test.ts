@@ -55,6 +55,27 @@ describe('stock count', () => {
   });
 });
 
+describe('jobs of many rows', () => {
+  const parts = Array.from({ length: 300 }, (_, index) =>
+    buildJobPart(2, 400 + index, 600 - index),
+  );
+
+  it('keep limited stock for the parts that fit on nothing else', () => {
+    const job = buildJob([...parts, buildJobPart(24, 3000, 100)], {
+      stock: [SHEET, buildJobStock(3050, 1300, { count: 2 })],
+    });
+    expect(solveChecked(job).unplacedParts).toEqual([]);
+  });
+
+  it('break a tie in area by price', () => {
+    const stock = [
+      { ...SHEET, priceMinor: 9000 },
+      { ...SHEET, priceMinor: 5000 },
+    ];
+    expect(countStock(solveChecked(buildJob(parts, { stock })), 'stock-0')).toBe(0);
+  });
+});
+
 describe('objective', () => {
   const parts = [buildJobPart(2, 1200, 600)];
   const fullSheet = buildJobStock(2440, 1220, { priceMinor: 5000 });

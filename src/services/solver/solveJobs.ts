@@ -1,14 +1,7 @@
 import type { Job, Plan } from '../../types';
-import { computeBounds } from './bounds';
-import { constructSolution } from './construct/constructSolution';
-import { improveSolution, isSmallProblem } from './improveSolution';
-import { buildProblem } from './model/buildProblem';
-import { createIncumbent } from './model/incumbent';
-import { countInstances, getFullDemand, sumBy } from './model/solution';
-import type { Incumbent, Problem, SearchControl } from './model/types';
-import { createPacker } from './packing/packer';
-import { createPlanCache } from './plan/planCache';
-import { tidySolution } from './tidy/tidySolution';
+import { isSmallProblem } from './improveSolution';
+import { sumBy } from './model/solution';
+import { finishSearch, startSearch, type JobSearch } from './searchJob';
 
 export interface SolveProgress {
   /** From 0 to 1, never decreasing. */
@@ -26,42 +19,11 @@ export interface SolveOptions {
   onProgress?(progress: SolveProgress): void;
 }
 
-interface JobSearch {
-  jobIndex: number;
-  problem: Problem;
-  incumbent: Incumbent;
-  instanceCount: number;
-  status: Plan['status'];
-  isFinished: boolean;
-  getPlan(): Plan;
-}
-
 const DEFAULT_TIME_LIMIT_MS = 30_000;
 const SMALL_PROBLEM_TIME_LIMIT_MS = 5_000;
 const PROGRESS_INTERVAL_MS = 100;
-/** The share of a job's time that may go to saving material. Tidying has the rest. */
-const MATERIAL_TIME_SHARE = 0.9;
 /** Kept back from the time limit for building and checking the final plans. */
 const RESERVED_MS_PER_INSTANCE = 0.1;
-
-function startSearch(job: Job, jobIndex: number): JobSearch {
-  const problem = buildProblem(job);
-  const demand = getFullDemand(problem);
-  const incumbent = createIncumbent(problem);
-  incumbent.offerSolution(constructSolution(problem, demand));
-  incumbent.raiseBounds(computeBounds(problem));
-  const getCachedPlan = createPlanCache(problem, incumbent);
-  const search: JobSearch = {
-    jobIndex,
-    problem,
-    incumbent,
-    instanceCount: countInstances(demand),
-    status: 'partial',
-    isFinished: false,
-    getPlan: () => getCachedPlan(search.status),
-  };
-  return search;
-}
 
 /** Returns one plan per job. Every job has a first plan before any is improved. */
 export function solveJobs(jobs: Job[], options: SolveOptions): Plan[] {
@@ -79,46 +41,20 @@ export function solveJobs(jobs: Job[], options: SolveOptions): Plan[] {
     nextProgressMs = getTimeMs() + PROGRESS_INTERVAL_MS;
   }
 
-  function finishSearch(search: JobSearch, finishedCount: number, durationMs: number): void {
+  /** Returns a clock for one search that also reports progress whenever that is due. */
+  function startTimer(jobIndex: number, finishedCount: number, durationMs: number): () => number {
     const searchStartMs = getTimeMs();
-    let wasStopped = false;
-    function createControl(timeShare: number): SearchControl {
-      let hasStopped = false;
-      return {
-        shouldStop() {
-          if (hasStopped) return true;
-          const nowMs = getTimeMs();
-          hasStopped = nowMs >= searchStartMs + timeShare * durationMs || isStopRequested();
-          if (hasStopped) {
-            wasStopped = true;
-          } else if (nowMs >= nextProgressMs) {
-            const jobFraction = (nowMs - searchStartMs) / durationMs;
-            reportProgress(search.jobIndex, (finishedCount + jobFraction) / jobs.length);
-          }
-          return hasStopped;
-        },
-      };
-    }
-    const { problem } = search;
-    // After a stop request the plan on screen is returned as it is, without building another.
-    const incumbent: Incumbent = {
-      ...search.incumbent,
-      offerSolution: solution => !isStopRequested() && search.incumbent.offerSolution(solution),
+    return () => {
+      const nowMs = getTimeMs();
+      const timeShare = durationMs > 0 ? Math.min(1, (nowMs - searchStartMs) / durationMs) : 1;
+      if (nowMs >= nextProgressMs)
+        reportProgress(jobIndex, (finishedCount + timeShare) / jobs.length);
+      return timeShare;
     };
-    if (problem.items.length > 0) {
-      const packer = createPacker(problem, createControl(MATERIAL_TIME_SHARE));
-      improveSolution(packer, incumbent);
-      incumbent.offerTidiedSolution(
-        tidySolution({ ...packer, control: createControl(1) }, incumbent.getSolution()),
-      );
-    }
-    search.status = wasStopped ? 'partial' : 'ok';
-    search.isFinished = true;
-    reportProgress(search.jobIndex, (finishedCount + 1) / jobs.length);
   }
 
   jobs.forEach((job, jobIndex) => {
-    searches.push(startSearch(job, jobIndex));
+    searches.push(startSearch(job));
     reportProgress(jobIndex, 0);
   });
 
@@ -129,7 +65,10 @@ export function solveJobs(jobs: Job[], options: SolveOptions): Plan[] {
   queue.forEach((search, finishedCount) => {
     const shareMs = (deadlineMs - getTimeMs()) / (queue.length - finishedCount);
     const maxMs = isSmallProblem(search.problem) ? SMALL_PROBLEM_TIME_LIMIT_MS : Infinity;
-    finishSearch(search, finishedCount, Math.min(shareMs, maxMs));
+    const jobIndex = searches.indexOf(search);
+    const getTimeShare = startTimer(jobIndex, finishedCount, Math.min(shareMs, maxMs));
+    finishSearch(search, { getTimeShare, isStopRequested });
+    reportProgress(jobIndex, (finishedCount + 1) / jobs.length);
   });
   return searches.map(search => search.getPlan());
 }

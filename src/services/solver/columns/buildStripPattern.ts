@@ -3,11 +3,12 @@ import { pickIndex, pickRandom } from '../model/random';
 import { sumBy } from '../model/solution';
 import type { Axis, Block, ItemBlock } from '../model/types';
 import type { Packer } from '../packing/packer';
-import { fillKnapsack, type KnapsackEntry } from './knapsack';
+import { solveBoundedKnapsack, type KnapsackEntry } from './boundedKnapsack';
 import type { SampleRequest } from './types';
 
 const STRIP_COUNT = 24;
-const MAX_NODE_COUNT = 100;
+const MAX_STRIP_NODE_COUNT = 100;
+const MAX_PATTERN_NODE_COUNT = 300;
 const WORK_PER_STRIP = 5;
 const WORK_PER_STACK = 0.3;
 
@@ -38,7 +39,11 @@ function buildStrip(
         maxCount: Math.floor(quantity / count),
       };
     });
-  const picks = fillKnapsack(stacks, getSizeAlong(stock, stripAxis), MAX_NODE_COUNT);
+  const { picks } = solveBoundedKnapsack(
+    stacks,
+    getSizeAlong(stock, stripAxis),
+    MAX_STRIP_NODE_COUNT,
+  );
   if (picks.length === 0) return null;
   const strip = joinBlocks(
     stripAxis,
@@ -56,7 +61,7 @@ function buildStrip(
 
 /**
  * Builds a three-stage pattern with one knapsack along each of some random strips and one across
- * them. Strips do not know of each other's items, so the result can exceed the quantities.
+ * them. Strips are filled independently, so the result can exceed the quantities.
  */
 export function buildStripPattern(
   packer: Packer,
@@ -79,7 +84,7 @@ export function buildStripPattern(
   const strips = [...sizes]
     .map(size => buildStrip(request, leaves, axis, size, canStack))
     .filter(strip => strip !== null);
-  const picks = fillKnapsack(strips, stockSize, MAX_NODE_COUNT * 3);
+  const { picks } = solveBoundedKnapsack(strips, stockSize, MAX_PATTERN_NODE_COUNT);
   return picks.length === 0
     ? null
     : joinBlocks(

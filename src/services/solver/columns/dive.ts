@@ -1,5 +1,5 @@
-import { countItems, filterLeaves, isPatternAllowed } from '../model/blocks';
-import { countInstances, subtractSolution } from '../model/solution';
+import { isPatternAllowed, truncateBlock } from '../model/blocks';
+import { countInstances, getMaxRepeatCount, subtractSolution } from '../model/solution';
 import type { Demand, Pattern, Problem, RepeatedPattern, Solution } from '../model/types';
 import { solveRelaxation } from './relaxation';
 import type { ColumnSearch, Relaxation } from './types';
@@ -13,41 +13,28 @@ export interface DiveOptions {
 
 const AMOUNT_TOLERANCE = 1e-4;
 
-/** Returns `pattern` without the instances that exceed `quantities`, or null if that is no pattern. */
-export function truncatePattern(
-  problem: Problem,
-  pattern: Pattern,
-  quantities: number[],
-): Pattern | null {
-  const remaining = quantities.slice();
-  const root = filterLeaves(pattern.root, leaf => remaining[leaf.item.index]-- > 0);
-  if (root === null) return null;
-  const truncated = { stock: pattern.stock, root };
-  return isPatternAllowed(problem, truncated) ? truncated : null;
-}
-
+/** Returns as much of `pattern`, and as many copies up to `maxRepeatCount`, as `demand` allows. */
 export function fitToDemand(
   problem: Problem,
   pattern: Pattern,
   maxRepeatCount: number,
   demand: Demand,
 ): RepeatedPattern | null {
-  const truncated = truncatePattern(problem, pattern, demand.quantities);
-  if (truncated === null) return null;
-  let repeatCount = Math.min(maxRepeatCount, demand.stockCounts[pattern.stock.index]);
-  countItems(truncated.root).forEach((count, itemIndex) => {
-    repeatCount = Math.min(repeatCount, Math.floor(demand.quantities[itemIndex] / count));
-  });
-  return repeatCount > 0 ? { ...truncated, repeatCount } : null;
+  const root = truncateBlock(pattern.root, demand.quantities);
+  if (root === null) return null;
+  const truncated = { stock: pattern.stock, root };
+  const repeatCount = Math.min(maxRepeatCount, getMaxRepeatCount(truncated, demand));
+  return repeatCount > 0 && isPatternAllowed(problem, truncated)
+    ? { ...truncated, repeatCount }
+    : null;
 }
 
 /** Fixes the whole part of every column, or else one copy of the column with the largest amount. */
 function fixColumns(problem: Problem, relaxation: Relaxation, minInstanceCount: number): Solution {
   const fixed: Solution = [];
   let { demand } = relaxation;
-  for (const { pattern, amount } of relaxation.columns
-    .slice()
-    .sort((a, b) => b.amount - a.amount)) {
+  const columns = relaxation.columns.slice().sort((a, b) => b.amount - a.amount);
+  for (const { pattern, amount } of columns) {
     const wholeAmount = Math.floor(amount + AMOUNT_TOLERANCE);
     if (fixed.length > 0 && (wholeAmount === 0 || countInstances(demand) <= minInstanceCount))
       break;

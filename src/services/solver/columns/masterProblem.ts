@@ -1,4 +1,4 @@
-import { countItems, listOrientations } from '../model/blocks';
+import { countItems, isAlwaysPlaceable } from '../model/blocks';
 import { createRandom } from '../model/random';
 import { sumBy } from '../model/solution';
 import type { Demand, Item, Pattern, Problem, SearchControl } from '../model/types';
@@ -35,10 +35,9 @@ const UNPLACED_AREA_PENALTY = 1000;
 
 /** Returns a cost for leaving `item` unplaced that exceeds any cost of placing it. */
 function getUnplacedCost(problem: Problem, item: Item): number {
-  const isAlwaysPlaceable = problem.stocks.some(
-    stock => stock.count === Infinity && listOrientations(problem, item, stock).length > 0,
-  );
-  return isAlwaysPlaceable ? 2 : 2 + (UNPLACED_AREA_PENALTY * item.area) / problem.items[0].area;
+  return isAlwaysPlaceable(problem, item)
+    ? 2
+    : 2 + (UNPLACED_AREA_PENALTY * item.area) / problem.items[0].area;
 }
 
 function createUnitColumn(row: number, coefficient: number, cost: number): PatternColumn {
@@ -133,7 +132,7 @@ function getDual(master: MasterProblem, row: number | undefined): number {
   return row === undefined ? 0 : master.simplex.duals[row] * master.costScale;
 }
 
-export function readRelaxation(master: MasterProblem, isConverged: boolean): Relaxation {
+export function readRelaxation(master: MasterProblem): Relaxation {
   const { problem, demand, simplex } = master;
   const columns = simplex.basis.flatMap(({ pattern }, row) =>
     pattern === null ? [] : [{ pattern, amount: simplex.amounts[row] }],
@@ -150,6 +149,5 @@ export function readRelaxation(master: MasterProblem, isConverged: boolean): Rel
       Math.max(0, -getDual(master, master.rowByStockIndex.get(index))),
     ),
     patterns: [...new Set(patterns)].filter(pattern => pattern !== null),
-    isConverged,
   };
 }

@@ -11,7 +11,7 @@ const WORK_PER_MATRIX_ENTRY = 0.015;
 
 /**
  * Returns a heuristic pricing function. A call gives up after `maxIdleWork` without an improving
- * pattern, and at once when `hasBudget` is false. Duals swing from round to round, so patterns are
+ * pattern, and at once when `hasBudget` is false. Duals oscillate from round to round, so patterns are
  * built for a moving average of them, which starts in proportion to area.
  */
 export function createPackingPricer(

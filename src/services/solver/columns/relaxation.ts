@@ -26,8 +26,8 @@ export function solveRelaxation(
   for (let round = 0; round < search.maxRoundCount; round++) {
     let hasImproved = false;
     for (const stock of stocks) {
-      if (control.shouldStop()) return readRelaxation(master, false);
-      const { itemValues, stockValues, columns } = readRelaxation(master, false);
+      if (control.shouldStop()) return readRelaxation(master);
+      const { itemValues, stockValues, columns } = readRelaxation(master);
       const pricedPatterns = search.pricePatterns({
         stock,
         itemValues,
@@ -40,8 +40,8 @@ export function solveRelaxation(
         optimizeMaster(master, control);
       }
     }
-    if (!hasImproved) return readRelaxation(master, !control.shouldStop());
+    if (!hasImproved) break;
     prunePatterns(master);
   }
-  return readRelaxation(master, false);
+  return readRelaxation(master);
 }

@@ -1,4 +1,4 @@
-import { filterLeaves, fitsOnStock, isPatternAllowed } from '../model/blocks';
+import { fitsOnStock, isPatternAllowed, truncateBlock } from '../model/blocks';
 import { pickRandom } from '../model/random';
 import { sumBy } from '../model/solution';
 import type { Block, Item, Pattern } from '../model/types';
@@ -22,6 +22,9 @@ const MOVES_PER_SEED = 10;
 /** As a share of the pattern's value. */
 const TEMPERATURE = 0.004;
 const STRIP_SEED_PROBABILITY = 0.2;
+const MIN_STRIP_MEAN_QUANTITY = 5;
+/** With more items than this a strip seed takes longer, so fewer are built. */
+const MAX_STRIP_ITEM_COUNT = 20;
 const WORK_PER_ORDERED_ITEM = 0.2;
 const WORK_PER_SCANNED_ITEM = 0.01;
 
@@ -46,17 +49,15 @@ function createOrder({ random, work }: Packer, items: Item[], itemValues: number
 /** Returns a bin with as much of `seed` as `request` allows and values. */
 function loadSeed(packer: Packer, request: SampleRequest, seed: Block | null): ValuedBin {
   const { stock, itemValues } = request;
-  const quantities = request.quantities.slice();
-  const root =
-    seed &&
-    filterLeaves(seed, ({ item }) => {
-      const isKept = itemValues[item.index] > 0 && quantities[item.index] > 0;
-      if (isKept) quantities[item.index]--;
-      return isKept;
-    });
+  const valuedQuantities = request.quantities.map((quantity, index) =>
+    itemValues[index] > 0 ? quantity : 0,
+  );
+  const root = seed && truncateBlock(seed, valuedQuantities);
   if (root !== null && !isPatternAllowed(packer.problem, { stock, root })) {
     return loadSeed(packer, request, null);
   }
+  const quantities = request.quantities.slice();
+  listItems(root).forEach(item => quantities[item.index]--);
   return {
     bin: loadBin(packer, stock, root),
     value: getPatternValue(root, itemValues),
@@ -131,12 +132,13 @@ export function samplePatterns(packer: Packer, request: SampleRequest, maxWork: 
     .map(pattern => pattern.root);
   const seeds = [null, ...basisSeeds];
   const meanQuantity = sumBy(items, item => quantities[item.index]) / items.length;
-  const canUseStrips = problem.job.kind === 'sheet' && meanQuantity >= 5;
+  const canUseStrips = problem.job.kind === 'sheet' && meanQuantity >= MIN_STRIP_MEAN_QUANTITY;
 
   const patterns: Pattern[] = [];
   do {
     const isStripSeed =
-      canUseStrips && random() < STRIP_SEED_PROBABILITY * Math.min(1, 20 / items.length);
+      canUseStrips &&
+      random() < STRIP_SEED_PROBABILITY * Math.min(1, MAX_STRIP_ITEM_COUNT / items.length);
     const seed = isStripSeed
       ? buildStripPattern(packer, request, leaves)
       : pickRandom(seeds, random);

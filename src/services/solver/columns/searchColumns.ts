@@ -1,4 +1,5 @@
 import { constructSolution } from '../construct/constructSolution';
+import { canSave } from '../model/incumbent';
 import { getCost, getFullDemand } from '../model/solution';
 import type { Incumbent, Pattern, Solution } from '../model/types';
 import { createBudget, type Packer } from '../packing/packer';
@@ -6,11 +7,14 @@ import { reduceCost } from '../stock/reduceCost';
 import { diveToSolution } from './dive';
 import { createPackingPricer } from './priceByPacking';
 import { solveRelaxation } from './relaxation';
+import { findSeedPatterns } from './seedPatterns';
 import type { Relaxation } from './types';
 
 const FIRST_PASS_WORK = 70_000;
 const LATER_PASS_WORK = 50_000;
 const MAX_PASS_COUNT = 8;
+/** Beyond this much work, passes continue only while each lowers the relaxation by a piece of stock. */
+const BASE_WORK = 130_000;
 /** The instances that a dive leaves to ruin and recreate. Passes alternate between these. */
 const RESIDUAL_INSTANCE_COUNTS = [100, 50];
 const MAX_IDLE_PRICING_WORK = 8_000;
@@ -21,12 +25,6 @@ const RESIDUAL_WORK = 15_000;
 /** How far better pricing could still lower a relaxation that has converged, and one that has not. */
 const CONVERGED_MARGIN = 0.002;
 const UNCONVERGED_MARGIN = 0.006;
-
-function canSave(incumbent: Incumbent, minCost: number): boolean {
-  if (!incumbent.isComplete()) return true;
-  // Costs are integers, so a saving is at least 1.
-  return !incumbent.isCostProven() && minCost <= getCost(incumbent.getSolution()) - 1;
-}
 
 function relaxProblem(packer: Packer, patterns: Pattern[], maxWork: number) {
   const { problem, control } = packer;
@@ -60,14 +58,18 @@ function diveAndRepack(
 
 /**
  * Improves the incumbent in passes that each generate more columns and dive again. Returns the cost
- * below which more search looks hopeless. Pricing is heuristic, so that estimate proves nothing.
+ * below which more search is unlikely to get. Pricing is heuristic, so that estimate proves nothing.
  */
 export function searchColumns(packer: Packer, incumbent: Incumbent): number {
   const maxStockCost = Math.max(1, ...packer.problem.stocks.map(stock => stock.cost));
+  const hasBaseBudget = createBudget(packer, BASE_WORK);
   let previous: Relaxation | null = null;
   let minCost = 0;
   for (let pass = 0; pass < MAX_PASS_COUNT && canSave(incumbent, minCost); pass++) {
-    const seeds: Pattern[] = [...(previous?.patterns ?? []), ...incumbent.getSolution()];
+    const solution = incumbent.getSolution();
+    const patterns: Pattern[] =
+      previous?.patterns ?? findSeedPatterns(packer.problem, solution, packer.control);
+    const seeds = patterns.concat(solution);
     const { relaxation, estimatedMinCost } = relaxProblem(
       packer,
       seeds,
@@ -79,7 +81,7 @@ export function searchColumns(packer: Packer, incumbent: Incumbent): number {
     incumbent.offerSolution(diveAndRepack(packer, relaxation, residualInstanceCount, minCost));
 
     const gain = (previous?.cost ?? Infinity) - relaxation.cost;
-    if (packer.control.shouldStop() || gain < maxStockCost) break;
+    if (packer.control.shouldStop() || (gain < maxStockCost && !hasBaseBudget())) break;
     previous = relaxation;
   }
   return minCost;

@@ -36,6 +36,4 @@ export interface Relaxation {
   stockValues: number[];
   /** The patterns worth keeping for a later relaxation, those of `columns` first. */
   patterns: Pattern[];
-  /** True when the last round found no improving pattern. */
-  isConverged: boolean;
 }

@@ -59,7 +59,7 @@ function findFirstPosition(sizes: number[], maxSize: number): number {
   let low = 0;
   let high = sizes.length;
   while (low < high) {
-    const middle = (low + high - ((low + high) % 2)) / 2;
+    const middle = Math.floor((low + high) / 2);
     if (sizes[middle] > maxSize) low = middle + 1;
     else high = middle;
   }

@@ -1,11 +1,11 @@
 import {
-  countItems,
   getOtherAxis,
   getSizeAlong,
   joinBlocks,
   listGrainOrientations,
+  listLeaves,
 } from '../model/blocks';
-import { sumBy } from '../model/solution';
+import { getMaxRepeatCount, sumBy } from '../model/solution';
 import type { Axis, Block, Demand, Item, Pattern, Problem, Solution, Stock } from '../model/types';
 import {
   createCandidateIndex,
@@ -15,23 +15,23 @@ import {
 } from './candidateIndex';
 
 /** One way to start the next pattern. */
-interface Option {
+interface PatternStart {
   stock: Stock;
   candidates: CandidateIndex;
 }
 
 interface Trial {
-  option: Option;
+  start: PatternStart;
   pattern: Pattern;
   fillRatio: number;
   costPerArea: number;
 }
 
 const MAX_STAGE_COUNT = 3;
-/** The last winning option is reused without trying the others while it fills this well. */
+/** The last chosen start is reused without trying the others while it fills this well. */
 const MIN_RELATIVE_FILL = 0.97;
 
-function listOptions(problem: Problem, demand: Demand): Option[] {
+function listStarts(problem: Problem, demand: Demand): PatternStart[] {
   const isLinear = problem.job.kind === 'linear';
   const axes: Axis[] = isLinear ? ['x'] : problem.firstAxis ? [problem.firstAxis] : ['y', 'x'];
   const items = problem.items.filter(item => demand.quantities[item.index] > 0);
@@ -47,42 +47,49 @@ function listOptions(problem: Problem, demand: Demand): Option[] {
 }
 
 /** Fills the stock with strips, each as wide as its first item, and leaves `quantities` unchanged. */
-function tryOption(problem: Problem, option: Option, quantities: number[]): Trial | null {
-  const { stock, candidates } = option;
+function buildTrial(problem: Problem, start: PatternStart, quantities: number[]): Trial | null {
+  const { stock, candidates } = start;
   const takenItems: Item[] = [];
 
   function fillRegion(axis: Axis, width: number, height: number, stageCount: number): Block[] {
     const strips: Block[] = [];
     for (;;) {
-      const lead = findCandidate(candidates, width, height);
-      if (lead === null) return strips;
-      takenItems.push(lead.item);
-      if (--quantities[lead.item.index] === 0) setAvailability(candidates, lead.item, false);
-      const restWidth = axis === 'x' ? lead.width : width - lead.width;
-      const restHeight = axis === 'y' ? lead.height : height - lead.height;
+      const firstLeaf = findCandidate(candidates, width, height);
+      if (firstLeaf === null) return strips;
+      takenItems.push(firstLeaf.item);
+      quantities[firstLeaf.item.index]--;
+      if (quantities[firstLeaf.item.index] === 0)
+        setAvailability(candidates, firstLeaf.item, false);
+      const restWidth = axis === 'x' ? firstLeaf.width : width - firstLeaf.width;
+      const restHeight = axis === 'y' ? firstLeaf.height : height - firstLeaf.height;
       const crossAxis = getOtherAxis(axis);
       const rest =
         stageCount > 1 ? fillRegion(crossAxis, restWidth, restHeight, stageCount - 1) : [];
-      strips.push(rest.length === 0 ? lead : joinBlocks(crossAxis, [lead as Block].concat(rest)));
-      if (axis === 'x') width -= getSizeAlong(lead, axis);
-      else height -= getSizeAlong(lead, axis);
+      strips.push(rest.length === 0 ? firstLeaf : joinBlocks(crossAxis, [firstLeaf, ...rest]));
+      if (axis === 'x') width -= getSizeAlong(firstLeaf, axis);
+      else height -= getSizeAlong(firstLeaf, axis);
     }
   }
 
   const stageCount = Math.min(problem.maxStageCount, MAX_STAGE_COUNT);
   const strips = fillRegion(candidates.axis, stock.width, stock.height, stageCount);
   takenItems.forEach(item => {
-    if (quantities[item.index]++ === 0) setAvailability(candidates, item, true);
+    if (quantities[item.index] === 0) setAvailability(candidates, item, true);
+    quantities[item.index]++;
   });
   if (strips.length === 0) return null;
   const area = sumBy(takenItems, item => item.area);
   const pattern = { stock, root: joinBlocks(candidates.axis, strips) };
-  return { option, pattern, fillRatio: area / stock.area, costPerArea: stock.cost / area };
+  return { start, pattern, fillRatio: area / stock.area, costPerArea: stock.cost / area };
 }
 
-function findBestTrial(problem: Problem, options: Option[], quantities: number[]): Trial | null {
-  const trials = options
-    .map(option => tryOption(problem, option, quantities))
+function findBestTrial(
+  problem: Problem,
+  starts: PatternStart[],
+  quantities: number[],
+): Trial | null {
+  const trials = starts
+    .map(start => buildTrial(problem, start, quantities))
     .filter(trial => trial !== null)
     .sort((a, b) => a.costPerArea - b.costPerArea || b.fillRatio - a.fillRatio);
   return trials[0] ?? null;
@@ -92,32 +99,31 @@ function findBestTrial(problem: Problem, options: Option[], quantities: number[]
 export function constructSolution(problem: Problem, demand: Demand): Solution {
   const quantities = demand.quantities.slice();
   const stockCounts = demand.stockCounts.slice();
-  const options = listOptions(problem, demand);
-  const indexes = [...new Set(options.map(option => option.candidates))];
+  const starts = listStarts(problem, demand);
+  const indexes = [...new Set(starts.map(start => start.candidates))];
   const solution: Solution = [];
-  let winner: Trial | null = null;
-  for (;;) {
-    const canReuse = winner !== null && stockCounts[winner.option.stock.index] > 0;
-    let trial: Trial | null =
-      winner && canReuse ? tryOption(problem, winner.option, quantities) : null;
-    if (!winner || !trial || trial.fillRatio < MIN_RELATIVE_FILL * winner.fillRatio) {
-      const available = options.filter(option => stockCounts[option.stock.index] > 0);
-      trial = winner = findBestTrial(problem, available, quantities);
-    }
-    if (trial === null) return solution;
+  let chosen: Trial | null = null;
 
+  function buildNextTrial(): Trial | null {
+    if (chosen !== null && stockCounts[chosen.start.stock.index] > 0) {
+      const trial = buildTrial(problem, chosen.start, quantities);
+      if (trial !== null && trial.fillRatio >= MIN_RELATIVE_FILL * chosen.fillRatio) return trial;
+    }
+    const availableStarts = starts.filter(start => stockCounts[start.stock.index] > 0);
+    chosen = findBestTrial(problem, availableStarts, quantities);
+    return chosen;
+  }
+
+  for (let trial = buildNextTrial(); trial !== null; trial = buildNextTrial()) {
     const { stock, root } = trial.pattern;
-    const counts = countItems(root);
-    let repeatCount = stockCounts[stock.index];
-    counts.forEach((count, itemIndex) => {
-      repeatCount = Math.min(repeatCount, Math.floor(quantities[itemIndex] / count));
-    });
-    counts.forEach((count, itemIndex) => {
-      quantities[itemIndex] -= count * repeatCount;
-      if (quantities[itemIndex] > 0) return;
-      indexes.forEach(index => setAvailability(index, problem.items[itemIndex], false));
+    const repeatCount = getMaxRepeatCount(trial.pattern, { quantities, stockCounts });
+    listLeaves(root).forEach(({ item }) => {
+      quantities[item.index] -= repeatCount;
+      if (quantities[item.index] === 0)
+        indexes.forEach(index => setAvailability(index, item, false));
     });
     stockCounts[stock.index] -= repeatCount;
     solution.push({ stock, root, repeatCount });
   }
+  return solution;
 }

@@ -36,6 +36,13 @@ export function listOrientations(problem: Problem, item: Item, stock: Stock): It
   );
 }
 
+/** Whether `item` fits on a stock of unlimited count. */
+export function isAlwaysPlaceable(problem: Problem, item: Item): boolean {
+  return problem.stocks.some(
+    stock => stock.count === Infinity && listOrientations(problem, item, stock).length > 0,
+  );
+}
+
 function listChildrenAlong(axis: Axis, blocks: Block[]): Block[] {
   const children: Block[] = [];
   for (let index = 0; index < blocks.length; index++) {
@@ -98,6 +105,10 @@ export function listLeaves(block: Block, leaves: ItemBlock[] = []): ItemBlock[] 
   return leaves;
 }
 
+export function getItemArea(block: Block): number {
+  return listLeaves(block).reduce((area, leaf) => area + leaf.item.area, 0);
+}
+
 /** Returns the number of instances in `block` by item index. */
 export function countItems(block: Block): Map<number, number> {
   const counts = new Map<number, number>();
@@ -110,15 +121,24 @@ export function countItems(block: Block): Map<number, number> {
 /** Returns `block` with only the leaves that `shouldKeep` accepts, or null if it accepts none. */
 export function filterLeaves(block: Block, shouldKeep: (leaf: ItemBlock) => boolean): Block | null {
   if (block.axis === null) return shouldKeep(block) ? block : null;
-  const children: Block[] = [];
-  let isChanged = false;
+  // The array is allocated only when a child changes.
+  let children: Block[] | null = null;
   for (let index = 0; index < block.children.length; index++) {
     const child = filterLeaves(block.children[index], shouldKeep);
-    if (child !== block.children[index]) isChanged = true;
-    if (child !== null) children.push(child);
+    if (child !== block.children[index]) children ??= block.children.slice(0, index);
+    if (child !== null) children?.push(child);
   }
-  if (!isChanged) return block;
+  if (children === null) return block;
   return children.length === 0 ? null : joinBlocksInPlace(block.axis, children);
+}
+
+/** Returns `block` without the instances that exceed `quantities`, which are by item index. */
+export function truncateBlock(block: Block, quantities: number[]): Block | null {
+  const remaining = quantities.slice();
+  return filterLeaves(block, ({ item }) => {
+    remaining[item.index]--;
+    return remaining[item.index] >= 0;
+  });
 }
 
 /** Returns the nesting depth of groups, which is 0 for a single item. */
@@ -132,7 +152,7 @@ export function getDepth(block: Block): number {
 }
 
 /**
- * Returns the axis of the first stage. A forced axis gives way only where one item spans the stock
+ * Returns the axis of the first stage. A forced axis is dropped only where one item spans the stock
  * along it. A root of the other axis is otherwise cut off as a single strip.
  */
 export function getFirstAxis(problem: Problem, { stock, root }: Pattern): Axis {

@@ -1,4 +1,5 @@
-import type { Job, JobPart, JobStock, Objective, UnplacedPart } from '../../../types';
+import type { Job, JobPart, JobStock, UnplacedPart } from '../../../types';
+import { getAppliedObjective, getStockCosts } from './costs';
 import { toUnits } from './lengthUnits';
 import type { Item, Problem, Stock } from './types';
 import { getUsableArea } from './usableArea';
@@ -55,9 +56,9 @@ function findUnplacedReason(
 ): UnplacedPart['reason'] | null {
   if (stocks.length === 0) return 'no-stock';
   const size = measurePart(part);
-  const holders = stocks.filter(stock => canHold(job, stock, size, part.grain === 'fixed'));
-  if (holders.length > 0) {
-    return holders.some(stock => stock.source.count !== 0) ? null : 'stock-ran-out';
+  const fittingStocks = stocks.filter(stock => canHold(job, stock, size, part.grain === 'fixed'));
+  if (fittingStocks.length > 0) {
+    return fittingStocks.some(stock => stock.source.count !== 0) ? null : 'stock-ran-out';
   }
   return stocks.some(stock => canHold(job, stock, size, false)) ? 'grain' : 'too-large';
 }
@@ -89,28 +90,10 @@ function groupParts(job: Job, stocks: UsableStock[]) {
   });
   // A total order on sizes makes the plan independent of the order of `job.parts`.
   const groups = [...groupsByKey.values()].sort(
-    (a, b) => b.width - a.width || b.height - a.height || +b.isGrainFixed - +a.isGrainFixed,
+    (a, b) =>
+      b.width - a.width || b.height - a.height || Number(b.isGrainFixed) - Number(a.isGrainFixed),
   );
   return { groups, unplaceableParts };
-}
-
-/** Returns the objective to apply: `area` in a cost job where some new stock has no price. */
-export function getAppliedObjective(job: Job): Objective {
-  return hasAllPrices(job) ? job.objective : 'area';
-}
-
-function hasAllPrices(job: Job): boolean {
-  return job.stock.every(stock => stock.isOffcut || stock.priceMinor !== null);
-}
-
-/** Returns the objective value of one piece of `stock`, and the value that breaks ties. */
-export function getStockCosts(job: Job, stock: JobStock): { cost: bigint; tieBreakCost: bigint } {
-  if (stock.isOffcut) return { cost: 0n, tieBreakCost: 0n };
-  const area = BigInt(toUnits(stock.lengthMm)) * BigInt(toUnits(stock.widthMm ?? 1));
-  const price = BigInt(hasAllPrices(job) ? Math.round(stock.priceMinor ?? 0) : 0);
-  return getAppliedObjective(job) === 'area'
-    ? { cost: area, tieBreakCost: price }
-    : { cost: price, tieBreakCost: area };
 }
 
 export function buildProblem(job: Job): Problem {
@@ -142,7 +125,8 @@ export function buildProblem(job: Job): Problem {
 
   const costs = usableStocks.map(stock => getStockCosts(job, stock.source));
   const costScale = computeGreatestCommonDivisor(costs.map(({ cost }) => cost)) || 1n;
-  const tieBreakScale = computeGreatestCommonDivisor(costs.map(each => each.tieBreakCost)) || 1n;
+  const tieBreakScale =
+    computeGreatestCommonDivisor(costs.map(({ tieBreakCost }) => tieBreakCost)) || 1n;
   const stocks = usableStocks.map((stock, index): Stock => ({
     ...stock,
     ...toModelSize(stock),

@@ -1,4 +1,4 @@
-import { compareScores, scoreSolution } from './solution';
+import { compareScores, getCost, scoreSolution } from './solution';
 import type { Bounds, Incumbent, Problem, Solution } from './types';
 
 /** Starts from the empty solution and bounds of 0. */
@@ -39,4 +39,11 @@ export function createIncumbent(problem: Problem): Incumbent {
       return bestScore.unplacedArea === 0 && cost <= bounds.cost;
     },
   };
+}
+
+/** Whether a better solution may exist, given that none is expected to cost less than `minCost`. */
+export function canSave(incumbent: Incumbent, minCost: number): boolean {
+  if (!incumbent.isComplete()) return true;
+  // Costs are integers, so a saving is at least 1.
+  return !incumbent.isCostProven() && minCost <= getCost(incumbent.getSolution()) - 1;
 }

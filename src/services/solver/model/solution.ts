@@ -1,5 +1,5 @@
-import { listLeaves } from './blocks';
-import type { Demand, Problem, Solution } from './types';
+import { countItems, getItemArea, listLeaves } from './blocks';
+import type { Demand, Pattern, Problem, Solution } from './types';
 
 /** The measures of material use, in ranking order. */
 export interface Score {
@@ -46,6 +46,15 @@ export function getDemandArea(problem: Problem, demand: Demand): number {
   return sumBy(problem.items, item => item.area * demand.quantities[item.index]);
 }
 
+/** Returns how many copies of `pattern` the items and the stock of `demand` suffice for. */
+export function getMaxRepeatCount({ stock, root }: Pattern, demand: Demand): number {
+  let repeatCount = demand.stockCounts[stock.index];
+  countItems(root).forEach((count, itemIndex) => {
+    repeatCount = Math.min(repeatCount, Math.floor(demand.quantities[itemIndex] / count));
+  });
+  return repeatCount;
+}
+
 export function countNewStock(solution: Solution): number {
   return sumBy(solution, ({ stock, repeatCount }) => (stock.isOffcut ? 0 : repeatCount));
 }
@@ -67,7 +76,7 @@ export function scoreSolution(problem: Problem, solution: Solution): Score {
     cost: getCost(solution),
     tieBreakCost: sumBy(solution, ({ stock, repeatCount }) => stock.tieBreakCost * repeatCount),
     offcutItemArea: sumBy(solution, ({ stock, root, repeatCount }) =>
-      stock.isOffcut ? repeatCount * sumBy(listLeaves(root), leaf => leaf.item.area) : 0,
+      stock.isOffcut ? repeatCount * getItemArea(root) : 0,
     ),
   };
 }

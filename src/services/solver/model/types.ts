@@ -69,7 +69,7 @@ export interface ItemBlock {
 }
 
 /** Two or more blocks side by side along `axis`. No child is a group with the same axis. */
-export interface GroupBlock {
+interface GroupBlock {
   axis: Axis;
   width: number;
   height: number;

@@ -46,6 +46,10 @@ export function loadBin(packer: Packer, stock: Stock, root: Block | null): Bin {
   return createBin(packer, stock, root, items.length, stock.area - sumBy(items, item => item.area));
 }
 
+export function createEmptyBins(packer: Packer, stock: Stock, count: number): Bin[] {
+  return Array.from({ length: count }, () => loadBin(packer, stock, null));
+}
+
 /** Returns one bin per copy of each pattern. */
 export function toBins(packer: Packer, solution: Solution): Bin[] {
   return solution.flatMap(({ stock, root, repeatCount }) =>

@@ -3,7 +3,7 @@ import { createBin, type Bin } from './bin';
 import { getOrientations, type Packer } from './packer';
 import { fillSlot, type Slot } from './slots';
 
-/** Returns a non-negative cost. The slot with the lowest is chosen, give or take some noise. */
+/** Returns a non-negative cost. The slot with the lowest after noise is chosen. */
 export type SlotCostFunction = (slot: Slot, leaf: ItemBlock, bin: Bin) => number;
 
 const COST_NOISE = 0.5;

@@ -5,7 +5,7 @@ import { getGapArea, insertItem, sortByNoisyArea } from './insertItem';
 import { createBudget, type Packer } from './packer';
 import { ruinBins } from './ruin';
 
-export interface Packing {
+interface Packing {
   bins: Bin[];
   excludedItems: Item[];
   excludedArea: number;
@@ -30,7 +30,7 @@ export function startAttempt(bins: Bin[], excludedItems: Item[]): Attempt {
   return { current: packing, best: packing };
 }
 
-function isComplete(attempt: Attempt): boolean {
+function hasPackedAll(attempt: Attempt): boolean {
   return attempt.best.excludedItems.length === 0;
 }
 
@@ -72,7 +72,7 @@ export function continueAttempt(packer: Packer, attempt: Attempt, maxWork: numbe
   if (attempt.current.excludedItems.length > MAX_MOVABLE_COUNT) return false;
   const hasBudget = createBudget(packer, maxWork);
   let bonus = getFreeAreaBonus(packer, attempt.current.bins);
-  while (!isComplete(attempt) && hasBudget()) {
+  while (!hasPackedAll(attempt) && hasBudget()) {
     const maxArea = attempt.current.excludedArea - TEMPERATURE * meanItemArea * Math.log(random());
     const candidate = ruinAndRecreate(
       packer,
@@ -86,5 +86,5 @@ export function continueAttempt(packer: Packer, attempt: Attempt, maxWork: numbe
     attempt.current = candidate;
     bonus = candidateBonus;
   }
-  return isComplete(attempt);
+  return hasPackedAll(attempt);
 }

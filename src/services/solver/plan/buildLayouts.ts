@@ -1,7 +1,6 @@
 import type { JobPart, Layout, Placement, Plan, Rectangle } from '../../../types';
-import { countItems, listLeaves } from '../model/blocks';
+import { countItems, getItemArea } from '../model/blocks';
 import { toUnits } from '../model/lengthUnits';
-import { sumBy } from '../model/solution';
 import type { Axis, Problem, RepeatedPattern, Solution, Stock } from '../model/types';
 import { arrangeSolution } from './arrangeBlocks';
 import { createPartStacks, findRepeatCount, takePart, type PartStacks } from './assignParts';
@@ -46,7 +45,7 @@ function sortPatterns(solution: Solution): Solution {
   return solution
     .map(pattern => ({
       pattern,
-      freeArea: pattern.stock.area - sumBy(listLeaves(pattern.root), leaf => leaf.item.area),
+      freeArea: pattern.stock.area - getItemArea(pattern.root),
     }))
     .sort(
       (a, b) =>

@@ -1,6 +1,6 @@
 import { getFullDemand, subtractSolution } from '../model/solution';
 import type { Item, Solution } from '../model/types';
-import { loadBin, toBins, toSolution } from '../packing/bin';
+import { createEmptyBins, toBins, toSolution } from '../packing/bin';
 import type { Packer } from '../packing/packer';
 import { continueAttempt, startAttempt } from '../packing/packItems';
 
@@ -23,9 +23,7 @@ export function placeExcludedItems(packer: Packer, solution: Solution, maxWork: 
   const { problem } = packer;
   const { quantities, stockCounts } = subtractSolution(getFullDemand(problem), solution);
   const spareBins = problem.stocks.flatMap(stock =>
-    Array.from({ length: Math.min(stockCounts[stock.index], MAX_SPARE_BIN_COUNT) }, () =>
-      loadBin(packer, stock, null),
-    ),
+    createEmptyBins(packer, stock, Math.min(stockCounts[stock.index], MAX_SPARE_BIN_COUNT)),
   );
   const bins = toBins(packer, solution).concat(spareBins);
   const attempt = startAttempt(bins, sampleItems(problem.items, quantities));

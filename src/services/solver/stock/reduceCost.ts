@@ -2,8 +2,8 @@ import { sumBy } from '../model/solution';
 import type { Item, Solution } from '../model/types';
 import {
   MAX_MOVABLE_COUNT,
+  createEmptyBins,
   listItems,
-  loadBin,
   toBins,
   toSolution,
   type Bin,
@@ -23,38 +23,42 @@ export interface ReductionOptions {
   onImproved?(solution: Solution): void;
 }
 
-const RACE_SIZE = 12;
+const BATCH_SIZE = 12;
 const FIRST_ROUND_WORK = 100;
-const MAX_ROUND_WORK = 5000;
+const MAX_ROUND_WORK = 10_000;
 const FREE_AREA_WEIGHT = 0.5;
 const MAX_SPARE_OFFCUT_COUNT = 10;
 /** Sums of areas beyond 2^53 are inexact, and an exact fit must not be ruled out. */
 const AREA_TOLERANCE = 1e-12;
 
-/** Keeps the fullest of `bins` that `mix` has room for, and excludes the items of the others. */
+/** Keeps the fullest of `bins` that `mix` has stock for, and excludes the items of the others. */
 function startMixAttempt(packer: Packer, bins: Bin[], mix: Mix): Attempt {
   const freeCounts = mix.slice();
   const keptBins: Bin[] = [];
   const excludedItems: Item[] = [];
   bins.forEach(bin => {
-    if (freeCounts[bin.stock.index]-- > 0) keptBins.push(bin);
+    freeCounts[bin.stock.index]--;
+    if (freeCounts[bin.stock.index] >= 0) keptBins.push(bin);
     else listItems(bin.root).forEach(item => excludedItems.push(item));
   });
-  packer.problem.stocks.forEach(stock => {
-    for (let count = 0; count < freeCounts[stock.index]; count++) {
-      keptBins.push(loadBin(packer, stock, null));
-    }
-  });
-  return startAttempt(keptBins, excludedItems);
+  const emptyBins = packer.problem.stocks.flatMap(stock =>
+    createEmptyBins(packer, stock, Math.max(0, freeCounts[stock.index])),
+  );
+  return startAttempt(keptBins.concat(emptyBins), excludedItems);
 }
 
-/** Lower is more promising: little is excluded, and much room is left for it. */
+/** Lower is more promising: little is excluded, and much free area is left for it. */
 function rateAttempt({ best }: Attempt): number {
   return best.excludedArea - FREE_AREA_WEIGHT * sumBy(best.bins, bin => bin.freeArea);
 }
 
+/** True when completing the attempt would mean losing more than half of the waste in its bins. */
+function isUnlikelyToFit({ meanItemArea }: Packer, { best }: Attempt): boolean {
+  return best.excludedArea > Math.max(meanItemArea, sumBy(best.bins, bin => bin.freeArea) / 2);
+}
+
 /**
- * Returns the bins of the first of `mixes` to hold the items of `bins`. Mixes race by successive
+ * Returns the bins of the first of `mixes` to hold the items of `bins`. Mixes are tried by successive
  * halving: each round drops the attempts that exclude most, and doubles the work of the others.
  */
 function packAnyMix(packer: Packer, bins: Bin[], mixes: Mix[], maxWork: number): Bin[] | null {
@@ -65,14 +69,15 @@ function packAnyMix(packer: Packer, bins: Bin[], mixes: Mix[], maxWork: number):
   while (attempts.length + untriedMixes.length > 0 && hasBudget()) {
     if (attempts.length <= 1 && untriedMixes.length > 0) {
       attempts.push(
-        ...untriedMixes.splice(0, RACE_SIZE).map(mix => startMixAttempt(packer, bins, mix)),
+        ...untriedMixes.splice(0, BATCH_SIZE).map(mix => startMixAttempt(packer, bins, mix)),
       );
       work = FIRST_ROUND_WORK;
     }
     attempts = attempts.filter(({ best }) => best.excludedItems.length <= MAX_MOVABLE_COUNT);
-    const winner = attempts.find(attempt => continueAttempt(packer, attempt, work));
-    if (winner) return winner.best.bins.filter(bin => bin.root !== null);
+    const completed = attempts.find(attempt => continueAttempt(packer, attempt, work));
+    if (completed) return completed.best.bins.filter(bin => bin.root !== null);
     attempts = attempts
+      .filter(attempt => work < MAX_ROUND_WORK || !isUnlikelyToFit(packer, attempt))
       .sort((a, b) => rateAttempt(a) - rateAttempt(b))
       .slice(0, Math.ceil(attempts.length / 2));
     work = Math.min(2 * work, MAX_ROUND_WORK);

@@ -1,5 +1,5 @@
-import { listLeaves } from '../model/blocks';
-import { getMix, sumBy } from '../model/solution';
+import { getItemArea, listLeaves } from '../model/blocks';
+import { getMix } from '../model/solution';
 import type { Solution } from '../model/types';
 import type { Packer } from '../packing/packer';
 import { reduceCost } from './reduceCost';
@@ -12,9 +12,8 @@ const MIN_CHUNK_WORK = 10_000;
 function splitIntoChunks({ random }: Packer, solution: Solution): Solution[] {
   const entries = solution
     .map(pattern => {
-      const leaves = listLeaves(pattern.root);
-      const freeArea = pattern.stock.area - sumBy(leaves, leaf => leaf.item.area);
-      return { pattern, leafCount: leaves.length, key: freeArea * random() };
+      const freeArea = pattern.stock.area - getItemArea(pattern.root);
+      return { pattern, leafCount: listLeaves(pattern.root).length, key: freeArea * random() };
     })
     .sort((a, b) => b.pattern.repeatCount - a.pattern.repeatCount || b.key - a.key);
   const chunks: Solution[] = [];

@@ -2,12 +2,18 @@ import { getPatternValue, samplePatterns } from '../columns/samplePatterns';
 import { pickIndex, pickRandom } from '../model/random';
 import { getDemandArea, subtractSolution, sumBy } from '../model/solution';
 import type { Demand, Item, Solution, Stock } from '../model/types';
-import { listItems, loadBin, toSolution } from '../packing/bin';
+import { createEmptyBins, listItems, toSolution } from '../packing/bin';
 import { createBudget, type Packer } from '../packing/packer';
 import { continueAttempt, startAttempt } from '../packing/packItems';
 
-const MAX_WINDOW_SIZE = 6;
-const PRICING_WORK = 150;
+const MAX_WINDOW_SIZE = 4;
+/** A solution of few patterns is sometimes repacked whole. */
+const MAX_WHOLE_PATTERN_COUNT = 12;
+const WHOLE_PROBABILITY = 0.4;
+/** Large items get extra value, since they are the hardest to place later. */
+const MAX_SIZE_BIAS = 0.2;
+const UNSHARED_ITEM_WEIGHT = 0.1;
+const PRICING_WORK = 60;
 const PACKING_WORK = 600;
 const WORK_PER_ITEM = 0.2;
 
@@ -22,19 +28,50 @@ function getWindowDemand({ problem }: Packer, window: Solution): Demand {
   return { quantities, stockCounts };
 }
 
-/** Packs `demand` with a layout of its own on each piece of stock. */
-function packSingly(
+/** Returns a repeat count that divides `copyCount` into at most `layoutCount` and every quantity. */
+function findCommonRepeatCount(
+  quantities: number[],
+  copyCount: number,
+  layoutCount: number,
+): number | null {
+  for (let count = layoutCount; count > 0; count--) {
+    const repeatCount = copyCount / count;
+    if (copyCount % count === 0 && quantities.every(quantity => quantity % repeatCount === 0))
+      return repeatCount;
+  }
+  return null;
+}
+
+/** Packs all of `demand` in layouts that each have `repeatCount` copies. */
+function packEvenly(
   packer: Packer,
   stock: Stock,
-  { quantities, stockCounts }: Demand,
+  demand: Demand,
+  repeatCount: number,
 ): Solution | null {
   const items = packer.problem.items.flatMap(item =>
-    new Array<Item>(quantities[item.index]).fill(item),
+    new Array<Item>(demand.quantities[item.index] / repeatCount).fill(item),
   );
-  const bins = Array.from({ length: stockCounts[stock.index] }, () => loadBin(packer, stock, null));
-  if (bins.length === 0) return items.length === 0 ? [] : null;
-  const attempt = startAttempt(bins, items);
-  return continueAttempt(packer, attempt, PACKING_WORK) ? toSolution(attempt.best.bins) : null;
+  const binCount = demand.stockCounts[stock.index] / repeatCount;
+  const attempt = startAttempt(createEmptyBins(packer, stock, binCount), items);
+  if (!continueAttempt(packer, attempt, PACKING_WORK)) return null;
+  return toSolution(attempt.best.bins).map(pattern => ({ ...pattern, repeatCount }));
+}
+
+/** Picks the copy count of the most repeated of `layoutCount` layouts that share `copyCount` copies. */
+function pickRepeatCount(
+  { random }: Packer,
+  quantities: number[],
+  copyCount: number,
+  layoutCount: number,
+): number {
+  const minCount = Math.ceil(copyCount / layoutCount);
+  const count = minCount + pickIndex(copyCount - minCount + 1, random);
+  // Raising `count` until it nearly divides the quantity of one item tends to use that item up.
+  const largeQuantities = quantities.filter(quantity => quantity >= count);
+  if (largeQuantities.length === 0) return count;
+  const quantity = pickRandom(largeQuantities, random);
+  return Math.min(copyCount, Math.floor(quantity / Math.floor(quantity / count)));
 }
 
 /** Tries to cut the items of `window` from the same stock with at least one layout fewer. */
@@ -42,20 +79,21 @@ function repackWindow(packer: Packer, window: Solution): Solution | null {
   const { problem, random } = packer;
   const { stock } = window[0];
   const itemValues = problem.items.map(
-    item => item.area * (item.area / stock.area) ** (0.2 * random()),
+    item => item.area * (item.area / stock.area) ** (MAX_SIZE_BIAS * random()),
   );
   const repacked: Solution = [];
   let demand = getWindowDemand(packer, window);
-  for (let layoutCount = window.length - 1; layoutCount > 0; layoutCount--) {
+  const maxLayoutCount = random() < 0.5 ? window.length - 1 : pickIndex(window.length, random);
+  for (let layoutCount = maxLayoutCount; layoutCount > 0; layoutCount--) {
     const copyCount = demand.stockCounts[stock.index];
-    if (copyCount <= layoutCount) {
-      const rest = packSingly(packer, stock, demand);
+    if (copyCount === 0) break;
+    const commonCount = findCommonRepeatCount(demand.quantities, copyCount, layoutCount);
+    if (commonCount !== null) {
+      const rest = packEvenly(packer, stock, demand, commonCount);
       return rest && repacked.concat(rest);
     }
-    // The most repeated of the remaining layouts has at least the mean number of copies.
-    const minRepeatCount = Math.ceil(copyCount / layoutCount);
-    const maxRepeatCount = layoutCount === 1 ? copyCount : copyCount - 1;
-    const repeatCount = minRepeatCount + pickIndex(maxRepeatCount - minRepeatCount + 1, random);
+    if (layoutCount === 1) return null;
+    const repeatCount = pickRepeatCount(packer, demand.quantities, copyCount, layoutCount);
     const quantities = demand.quantities.map(quantity => Math.floor(quantity / repeatCount));
     const minArea =
       (getDemandArea(problem, demand) - (copyCount - repeatCount) * stock.area) / repeatCount;
@@ -79,10 +117,13 @@ function pickWindow({ random }: Packer, solution: Solution): Solution {
   const others = solution.filter(
     pattern => pattern.stock === window[0].stock && pattern !== window[0],
   );
+  if (others.length < MAX_WHOLE_PATTERN_COUNT && random() < WHOLE_PROBABILITY)
+    return window.concat(others);
   const size = 2 + pickIndex(MAX_WINDOW_SIZE - 1, random);
   while (window.length < size && others.length > 0) {
     const sharedCounts = others.map(
-      ({ root }) => random() * sumBy(listItems(root), item => (items.has(item) ? 1 : 0.1)),
+      ({ root }) =>
+        random() * sumBy(listItems(root), item => (items.has(item) ? 1 : UNSHARED_ITEM_WEIGHT)),
     );
     const [pattern] = others.splice(sharedCounts.indexOf(Math.max(...sharedCounts)), 1);
     listItems(pattern.root).forEach(item => items.add(item));

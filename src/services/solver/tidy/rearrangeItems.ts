@@ -15,7 +15,7 @@ const WHOLE_ITEM_PROBABILITY = 0.6;
 const BEST_FIT_PROBABILITY = 0.15;
 /** Outweighs any effort, so that the use of material never gets worse. */
 const MATERIAL_WEIGHT = 1e7;
-const UNCUT_OFFCUT_WORTH = 20;
+const UNCUT_OFFCUT_VALUE = 20;
 const MIN_IMPROVEMENT = 1e-3;
 
 const GAP_COST = 3;
@@ -60,7 +60,7 @@ function moveItems(packer: Packer, bins: Bin[]): boolean {
   return removed.every(item => insertItem(packer, bins, item, getSlotCost));
 }
 
-function pickWindow(packer: Packer, binCount: number): number[] {
+function pickBinIndexes(packer: Packer, binCount: number): number[] {
   const indexes: number[] = [];
   while (indexes.length < Math.min(binCount, MAX_WINDOW_SIZE)) {
     const index = binCount <= MAX_WINDOW_SIZE ? indexes.length : pickIndex(binCount, packer.random);
@@ -75,7 +75,7 @@ export function rearrangeItems(packer: Packer, startBins: Bin[], maxWork: number
   const measureEffort = createEffortMeasure(packer.problem);
   function rateBin(bin: Bin): number {
     const { stock, root, freeArea } = bin;
-    if (root === null) return stock.isOffcut ? -UNCUT_OFFCUT_WORTH : -MATERIAL_WEIGHT;
+    if (root === null) return stock.isOffcut ? -UNCUT_OFFCUT_VALUE : -MATERIAL_WEIGHT;
     const materialGain = stock.isOffcut ? (stock.area - freeArea) / packer.meanItemArea : 0;
     return measureEffort({ stock, root }).effort - MATERIAL_WEIGHT * materialGain;
   }
@@ -86,7 +86,7 @@ export function rearrangeItems(packer: Packer, startBins: Bin[], maxWork: number
   let excessOverBest = 0;
   const endCount = work.count + maxWork;
   while (work.count < endCount && !control.shouldStop()) {
-    const indexes = pickWindow(packer, bins.length);
+    const indexes = pickBinIndexes(packer, bins.length);
     const window = indexes.map(index => bins[index]);
     if (!moveItems(packer, window)) continue;
     const windowRatings = indexes.map((index, position) =>

@@ -1,4 +1,4 @@
-import { listLeaves } from '../model/blocks';
+import { getDepth, listLeaves } from '../model/blocks';
 import {
   compareScores,
   getMeanQuantity,
@@ -8,19 +8,19 @@ import {
   sumBy,
 } from '../model/solution';
 import type { Solution } from '../model/types';
-import { loadBin, toSolution, type Bin } from '../packing/bin';
+import { createEmptyBins, loadBin, toSolution, type Bin } from '../packing/bin';
 import { limitStages, type Packer } from '../packing/packer';
 import { arrangeSolution } from '../plan/arrangeBlocks';
 import { createEffortMeasure } from '../plan/sawingEffort';
 import { mergeLayouts } from './mergeLayouts';
 import { rearrangeItems } from './rearrangeItems';
 
-const MERGE_WORK_PER_LAYOUT = 1500;
-const MAX_MERGE_WORK = 20_000;
-const MAX_REARRANGE_WORK = 55_000;
-/** The effort that is saved by cutting a layout again instead of a new one. */
-const REPEAT_SAVING = 8;
-const MERGED_STAGE_COUNT = 3;
+const MERGE_WORK_PER_LAYOUT = 4_000;
+const MAX_MERGE_WORK = 25_000;
+const MAX_REARRANGE_WORK = 40_000;
+/** Copies of a layout share its settings, so their effort grows slower than their number. */
+const REPEAT_EXPONENT = 0.75;
+const MIN_MERGED_STAGE_COUNT = 3;
 /** Larger solutions are left as they are, since the work available would change little. */
 const MAX_PATTERN_COUNT = 500;
 const MAX_LEAF_COUNT = 5_000;
@@ -33,15 +33,13 @@ function listSpareOffcuts(packer: Packer, solution: Solution): Bin[] {
   return packer.problem.stocks
     .filter(stock => stock.isOffcut)
     .flatMap(stock =>
-      Array.from({ length: Math.min(stockCounts[stock.index], MAX_SPARE_OFFCUT_COUNT) }, () =>
-        loadBin(packer, stock, null),
-      ),
+      createEmptyBins(packer, stock, Math.min(stockCounts[stock.index], MAX_SPARE_OFFCUT_COUNT)),
     );
 }
 
 /** Grows quickly over the small jobs, whose every layout is studied, and then slowly. */
 function getRearrangeWork(instanceCount: number): number {
-  return Math.min(100 * instanceCount ** 2, 10_000 + 400 * instanceCount, MAX_REARRANGE_WORK);
+  return Math.min(100 * instanceCount ** 2, 8_000 + 250 * instanceCount, MAX_REARRANGE_WORK);
 }
 
 /** Items move only between patterns with the same repeat count, which keeps every total. */
@@ -60,15 +58,19 @@ function rearrangeSolution(packer: Packer, solution: Solution): Solution {
 
 function rateSolution({ problem }: Packer, solution: Solution): number {
   const measureEffort = createEffortMeasure(problem);
-  return sumBy(arrangeSolution(solution), pattern => {
-    const { repeatCount } = pattern;
-    return measureEffort(pattern).effort * repeatCount - REPEAT_SAVING * (repeatCount - 1);
-  });
+  return sumBy(
+    arrangeSolution(solution),
+    pattern => measureEffort(pattern).effort * pattern.repeatCount ** REPEAT_EXPONENT,
+  );
 }
 
 function mergeSolution(packer: Packer, solution: Solution): Solution {
   const maxWork = Math.min(MAX_MERGE_WORK, MERGE_WORK_PER_LAYOUT * (solution.length - 1));
-  return mergeLayouts(limitStages(packer, MERGED_STAGE_COUNT), solution, maxWork);
+  const stageCount = Math.max(
+    MIN_MERGED_STAGE_COUNT,
+    ...solution.map(({ root }) => getDepth(root)),
+  );
+  return mergeLayouts(limitStages(packer, stageCount), solution, maxWork);
 }
 
 /**
