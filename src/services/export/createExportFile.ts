@@ -49,7 +49,7 @@ export async function createExportFile(
       return toFile('labels', 'pdf', await buildLabelsPdf(source, request.sheet, pdfOptions));
     }
     case 'csv':
-      return toFile('cut list', 'csv', buildCutListCsv(source.report, source.format));
+      return toFile('cut list', 'csv', await buildCutListCsv(source.report, source.format, task));
     case 'text':
       return toFile('cutting plan', 'txt', await buildJobText(source, task));
     case 'shopping-list':

@@ -4,8 +4,9 @@ import { formatLengthValue, formatMaterialName, formatSize } from '../../../util
 import type { Report, ReportLayout } from '../../../utils/report';
 import { formatPartLabel } from '../../../utils/text';
 import { guardText } from '../../import/cells/textGuard';
+import type { ExportTask } from '../exportTask';
 import { formatLengthHeader } from './lengthFields';
-import { writeCsv } from './writeCsv';
+import { writeCsv, writeCsvLines } from './writeCsv';
 
 /** The columns from Step onwards. */
 function listStepFields(layout: ReportLayout, report: Report, format: LengthFormat): string[][] {
@@ -51,14 +52,28 @@ function listUnplacedRows(report: Report, format: LengthFormat): string[][] {
 }
 
 /** One row per numbered cut, worded as on screen, and one per part that the plan leaves out. */
-export function buildCutListCsv(report: Report, format: LengthFormat): string {
+export async function buildCutListCsv(
+  report: Report,
+  format: LengthFormat,
+  task: ExportTask,
+): Promise<string> {
   const sizeHeader = formatLengthHeader('Size', format);
-  return writeCsv(
-    [
-      ['Layout', 'Material', 'Stock', 'Count', 'Step', 'Cut', sizeHeader, 'Gives', 'Leaves'],
-      ...report.layouts.flatMap(layout => listLayoutRows(layout, report, format)),
-      ...listUnplacedRows(report, format),
-    ],
-    format,
-  );
+  const header = [
+    'Layout',
+    'Material',
+    'Stock',
+    'Count',
+    'Step',
+    'Cut',
+    sizeHeader,
+    'Gives',
+    'Leaves',
+  ];
+  const sections = [writeCsv([header], format)];
+  for (const [index, layout] of report.layouts.entries()) {
+    await task.yieldIfDue(index / report.layouts.length);
+    sections.push(writeCsvLines(listLayoutRows(layout, report, format), format));
+  }
+  sections.push(writeCsvLines(listUnplacedRows(report, format), format));
+  return sections.join('');
 }

@@ -10,10 +10,14 @@ function quoteField(field: string, delimiter: string): string {
 }
 
 /** Spreadsheets expect semicolons where the decimal separator is a comma. */
-export function writeCsv(rows: string[][], { decimalSeparator }: LengthFormat): string {
+export function writeCsvLines(rows: string[][], { decimalSeparator }: LengthFormat): string {
   const delimiter = decimalSeparator === ',' ? ';' : ',';
   const lines = rows.map(
     fields => `${fields.map(field => quoteField(field, delimiter)).join(delimiter)}\r\n`,
   );
-  return BYTE_ORDER_MARK + lines.join('');
+  return lines.join('');
+}
+
+export function writeCsv(rows: string[][], format: LengthFormat): string {
+  return BYTE_ORDER_MARK + writeCsvLines(rows, format);
 }
