@@ -12,7 +12,7 @@ import { selectCutProgress, setStepChecked } from '../results/cutProgressSlice';
 import { deleteOffcut } from '../offcuts/offcutThunks';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { updatePart } from '../parts/partThunks';
-import { recutPiece, undoRecut } from './recutThunks';
+import { recutPiece } from './recutThunks';
 
 describe('a recut', () => {
   it('passes the checker as a job of its own', async () => {
