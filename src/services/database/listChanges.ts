@@ -1,6 +1,6 @@
-import computeChecksum from '@emotion/hash';
 import type { CutProgress, Result, StockItem } from '../../types';
 import type { SqlStatement } from '../types';
+import { computeChecksum } from './computeChecksum';
 import { EMPTY_CONTENT } from './emptyRecords';
 import {
   bandTypeRepository,

@@ -1,6 +1,6 @@
-import computeChecksum from '@emotion/hash';
 import { indexById } from '../../utils/collections';
 import type { SqlConnection } from '../types';
+import { computeChecksum } from './computeChecksum';
 import { EMPTY_OVERVIEW } from './emptyRecords';
 import {
   bandTypeRepository,
