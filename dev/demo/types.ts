@@ -14,7 +14,7 @@ export interface DemoPart {
   edges?: BandEdge[];
 }
 
-export interface DemoStock {
+interface DemoStock {
   size: DemoSize;
   priceMinor?: number;
   count?: number;

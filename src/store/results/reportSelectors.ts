@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { findPartProblems, type PartProblem } from '../../utils/jobs';
 import { buildReport, type Report } from '../../utils/report';
 import { selectIsResultCurrent, selectProjectInput } from '../projects/projectSelectors';
 import { selectResult } from './resultsSlice';
@@ -16,10 +15,4 @@ export const selectReport = createSelector(
   ],
   (result, input, isCurrent, minimumOffcutSize): Report | null =>
     result && input && { ...buildReport(result, input, minimumOffcutSize), isCurrent },
-);
-
-/** The parts that no plan could place, by part id. */
-export const selectPartProblems = createSelector(
-  [selectProjectInput],
-  (input): Map<string, PartProblem> => (input ? findPartProblems(input) : new Map()),
 );

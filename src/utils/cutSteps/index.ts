@@ -5,7 +5,7 @@ export {
   listPartsInCuttingOrder,
 } from './buildCutSteps';
 export { describeCutStep, describeEdge, formatPieceSize } from './describeCutStep';
-export type { CutStep, CutStepText, LayoutSource, Workpiece } from './types';
+export type { CutStep, LayoutSource, Workpiece } from './types';
 
 export {
   countCheckedSteps,

@@ -13,7 +13,7 @@ export function Card({ children, isPadded = false, style }: CardProps) {
   return <View style={[styles.card, isPadded && styles.padded, style]}>{children}</View>;
 }
 
-export function Divider() {
+function Divider() {
   return <View style={useStyles().divider} />;
 }
 

@@ -1,23 +1,26 @@
 export { AppMark } from './AppMark';
 export { BottomBar } from './BottomBar';
 export { Button } from './Button';
-export { Card, CardSegment, Divider, RowCard } from './Card';
+export { Card, CardSegment, RowCard } from './Card';
+export { ChoiceSection, type Choice } from './ChoiceSection';
+export { useDoubleTapDetector, useIsPastDoubleTap } from './doubleTap';
 export { EmptyState } from './EmptyState';
-export { FieldFrame, FieldProblem } from './form/FieldFrame';
+export {
+  formatLengthDraft,
+  parseOptionalLengthDraft,
+  getFineFormat,
+  type ParsedFields,
+} from './form/draftFields';
+export { FieldFrame } from './form/FieldFrame';
 export { FieldRow } from './form/FieldRow';
 export { FormBody } from './form/FormBody';
 export { FormChoiceField, FormCountField, FormLengthField, FormTextField } from './form/FormFields';
 export { FormScreen } from './form/FormScreen';
-export { LengthField, LengthFieldGroup } from './form/LengthField';
+export { FormSizeFields } from './form/FormSizeFields';
+export { LengthFieldGroup } from './form/LengthField';
+export { LengthSettingRow } from './form/LengthSettingRow';
 export { SelectField } from './form/SelectField';
-export {
-  formatLengthDraft,
-  parseLengthDraft,
-  parseOptionalLengthDraft,
-  getFineFormat,
-  type ParsedFields,
-  type ParseLength,
-} from './form/draftFields';
+export { createSizeDraft, parseSizeDraft, type SizeDraft } from './form/sizeDraft';
 export { useDraftForm } from './form/useDraftForm';
 export { useFormExit } from './form/useFormExit';
 export { Icon, type IconName } from './Icon';
@@ -26,11 +29,11 @@ export { ActionRow, ListRow, ROW_STYLE, ValueRow } from './ListRow';
 export { LoadingState } from './LoadingState';
 export { Notice } from './Notice';
 export { BottomSheet } from './overlay/BottomSheet';
-export { Dialog } from './overlay/Dialog';
 export { MenuItem } from './overlay/MenuItem';
 export { OverlayProvider } from './overlay/OverlayProvider';
 export { useOverlay, type MenuOption } from './overlay/useOverlay';
 export { BandStripes, PartSwatch } from './PartSwatch';
+export { PinnedContent } from './PinnedContent';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
@@ -42,15 +45,8 @@ export { SwitchRow } from './SwitchRow';
 export { Tag } from './Tag';
 export { Text } from './Text';
 export { showProblem, showToast, ToastHost } from './Toast';
-export type { Tone } from './tones';
 export { Touchable } from './Touchable';
-export { VirtualList } from './VirtualList';
-export { FormSizeFields } from './form/FormSizeFields';
-export { createSizeDraft, parseSizeDraft } from './form/sizeDraft';
-export { ChoiceSection, type Choice } from './ChoiceSection';
-export { LengthSettingRow } from './form/LengthSettingRow';
-export { useDoubleTapDetector, useIsPastDoubleTap } from './doubleTap';
-export { PinnedContent } from './PinnedContent';
 export { useAnnouncement } from './useAnnouncement';
-export { useIsCompactWindow, useIsShortWindow } from './windowSize';
 export { useStableCallback } from './useStableCallback';
+export { VirtualList } from './VirtualList';
+export { useIsCompactWindow, useIsShortWindow } from './windowSize';

@@ -8,7 +8,7 @@ export interface HeaderItem {
   partCount: number;
 }
 
-export interface PartItem {
+interface PartItem {
   type: 'part';
   key: string;
   part: Part;

@@ -2,8 +2,8 @@ import type { OffcutValues } from '../../store/offcuts/offcutThunks';
 import type { LengthFormat, Material, StockGrain } from '../../types';
 import { getDefaultStockGrain } from '../../utils/materials';
 import { acceptValue } from '../../utils/parsed';
-import { createSizeDraft, parseSizeDraft, type ParsedFields } from '../components';
-import type { SizeDraft } from '../components/form/sizeDraft';
+import { createSizeDraft, parseSizeDraft, type ParsedFields, type SizeDraft } from '../components';
+
 import { parseMaterialChoice } from '../materials/materialDraft';
 
 /** The fields that the stock form and the offcut form share. */

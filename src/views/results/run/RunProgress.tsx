@@ -3,9 +3,16 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { acceptBestPlan, endRun, selectRun } from '../../../store/optimization/optimizationSlice';
 import { selectDisplayFormat } from '../../../store/projects/projectSelectors';
 import { formatMaterialName } from '../../../utils/length';
-import { BottomBar, Button, Card, ProgressBar, RowCard, Text } from '../../components';
+import {
+  BottomBar,
+  Button,
+  Card,
+  ProgressBar,
+  RowCard,
+  Text,
+  useIsPastDoubleTap,
+} from '../../components';
 import { SCROLL_CONTENT_STYLE } from '../../theme';
-import { useIsPastDoubleTap } from '../useIsPastDoubleTap';
 import { JobProgressRow } from './JobProgressRow';
 import { RunPreview } from './RunPreview';
 

@@ -4,8 +4,15 @@ import { selectResult } from '../../../store/results/resultsSlice';
 import { saveOffcuts, undoSaveOffcuts } from '../../../store/offcuts/saveOffcutsThunks';
 import type { MaterialReport } from '../../../utils/report';
 import { formatCount } from '../../../utils/text';
-import { ActionRow, Button, Icon, ROW_STYLE, showProblem, Text } from '../../components';
-import { useIsPastDoubleTap } from '../useIsPastDoubleTap';
+import {
+  ActionRow,
+  Button,
+  Icon,
+  ROW_STYLE,
+  showProblem,
+  Text,
+  useIsPastDoubleTap,
+} from '../../components';
 
 interface SaveOffcutsRowProps {
   projectId: string;
