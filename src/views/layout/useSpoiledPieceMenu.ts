@@ -9,7 +9,7 @@ export function useSpoiledPieceMenu(
   { report, reportLayout }: OpenLayout,
   showLayout: (layoutId: string) => void,
 ): (pieces: SpoiledPiece[]) => Promise<void> {
-  const { showMenu } = useOverlay();
+  const { showActionMenu } = useOverlay();
   const { canRecut, isRecutting, markSpoiled, findRecut, undoRecut } = useRecut(report.project.id);
 
   function listOptions(piece: SpoiledPiece): MenuOption<() => void>[] {
@@ -46,10 +46,9 @@ export function useSpoiledPieceMenu(
   }
 
   return async pieces => {
-    const runAction = await showMenu({
+    await showActionMenu({
       title: 'Spoiled a piece?',
       options: pieces.flatMap(listOptions),
     });
-    runAction?.();
   };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
@@ -19,9 +18,9 @@ import {
   Text,
   Touchable,
   useIsCompactWindow,
-  useOverlay,
 } from '../components';
 import { usePartActions } from './usePartActions';
+import { usePartMenu } from './usePartMenu';
 
 /** A material without stock is reported once, on the Stock tab, and not on each row. */
 const PROBLEM_LABELS: Record<PartProblem, string | null> = {
@@ -56,9 +55,8 @@ export const PartRow = memo(function PartRowContent({
   isFirst,
   isLast,
 }: PartRowProps) {
-  const navigation = useNavigation();
-  const { showMenu } = useOverlay();
-  const { copyRow, deleteRow, moveRow } = usePartActions();
+  const { copyRow } = usePartActions();
+  const { openForm, openMenu } = usePartMenu(part, isFirst, isLast);
   const problem = useAppSelector(state => selectPartProblem(state, part));
   const sawSizeText = useSawSizeText(part, format);
   // An inch size needs the row's whole width in a compact window, so the quantity joins the name.
@@ -79,33 +77,6 @@ export const PartRow = memo(function PartRowContent({
   ]
     .filter(Boolean)
     .join(', ');
-
-  function openForm() {
-    navigation.navigate('PartForm', { projectId: part.projectId, partId: part.id });
-  }
-
-  async function openMenu() {
-    const runAction = await showMenu<() => void>({
-      title: label,
-      options: [
-        { label: 'Edit', icon: 'pencil-outline', value: openForm },
-        { label: 'Move up', icon: 'arrow-up', isDisabled: isFirst, value: () => moveRow(part, -1) },
-        {
-          label: 'Move down',
-          icon: 'arrow-down',
-          isDisabled: isLast,
-          value: () => moveRow(part, 1),
-        },
-        {
-          label: 'Delete',
-          icon: 'trash-can-outline',
-          isDestructive: true,
-          value: () => deleteRow(part),
-        },
-      ],
-    });
-    runAction?.();
-  }
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>

@@ -46,7 +46,7 @@ const TAB_COMPONENTS = {
 
 function ProjectMenuButton({ project }: { project: Project }) {
   const navigation = useNavigation();
-  const { showMenu } = useOverlay();
+  const { showActionMenu } = useOverlay();
   const listProjectActions = useProjectActions();
   const canReorder = useAppSelector(state => selectParts(state, project.id).length > 1);
 
@@ -58,8 +58,7 @@ function ProjectMenuButton({ project }: { project: Project }) {
       value: () => navigation.navigate('ReorderParts', { projectId: project.id }),
     };
     const options = [reorderOption, ...listProjectActions(project, navigation.goBack)];
-    const runAction = await showMenu({ title: project.name, options });
-    runAction?.();
+    await showActionMenu({ title: project.name, options });
   }
 
   return <IconButton icon="dots-horizontal" label="Project actions" onPress={openMenu} />;

@@ -45,7 +45,7 @@ export const ProjectCard = memo(function ProjectCardContent({
   const styles = useStyles();
   const navigation = useNavigation();
   const services = useServices();
-  const { showMenu } = useOverlay();
+  const { showActionMenu } = useOverlay();
   const listProjectActions = useProjectActions();
   const frameWidth = useIsCompactWindow() ? 72 : 104;
   const thumbnail = overview.result?.thumbnail;
@@ -56,8 +56,7 @@ export const ProjectCard = memo(function ProjectCardContent({
   );
 
   async function openMenu() {
-    const runAction = await showMenu({ title: project.name, options: listProjectActions(project) });
-    runAction?.();
+    await showActionMenu({ title: project.name, options: listProjectActions(project) });
   }
 
   return (

@@ -37,6 +37,8 @@ interface ConfirmationOptions {
 export interface OverlayActions {
   showOverlay: ShowOverlay;
   showMenu<Value>(options: MenuOptions<Value>): Promise<Value | null>;
+  /** Runs the value of the chosen option once the menu has closed. */
+  showActionMenu(options: MenuOptions<() => void>): Promise<void>;
   showDialog<Value>(options: DialogOptions<Value>): Promise<Value | null>;
   requestConfirmation(options: ConfirmationOptions): Promise<boolean>;
   requestName(options: NameDialogOptions): Promise<string | null>;
@@ -56,6 +58,11 @@ function createOverlayActions(showOverlay: ShowOverlay): OverlayActions {
         ))}
       </BottomSheet>
     ));
+  }
+
+  async function showActionMenu(options: MenuOptions<() => void>) {
+    const runAction = await showMenu(options);
+    runAction?.();
   }
 
   function showDialog<Value>({ title, message, choices = [], dismissLabel }: DialogOptions<Value>) {
@@ -87,7 +94,7 @@ function createOverlayActions(showOverlay: ShowOverlay): OverlayActions {
     return showOverlay<string>(close => <NameDialog {...options} onClose={close} />);
   }
 
-  return { showOverlay, showMenu, showDialog, requestConfirmation, requestName };
+  return { showOverlay, showMenu, showActionMenu, showDialog, requestConfirmation, requestName };
 }
 
 export function useOverlay(): OverlayActions {
