@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { assignColumn, type Row } from '../../services/import';
 import { Card, Icon, Text, Touchable, useOverlay } from '../components';
 import { createThemedStyles, MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '../theme';
@@ -14,6 +14,37 @@ const COLUMN_OPTIONS = Object.entries(COLUMN_CHOICES).map(([value, content]) => 
 }));
 const ROW_PADDING = 6;
 const CELL_PADDING = 8;
+
+interface ColumnDropdownProps {
+  column: PreviewColumn;
+  style: ViewStyle;
+  onPress: () => void;
+}
+
+function ColumnDropdown({ column, style, onPress }: ColumnDropdownProps) {
+  const styles = useStyles();
+  const { label } = COLUMN_CHOICES[column.choice];
+  const color = column.choice === 'skip' ? 'textSecondary' : 'text';
+  return (
+    <View style={[styles.dropdownCell, style]}>
+      <Touchable
+        aria-label={`Column ${column.index + 1}: ${label}`}
+        onPress={onPress}
+        style={[styles.dropdown, column.choice === 'skip' && styles.skippedDropdown]}
+      >
+        <Text variant="secondary" weight="semiBold" color={color} style={styles.stretchedText}>
+          {label}
+        </Text>
+        <Icon name="menu-down" color={color} size={18} />
+      </Touchable>
+      {column.header !== null && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.header}>
+          {column.header}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 export function PreviewTable({ draft, rows }: { draft: ImportDraft; rows: Row[] }) {
   const styles = useStyles();
@@ -41,30 +72,6 @@ export function PreviewTable({ draft, rows }: { draft: ImportDraft; rows: Row[] 
     if (newChoice === null) return;
     const field = newChoice === 'skip' ? null : newChoice;
     draft.changeMapping({ columns: assignColumn(mapping.columns, index, field) });
-  }
-
-  function renderDropdown(column: PreviewColumn) {
-    const { label } = COLUMN_CHOICES[column.choice];
-    const color = column.choice === 'skip' ? 'textSecondary' : 'text';
-    return (
-      <View key={column.index} style={[styles.dropdownCell, getColumnStyle(column)]}>
-        <Touchable
-          aria-label={`Column ${column.index + 1}: ${label}`}
-          onPress={() => chooseField(column)}
-          style={[styles.dropdown, column.choice === 'skip' && styles.skippedDropdown]}
-        >
-          <Text variant="secondary" weight="semiBold" color={color} style={styles.stretchedText}>
-            {label}
-          </Text>
-          <Icon name="menu-down" color={color} size={18} />
-        </Touchable>
-        {column.header !== null && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.header}>
-            {column.header}
-          </Text>
-        )}
-      </View>
-    );
   }
 
   function renderRow(row: Row) {
@@ -105,7 +112,16 @@ export function PreviewTable({ draft, rows }: { draft: ImportDraft; rows: Row[] 
         onLayout={event => setVisibleWidth(event.nativeEvent.layout.width)}
       >
         <View style={{ width: tableWidth }}>
-          <View style={[styles.cells, styles.dropdowns]}>{columns.map(renderDropdown)}</View>
+          <View style={[styles.cells, styles.dropdowns]}>
+            {columns.map(column => (
+              <ColumnDropdown
+                key={column.index}
+                column={column}
+                style={getColumnStyle(column)}
+                onPress={() => chooseField(column)}
+              />
+            ))}
+          </View>
           {rows.map(renderRow)}
         </View>
       </ScrollView>

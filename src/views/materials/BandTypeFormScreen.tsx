@@ -9,24 +9,20 @@ import {
 } from '../../store/materials/materialThunks';
 import type { BandType, DisplayFormat } from '../../types';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
-import { formatMoneyInput, parseMoney } from '../../utils/money';
-import { parseDimension, parseKerf } from '../../utils/validation';
 import {
   Button,
   FieldRow,
-  formatLengthDraft,
   FormLengthField,
   FormScreen,
   FormTextField,
   getFineFormat,
   LengthFieldGroup,
-  parseOptionalLengthDraft,
   Text,
   useDraftForm,
   useFormExit,
 } from '../components';
+import { createBandTypeDraft, parseBandTypeDraft } from './bandTypeDraft';
 import { DeleteRecordButton } from './DeleteRecordButton';
-import { parseRequiredName } from './materialDraft';
 
 export function BandTypeFormScreen({
   route,
@@ -39,25 +35,8 @@ export function BandTypeFormScreen({
   const currency = isPriced ? stored.currency : projectFormat.currency;
   const format = getFineFormat({ ...projectFormat, currency });
 
-  const form = useDraftForm(
-    {
-      name: stored?.name ?? '',
-      thicknessMm: formatLengthDraft(stored?.thicknessMm || null, format),
-      widthMm: formatLengthDraft(stored?.widthMm, format),
-      pricePerMeterMinor: formatMoneyInput(stored?.pricePerMeterMinor ?? null, format),
-    },
-    draft => ({
-      name: parseRequiredName(draft.name),
-      // A band has the same range of thickness as a kerf.
-      thicknessMm: parseOptionalLengthDraft(
-        draft.thicknessMm,
-        stored?.thicknessMm,
-        format,
-        parseKerf,
-      ),
-      widthMm: parseOptionalLengthDraft(draft.widthMm, stored?.widthMm, format, parseDimension),
-      pricePerMeterMinor: parseMoney(draft.pricePerMeterMinor, format),
-    }),
+  const form = useDraftForm(createBandTypeDraft(stored, format), draft =>
+    parseBandTypeDraft(draft, stored, format),
   );
   const exit = useFormExit();
 

@@ -1,9 +1,7 @@
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import { selectProject } from '../../store/projects/projectsSlice';
-import { updateProject } from '../../store/projects/projectThunks';
-import type { Project } from '../../types';
-import { parseKerf, parseTrim } from '../../utils/validation';
+import { parseTrim } from '../../utils/validation';
 import {
   Card,
   ChoiceSection,
@@ -24,18 +22,14 @@ import {
   STAGE_LIMIT_CHOICES,
 } from './choices';
 import { CurrencyRow } from './CurrencyRow';
-import { MaterialOverrideNote } from './MaterialOverrideNote';
-import { TrimmedEdgeToggles } from './TrimmedEdgeToggles';
+import { SawSettings } from './SawSettings';
+import { useProjectSetter } from './useProjectSetter';
 
 export function ProjectSettingsTab({ projectId, onShowTab }: ProjectTabProps) {
-  const dispatch = useAppDispatch();
+  const createSetter = useProjectSetter(projectId);
   const project = useAppSelector(state => selectProject(state, projectId));
   const format = getFineFormat(useAppSelector(state => selectDisplayFormat(state, projectId)));
   if (!project) return null;
-
-  function createSetter<Key extends keyof Project>(key: Key) {
-    return (value: Project[Key]) => dispatch(updateProject(projectId, { [key]: value }));
-  }
 
   return (
     <FormBody buttons={<OptimizeButton projectId={projectId} onShowTab={onShowTab} />}>
@@ -54,39 +48,7 @@ export function ProjectSettingsTab({ projectId, onShowTab }: ProjectTabProps) {
         />
       )}
 
-      <SectionHeader title="Saw" />
-      <RowCard key={`saw-${project.units}`}>
-        <LengthSettingRow
-          label="Kerf"
-          description="Width of the cut your blade makes"
-          valueMm={project.kerfMm}
-          format={format}
-          parseText={parseKerf}
-          onChange={createSetter('kerfMm')}
-        />
-        <LengthSettingRow
-          label="Edge trim"
-          description="Taken off each edge ticked below"
-          valueMm={project.edgeTrimMm}
-          format={format}
-          parseText={parseTrim}
-          onChange={createSetter('edgeTrimMm')}
-        >
-          <TrimmedEdgeToggles
-            edges={project.trimmedEdges}
-            onChange={createSetter('trimmedEdges')}
-          />
-        </LengthSettingRow>
-        <LengthSettingRow
-          label="End trim"
-          description="Taken off each end of a length"
-          valueMm={project.endTrimMm}
-          format={format}
-          parseText={parseTrim}
-          onChange={createSetter('endTrimMm')}
-        />
-      </RowCard>
-      <MaterialOverrideNote projectId={projectId} format={format} />
+      <SawSettings project={project} format={format} />
 
       <ChoiceSection
         title="First cut"
