@@ -33,7 +33,7 @@ const OFFCUT_SIZE_ROWS: { key: keyof MinimumOffcutSize; label: string; descripti
 ];
 
 function BackupSection() {
-  const { backUp, restore, isBusy } = useBackupActions();
+  const { startBackup, startRestore, isBusy } = useBackupActions();
   return (
     <>
       <SectionHeader title="Your data" detail={isBusy ? 'Working…' : undefined} />
@@ -42,13 +42,13 @@ function BackupSection() {
           leading={<Icon name="tray-arrow-up" color="primary" />}
           title="Back up"
           subtitle="Save your projects, materials and offcut rack as one file."
-          onPress={backUp}
+          onPress={startBackup}
         />
         <ListRow
           leading={<Icon name="backup-restore" color="primary" />}
           title="Restore"
           subtitle="Add a backup’s projects. Nothing here is overwritten."
-          onPress={restore}
+          onPress={startRestore}
         />
       </RowCard>
     </>

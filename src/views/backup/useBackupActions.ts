@@ -15,8 +15,8 @@ interface Message {
 }
 
 interface BackupActions {
-  backUp(): Promise<void>;
-  restore(): Promise<void>;
+  startBackup(): Promise<void>;
+  startRestore(): Promise<void>;
   /** While this is true, both actions ignore a call. */
   isBusy: boolean;
 }
@@ -55,12 +55,12 @@ export function useBackupActions(): BackupActions {
   }
 
   return {
-    backUp: () =>
+    startBackup: () =>
       runAction(shareBackup, {
         title: BACKUP_FAILURE_TITLE,
         message: 'A project could not be read from this phone’s storage. Try again.',
       }),
-    restore: () =>
+    startRestore: () =>
       runAction(restorePickedFile, {
         title: RESTORE_FAILURE_TITLE,
         message:

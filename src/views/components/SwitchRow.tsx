@@ -11,7 +11,7 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the switch, so that a gloved thumb cannot miss it. */
+/** The touch target of the switch is the whole row. */
 export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps) {
   const styles = useStyles();
   return (

@@ -4,7 +4,7 @@ import { Icon, PinnedContent, Text, Touchable } from '../components';
 import { COLUMN_STYLE, createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../theme';
 import { useShowResults } from './useShowResults';
 
-/** One line high, to leave the screen to the drawing. It leads to Results, which has the remedy. */
+/** One line high, so that the drawing keeps its height. It opens Results, which has Optimize. */
 export function OutOfDateBanner({ report }: { report: Report }) {
   const styles = useStyles();
   const showResults = useShowResults(report.project.id);

@@ -8,7 +8,7 @@ import { BottomBar, Button, EmptyState, SheetIllustration } from '../components'
 import { OptimizeButton } from '../project/OptimizeButton';
 import type { ProjectTabProps } from '../project/projectTab';
 
-/** Names the next thing that stands between the project and its first plan. */
+/** The empty state of Results: no parts, a damaged result, or ready to optimize. */
 export function NoResult({ projectId, onShowTab }: ProjectTabProps) {
   const navigation = useNavigation();
   const parts = useAppSelector(state => selectParts(state, projectId));

@@ -75,7 +75,7 @@ export function useCameraGestures(
     },
   });
 
-  // A pinch leaves the midpoint of the fingers still, so it would pass for a tap unless it won.
+  // The midpoint of a pinch does not move, so a simultaneous tap gesture would activate too.
   const movements = useSimultaneousGestures(pinch, pan);
   const taps = useSimultaneousGestures(doubleTap, tap);
 

@@ -19,7 +19,7 @@ interface SummaryBreakdownProps {
   format: DisplayFormat;
 }
 
-/** Lists only what the headline and the figures cannot say. */
+/** Omits any line that would repeat the card's heading or `SummaryFigures`. */
 function listLines(
   { job, layouts, newStock, rackOffcutsUsed, banding }: MaterialReport,
   format: DisplayFormat,
