@@ -7,7 +7,7 @@ import {
   tapDialogButton,
   waitForPlan,
 } from './flows/project';
-import { getLayoutCard } from './flows/results';
+import { openCutSteps } from './flows/saw';
 import { captureSharedFile, expect, setClipboard, test } from './support';
 
 const KITCHEN_LIST = `Name;Length;Width;Qty;Material;Thickness
@@ -58,8 +58,7 @@ test('a 200-part kitchen goes from paste to shopping, labels, cutting, a recut a
   });
 
   await test.step('cutting and a recut', async () => {
-    await getLayoutCard(page, 1).tap();
-    await tapButton(page, 'Cuts');
+    await openCutSteps(page);
     await tapButton(page, 'Done, next cut');
     // The first step whose result is a part, which has a number.
     await getButton(page, /^\d+\. .* #\d+/)

@@ -11,6 +11,7 @@ import {
   waitForPlan,
 } from './flows/project';
 import { enterSheetProject, getLayoutCard, getSummary } from './flows/results';
+import { openCutSteps } from './flows/saw';
 import { expect, setClipboard, test } from './support';
 
 const OUT_OF_DATE = 'Out of date — re-optimize';
@@ -78,8 +79,7 @@ test('an edit puts the result out of date until it is optimized again', async ({
 
 test('replacing a plan with checked steps asks first', async ({ page }) => {
   await openPlanOfOnePanel(page);
-  await getLayoutCard(page, 1).tap();
-  await tapButton(page, 'Cuts');
+  await openCutSteps(page);
   await tapButton(page, 'Done, next cut');
   await tapButton(page, 'Back to results');
   await setSawSettings(page, { Kerf: 4 });

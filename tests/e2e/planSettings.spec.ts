@@ -5,10 +5,10 @@ import {
   getButton,
   optimize,
   showTab,
-  tapButton,
   type PartEntry,
 } from './flows/project';
 import { enterSheetProject, getLayoutCard, getSummary } from './flows/results';
+import { openCutSteps } from './flows/saw';
 import { expect, test } from './support';
 
 const BANDED_DOOR: PartEntry = {
@@ -23,8 +23,7 @@ test('a banded door is drawn and cut at its saw size', async ({ page }) => {
   await enterSheetProject(page, [BANDED_DOOR]);
   await optimize(page);
   await expect(getLayoutCard(page, 1)).toContainText('712 × 392');
-  await getLayoutCard(page, 1).tap();
-  await tapButton(page, 'Cuts');
+  await openCutSteps(page);
   await expect(getButton(page, /^\d\. Rip 392 mm/)).toBeVisible();
   await expect(getButton(page, /^\d\. Crosscut 712 mm/)).toBeVisible();
 });

@@ -10,6 +10,7 @@ import {
   tapDialogButton,
 } from './flows/project';
 import { enterSheetProject, getLayoutCard, getSummary } from './flows/results';
+import { openCutSteps } from './flows/saw';
 import { expect, test } from './support';
 
 test.use({ viewport: { width: 390, height: 1400 } });
@@ -18,8 +19,7 @@ test.use({ viewport: { width: 390, height: 1400 } });
 async function spoilPanel(page: Page, width: number) {
   await enterSheetProject(page, [{ name: 'Panel', length: 2440, width }]);
   await optimize(page);
-  await getLayoutCard(page, 1).tap();
-  await tapButton(page, 'Cuts');
+  await openCutSteps(page);
   await tapButton(page, 'Spoiled a piece in step 1?');
   await tapDialogButton(page, /^Mark #1 Panel as spoiled/);
   await expect(getVisibleText(page, 'Recut added as Layout 2')).toBeVisible();

@@ -7,6 +7,7 @@ import {
   type PartEntry,
   type StockEntry,
 } from './project';
+import { getLayoutCard } from './results';
 
 /** Starts the app, and ends on the Results tab of a new project. */
 export async function planProject(
@@ -20,7 +21,7 @@ export async function planProject(
 
 /** Starts on the Results tab. */
 export async function openSheetView(page: Page, layoutNumber = 1) {
-  await tapButton(page, new RegExp(`^Layout ${layoutNumber} `));
+  await getLayoutCard(page, layoutNumber).tap();
   await expect(getButton(page, 'Fit to screen')).toBeVisible();
   await expect(getDrawing(page)).toBeVisible();
 }
