@@ -293,6 +293,13 @@ export interface Recut extends MaterialPlan {
   source: RecutSource;
 }
 
+/** Records that "Save offcuts" has been applied to one material of a result. */
+export interface OffcutSave {
+  materialId: string;
+  /** The minimum at that time. The result keeps it, so that it goes on matching the rack. */
+  minimumOffcutSize: MinimumOffcutSize;
+}
+
 /** A project has at most one result. */
 export interface Result {
   id: string;
@@ -302,8 +309,7 @@ export interface Result {
   snapshot: ProjectInput;
   materialPlans: MaterialPlan[];
   recuts: Recut[];
-  /** The materials for which "Save offcuts" has been applied. */
-  savedOffcutMaterialIds: string[];
+  offcutSaves: OffcutSave[];
   createdAt: string;
 }
 

@@ -3,17 +3,19 @@ import type { AppSettings, Locale } from '../types';
 import { DEFAULT_MINIMUM_OFFCUT_SIZE } from '../utils/report';
 import type { SettingsStorage } from './types';
 
+export const minimumOffcutSizeSchema = z.object({
+  lengthMm: z.number().nonnegative(),
+  widthMm: z.number().nonnegative(),
+  linearLengthMm: z.number().nonnegative(),
+});
+
 const STORAGE_KEY = 'settings';
 
 const settingsSchema = z
   .object({
     theme: z.enum(['light', 'dark', 'system']),
     defaultUnits: z.enum(['mm', 'in_frac', 'in_dec']),
-    minimumOffcutSize: z.object({
-      lengthMm: z.number().nonnegative(),
-      widthMm: z.number().nonnegative(),
-      linearLengthMm: z.number().nonnegative(),
-    }),
+    minimumOffcutSize: minimumOffcutSizeSchema,
   })
   .partial() satisfies z.ZodType<Partial<AppSettings>>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { CutProgress, Job, Layout, Plan, Recut, Result } from '../../types';
+import { minimumOffcutSizeSchema } from '../settings';
 import {
   bandTypeSchema,
   countSchema,
@@ -115,7 +116,9 @@ export const resultSchema = z.object({
   }),
   materialPlans: z.array(materialPlanSchema),
   recuts: z.array(recutSchema),
-  savedOffcutMaterialIds: z.array(idSchema),
+  offcutSaves: z.array(
+    z.object({ materialId: idSchema, minimumOffcutSize: minimumOffcutSizeSchema }),
+  ),
   createdAt: timeSchema,
 }) satisfies z.ZodType<Result>;
 

@@ -40,3 +40,10 @@ export const selectRackOffcuts = createSelector([selectOffcutsById], offcuts =>
 export const selectFreeOffcuts = createSelector([selectRackOffcuts], offcuts =>
   offcuts.filter(offcut => offcut.reservedByProjectId === null),
 );
+
+/** Whether a project has reserved or cut up one of the stored offcuts `offcutIds`. */
+export function selectIsAnyOffcutTaken({ offcuts }: RootState, offcutIds: string[]): boolean {
+  return offcutIds.some(
+    id => offcuts[id].reservedByProjectId !== null || offcuts[id].consumedByResultId !== null,
+  );
+}

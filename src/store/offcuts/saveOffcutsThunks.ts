@@ -1,37 +1,41 @@
 import type { Parsed } from '../../types';
 import { acceptValue, rejectValue } from '../../utils/parsed';
-import { getRackChanges, getReversalChanges } from '../../utils/report';
-import { selectOffcutsById } from './offcutsSlice';
+import { findOffcutSave, getRackChanges, getReversalChanges } from '../../utils/report';
 import { selectReport } from '../results/reportSelectors';
 import { selectResult } from '../results/resultsSlice';
 import { updateResult } from '../results/resultThunks';
+import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
+import { selectIsAnyOffcutTaken, selectOffcutsById } from './offcutsSlice';
 
 /**
  * Puts the new offcuts of one material on the rack and takes the used ones off it, in one action.
- * Returns false, changing nothing, if that has been done or the result is out of date.
+ * A second call changes nothing.
  */
-export function saveOffcuts(projectId: string, materialId: string): AppThunk<boolean> {
+export function saveOffcuts(projectId: string, materialId: string): AppThunk<Parsed<null>> {
   return (dispatch, getState, services) => {
-    const result = selectResult(getState(), projectId);
-    const report = selectReport(getState(), projectId);
+    const state = getState();
+    const result = selectResult(state, projectId);
+    const report = selectReport(state, projectId);
     const materialReport = report?.materials.find(({ material }) => material.id === materialId);
-    if (
-      !result ||
-      !materialReport ||
-      !report?.isCurrent ||
-      result.savedOffcutMaterialIds.includes(materialId)
-    ) {
-      return false;
+    if (!result || !materialReport || !report?.isCurrent) {
+      return rejectValue('This plan is out of date. Optimize again first');
+    }
+    if (findOffcutSave(result, materialId)) {
+      return acceptValue(null);
     }
     const changes = getRackChanges(null, materialReport, {
       result,
-      offcutsById: selectOffcutsById(getState()),
+      offcutsById: selectOffcutsById(state),
       createdAt: services.getCurrentDate().toISOString(),
     });
-    const savedOffcutMaterialIds = [...result.savedOffcutMaterialIds, materialId];
-    dispatch(updateResult({ ...result, savedOffcutMaterialIds }, changes));
-    return true;
+    if (selectIsAnyOffcutTaken(state, changes.deletedOffcutIds)) {
+      return rejectValue('A copy of this plan has saved its offcuts, and a project is using them');
+    }
+    const { minimumOffcutSize } = selectSettings(state);
+    const offcutSaves = [...result.offcutSaves, { materialId, minimumOffcutSize }];
+    dispatch(updateResult({ ...result, offcutSaves }, changes));
+    return acceptValue(null);
   };
 }
 
@@ -39,24 +43,18 @@ export function saveOffcuts(projectId: string, materialId: string): AppThunk<boo
 export function undoSaveOffcuts(projectId: string, materialId: string): AppThunk<Parsed<null>> {
   return (dispatch, getState) => {
     const result = selectResult(getState(), projectId);
-    if (!result?.savedOffcutMaterialIds.includes(materialId)) {
+    if (!result || !findOffcutSave(result, materialId)) {
       return acceptValue(null);
     }
     const offcuts = Object.values(selectOffcutsById(getState())).filter(
       offcut => offcut.materialId === materialId,
     );
-    const isAnyTaken = offcuts.some(
-      offcut =>
-        offcut.sourceResultId === result.id &&
-        (offcut.reservedByProjectId !== null || offcut.consumedByResultId !== null),
-    );
-    if (isAnyTaken) {
+    const changes = getReversalChanges(result.id, offcuts);
+    if (selectIsAnyOffcutTaken(getState(), changes.deletedOffcutIds)) {
       return rejectValue('A project is using one of these offcuts, so they stay on the rack');
     }
-    const savedOffcutMaterialIds = result.savedOffcutMaterialIds.filter(id => id !== materialId);
-    dispatch(
-      updateResult({ ...result, savedOffcutMaterialIds }, getReversalChanges(result.id, offcuts)),
-    );
+    const offcutSaves = result.offcutSaves.filter(save => save.materialId !== materialId);
+    dispatch(updateResult({ ...result, offcutSaves }, changes));
     return acceptValue(null);
   };
 }

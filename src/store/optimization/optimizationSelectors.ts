@@ -1,4 +1,5 @@
 import { sumBy } from '../../utils/collections';
+import { selectOffcutsById } from '../offcuts/offcutsSlice';
 import { selectCutProgress } from '../results/cutProgressSlice';
 import { selectIsResultCurrent } from '../projects/projectSelectors';
 import { selectResult } from '../results/resultsSlice';
@@ -19,8 +20,29 @@ export function selectResultUsage(state: RootState, projectId: string): ResultUs
       progress => progress.checkedStepNumbers.length,
     ),
     recutCount: result?.recuts.length ?? 0,
-    hasSavedOffcuts: result !== null && result.savedOffcutMaterialIds.length > 0,
+    hasSavedOffcuts: result !== null && result.offcutSaves.length > 0,
   };
+}
+
+/**
+ * What other projects have done with the offcuts that the project's result saved. Once one has been
+ * cut up, the result was cut too, and reversing its save would double the material.
+ */
+export function selectSavedOffcutUse(
+  state: RootState,
+  projectId: string,
+): 'none' | 'reserved' | 'consumed' {
+  const resultId = selectResult(state, projectId)?.id;
+  const offcuts = Object.values(selectOffcutsById(state)).filter(
+    offcut => offcut.sourceResultId === resultId,
+  );
+  if (offcuts.some(offcut => offcut.consumedByResultId !== null)) {
+    return 'consumed';
+  }
+  const isReserved = offcuts.some(
+    offcut => (offcut.reservedByProjectId ?? projectId) !== projectId,
+  );
+  return isReserved ? 'reserved' : 'none';
 }
 
 /** True when a run would repeat the result: its input is unchanged and no search was cut short. */
@@ -29,7 +51,7 @@ export function selectIsResultFinal(state: RootState, projectId: string): boolea
   return (
     result !== null &&
     selectIsResultCurrent(state, projectId) &&
-    result.savedOffcutMaterialIds.length === 0 &&
+    result.offcutSaves.length === 0 &&
     result.materialPlans.every(({ plan }) => plan.status === 'ok')
   );
 }

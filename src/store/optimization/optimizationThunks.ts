@@ -4,6 +4,7 @@ import type { MaterialPlan, Plan, ProjectInput } from '../../types';
 import { buildJobs, computeInputHash, isSameJob } from '../../utils/jobs';
 import { getReversalChanges } from '../../utils/report';
 import { selectOffcutsById } from '../offcuts/offcutsSlice';
+import { selectSavedOffcutUse } from './optimizationSelectors';
 import {
   endRun,
   failRun,
@@ -72,7 +73,7 @@ function storePlans(
 
     const isUnchanged =
       previous?.inputHash === computeInputHash(input) &&
-      previous.savedOffcutMaterialIds.length === 0 &&
+      previous.offcutSaves.length === 0 &&
       selectIsResultCurrent(getState(), projectId) &&
       materialPlans.every(
         ({ plan }, index) => plan.layouts === previous.materialPlans[index].plan.layouts,
@@ -82,9 +83,14 @@ function storePlans(
       return 'kept';
     }
 
-    if (previous && shouldReverseSave) {
+    // Another project may have cut up one of the offcuts during the run.
+    if (
+      previous &&
+      shouldReverseSave &&
+      selectSavedOffcutUse(getState(), projectId) !== 'consumed'
+    ) {
       const offcuts = Object.values(selectOffcutsById(getState()));
-      const unsavedResult = { ...previous, savedOffcutMaterialIds: [] };
+      const unsavedResult = { ...previous, offcutSaves: [] };
       dispatch(updateResult(unsavedResult, getReversalChanges(previous.id, offcuts)));
     }
     dispatch(createResult(input, materialPlans));

@@ -1,7 +1,12 @@
 import { chooseRecutSource, type RecutChoice } from '../../services/recut/chooseRecutSource';
 import type { Offcut, Parsed, SpoiledPiece } from '../../types';
 import { acceptValue, rejectValue } from '../../utils/parsed';
-import { findRecutOfPiece, findUsedOffcutIds, getSavedOffcutId } from '../../utils/report';
+import {
+  findOffcutSave,
+  findRecutOfPiece,
+  findUsedOffcutIds,
+  getSavedOffcutId,
+} from '../../utils/report';
 import { formatPartLabel } from '../../utils/text';
 import { selectOffcutsById } from '../offcuts/offcutsSlice';
 import { selectReport } from '../results/reportSelectors';
@@ -30,11 +35,10 @@ export function selectRecutChoice(
   const part = reportLayout.job.parts.find(({ id }) => id === partId)!;
   const offcutsById = selectOffcutsById(state);
   const usedOffcutIds = findUsedOffcutIds(materialReport, result);
-  const isSaved = result.savedOffcutMaterialIds.includes(materialId);
+  const isSaved = findOffcutSave(result, materialId) !== undefined;
 
-  function isAvailable(offcut: Offcut | undefined): boolean {
+  function isAvailable(offcut: Offcut): boolean {
     return (
-      offcut !== undefined &&
       offcut.consumedByResultId === null &&
       (offcut.reservedByProjectId ?? projectId) === projectId &&
       !usedOffcutIds.includes(offcut.id)
@@ -43,9 +47,10 @@ export function selectRecutChoice(
 
   const choice = chooseRecutSource(part, materialReport, {
     // Once saved, an offcut of the plan can be deleted from the rack or reserved by another project.
-    planOffcuts: materialReport.offcuts.filter(
-      offcut => !isSaved || isAvailable(offcutsById[getSavedOffcutId(result.id, offcut)]),
-    ),
+    planOffcuts: materialReport.offcuts.filter(offcut => {
+      const savedOffcut = offcutsById[getSavedOffcutId(result.id, offcut)];
+      return savedOffcut ? isAvailable(savedOffcut) : !isSaved;
+    }),
     rackOffcuts: Object.values(offcutsById).filter(
       offcut =>
         offcut.materialId === materialId &&

@@ -69,6 +69,22 @@ describe('a recut', () => {
     expect(getReport().isCurrent).toBe(false);
   });
 
+  it('that has lost its rack offcut can be undone, which makes the result current', async () => {
+    const project = await createRecutStore(WIDE_PANEL);
+    const { id } = project.addRackOffcut(LARGE_OFFCUT);
+    await project.markSpoiled();
+    project.dispatch(deleteOffcut(id));
+    project.removeRecut();
+    expect(project.getReport().isCurrent).toBe(true);
+  });
+
+  it('cannot be undone once an edit has put the result out of date', async () => {
+    const project = await createRecutStore(NARROW_PANEL);
+    await project.markSpoiled();
+    project.dispatch(updatePart(project.projectId, project.partIds[0], { quantity: 2 }));
+    expect(project.removeRecut().isValid).toBe(false);
+  });
+
   it('is added once by a double tap', async () => {
     const { markSpoiled, getSources } = await createRecutStore(NARROW_PANEL);
     await Promise.all([markSpoiled(), markSpoiled()]);

@@ -2,18 +2,19 @@ import type { Offcut, Parsed, Recut, Result, SpoiledPiece } from '../../types';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import {
   buildReport,
+  findOffcutSave,
   getRackChanges,
   hasDependentRecut,
   type MaterialReport,
   type RackChanges,
 } from '../../utils/report';
-import { selectOffcutsById } from '../offcuts/offcutsSlice';
+import { selectIsAnyOffcutTaken, selectOffcutsById } from '../offcuts/offcutsSlice';
+import { isResultCurrent } from '../projects/projectInput';
+import { selectProjectInput } from '../projects/projectSelectors';
 import { selectRecutChoice } from './recutSelectors';
 import { selectResult } from '../results/resultsSlice';
 import { updateResult } from '../results/resultThunks';
-import { selectSettings } from '../settings/settingsSlice';
 import { solveUntil } from '../optimization/solverThunks';
-import { selectStock } from '../stock/stockSlice';
 import { stopSuggestionSearch } from '../suggestions/suggestionsSlice';
 import type { AppThunk } from '../types';
 
@@ -24,10 +25,11 @@ function getRackChangesForRecuts(
   materialId: string,
 ): AppThunk<RackChanges> {
   return (_dispatch, getState, services) => {
-    if (!result.savedOffcutMaterialIds.includes(materialId)) {
+    const save = findOffcutSave(result, materialId);
+    if (!save) {
       return { savedOffcuts: [], deletedOffcutIds: [] };
     }
-    const { minimumOffcutSize } = selectSettings(getState());
+    const { minimumOffcutSize } = save;
     function getMaterialReport(version: Result): MaterialReport {
       const { materials } = buildReport(version, version.snapshot, minimumOffcutSize);
       return materials.find(({ material }) => material.id === materialId)!;
@@ -47,7 +49,7 @@ function addReservation(
   reservedByProjectId: string | null,
   offcutsById: Record<string, Offcut>,
 ): RackChanges {
-  if (source.kind !== 'rack-offcut' || !(source.offcutId in offcutsById)) {
+  if (source.kind !== 'rack-offcut') {
     return changes;
   }
   const offcut =
@@ -99,6 +101,9 @@ export function recutPiece(
     };
     const recuts = [...result.recuts, recut];
     const changes = dispatch(getRackChangesForRecuts(result, recuts, recut.materialId));
+    if (selectIsAnyOffcutTaken(getState(), changes.deletedOffcutIds)) {
+      return rejectValue('A project is using the offcut that this recut needs');
+    }
     const offcutsById = selectOffcutsById(getState());
     dispatch(
       updateResult({ ...result, recuts }, addReservation(changes, recut, projectId, offcutsById)),
@@ -120,23 +125,24 @@ export function undoRecut(projectId: string, recutId: string): AppThunk<Parsed<n
     }
 
     const recuts = result.recuts.filter(({ id }) => id !== recutId);
-    const changes = dispatch(getRackChangesForRecuts(result, recuts, recut.materialId));
+    const input = selectProjectInput(getState(), projectId);
     const offcutsById = selectOffcutsById(getState());
-    const isAnyTaken = changes.deletedOffcutIds.some(
-      id => offcutsById[id]?.reservedByProjectId || offcutsById[id]?.consumedByResultId,
-    );
-    if (isAnyTaken) {
+    if (!input || !isResultCurrent({ ...result, recuts }, input, offcutsById)) {
+      return rejectValue('This plan is out of date. Optimize again first');
+    }
+    const changes = dispatch(getRackChangesForRecuts(result, recuts, recut.materialId));
+    if (selectIsAnyOffcutTaken(getState(), changes.deletedOffcutIds)) {
       return rejectValue('A project is using an offcut that this recut left, so it has to stay');
     }
 
     const { source } = recut;
-    const isProjectStock = selectStock(getState(), projectId).some(
-      ({ offcutId }) => source.kind === 'rack-offcut' && offcutId === source.offcutId,
-    );
-    const reservation = isProjectStock ? projectId : null;
-    dispatch(
-      updateResult({ ...result, recuts }, addReservation(changes, recut, reservation, offcutsById)),
-    );
+    // The offcut may have been deleted, or belong to the project that this one is a copy of.
+    const shouldRelease =
+      source.kind === 'rack-offcut' &&
+      offcutsById[source.offcutId]?.reservedByProjectId === projectId &&
+      !input.stock.some(({ offcutId }) => offcutId === source.offcutId);
+    const allChanges = shouldRelease ? addReservation(changes, recut, null, offcutsById) : changes;
+    dispatch(updateResult({ ...result, recuts }, allChanges));
     return acceptValue(null);
   };
 }

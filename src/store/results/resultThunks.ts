@@ -64,7 +64,7 @@ export function createResult(input: ProjectInput, materialPlans: MaterialPlan[])
         snapshot: input,
         materialPlans,
         recuts: [],
-        savedOffcutMaterialIds: [],
+        offcutSaves: [],
         createdAt: services.getCurrentDate().toISOString(),
       }),
     );

@@ -15,6 +15,7 @@ export {
 } from './rackChanges';
 export {
   DEFAULT_MINIMUM_OFFCUT_SIZE,
+  findOffcutSave,
   getCopyKey,
   getLayoutId,
   getObjectiveValue,

@@ -5,6 +5,7 @@ import type {
   MaterialPlan,
   MinimumOffcutSize,
   Plan,
+  OffcutSave,
   ProjectInput,
   Rectangle,
   Recut,
@@ -62,6 +63,10 @@ export function isOffcut(
         coversSize(minimum.widthMm, minimum.lengthMm);
 }
 
+export function findOffcutSave(result: Result, materialId: string): OffcutSave | undefined {
+  return result.offcutSaves.find(save => save.materialId === materialId);
+}
+
 /** Returns every layout of `result`, numbered from 1, with recuts last, at the prices of `input`. */
 export function buildReportLayouts(
   result: Result,
@@ -74,6 +79,7 @@ export function buildReportLayouts(
 
   function addLayouts(materialPlan: MaterialPlan, planIndex: number, recut: Recut | null): void {
     const { materialId, job, plan } = materialPlan;
+    const minimum = findOffcutSave(result, materialId)?.minimumOffcutSize ?? minimumOffcutSize;
     const stockById = indexById(
       job.stock.map(stock => ({ ...stock, priceMinor: pricesByStockId.get(stock.id) ?? null })),
     );
@@ -87,7 +93,7 @@ export function buildReportLayouts(
         stock,
         layout,
         isOffcutByRemainder: layout.remainders.map(remainder =>
-          isOffcut(remainder, job.kind, minimumOffcutSize),
+          isOffcut(remainder, job.kind, minimum),
         ),
         yieldPercent: (100 * getPlacedArea(layout.placements)) / getStockArea(stock),
         recut,

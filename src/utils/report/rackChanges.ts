@@ -30,21 +30,17 @@ export function findUsedOffcutIds(materialReport: MaterialReport, result: Result
   });
 }
 
-function subtractIds(ids: string[], excludedIds: string[]): string[] {
-  const excluded = new Set(excludedIds);
-  return ids.filter(id => !excluded.has(id));
-}
-
 /**
- * Returns the changes that take the rack from having `before` cut to having `after` cut. `before`
- * is null when nothing of the material has been saved yet.
+ * Returns the changes that bring the rack in line with `after`. They also remove what a restored
+ * copy of the result has saved. An offcut of `before` that the user has deleted stays deleted;
+ * `before` is null when nothing of the material has been saved yet.
  */
 export function getRackChanges(
   before: MaterialReport | null,
   after: MaterialReport,
   { result, offcutsById, createdAt }: RackContext,
 ): RackChanges {
-  const idsBefore = (before?.offcuts ?? []).map(offcut => getSavedOffcutId(result.id, offcut));
+  const idsBefore = new Set(before?.offcuts.map(offcut => getSavedOffcutId(result.id, offcut)));
   const offcutsAfter = after.offcuts.map((offcut): Offcut => ({
     id: getSavedOffcutId(result.id, offcut),
     materialId: after.material.id,
@@ -57,40 +53,34 @@ export function getRackChanges(
     consumedByResultId: null,
     createdAt,
   }));
-  const knownIds = new Set(idsBefore);
-  const usedIdsBefore = before ? findUsedOffcutIds(before, result) : [];
-  const usedIdsAfter = findUsedOffcutIds(after, result);
-
-  function setConsumer(ids: string[], consumedByResultId: string | null): Offcut[] {
-    return ids
-      .filter(id => id in offcutsById)
-      .map(id => ({ ...offcutsById[id], consumedByResultId }));
-  }
+  const idsAfter = new Set(offcutsAfter.map(({ id }) => id));
+  const usedIds = new Set(findUsedOffcutIds(after, result));
+  const storedOffcuts = Object.values(offcutsById).filter(
+    ({ materialId }) => materialId === after.material.id,
+  );
+  const toggledOffcuts = storedOffcuts
+    .filter(({ id, consumedByResultId }) => usedIds.has(id) !== (consumedByResultId === result.id))
+    .map(offcut => ({ ...offcut, consumedByResultId: usedIds.has(offcut.id) ? result.id : null }));
 
   return {
     savedOffcuts: [
-      ...offcutsAfter.filter(({ id }) => !knownIds.has(id) && !(id in offcutsById)),
-      ...setConsumer(subtractIds(usedIdsAfter, usedIdsBefore), result.id),
-      ...setConsumer(subtractIds(usedIdsBefore, usedIdsAfter), null),
+      ...offcutsAfter.filter(({ id }) => !idsBefore.has(id) && !(id in offcutsById)),
+      ...toggledOffcuts,
     ],
-    deletedOffcutIds: subtractIds(
-      idsBefore,
-      offcutsAfter.map(({ id }) => id),
-    ),
+    deletedOffcutIds: storedOffcuts
+      .filter(({ id, sourceResultId }) => sourceResultId === result.id && !idsAfter.has(id))
+      .map(({ id }) => id),
   };
 }
 
-/**
- * Returns the changes that reverse the saves of result `resultId` among `offcuts`. An offcut that
- * another result has consumed is left as it is.
- */
+/** Returns the changes that reverse the saves of result `resultId` among `offcuts`. */
 export function getReversalChanges(resultId: string, offcuts: Offcut[]): RackChanges {
   return {
     savedOffcuts: offcuts
       .filter(offcut => offcut.consumedByResultId === resultId)
       .map(offcut => ({ ...offcut, consumedByResultId: null })),
     deletedOffcutIds: offcuts
-      .filter(offcut => offcut.sourceResultId === resultId && offcut.consumedByResultId === null)
+      .filter(offcut => offcut.sourceResultId === resultId)
       .map(({ id }) => id),
   };
 }

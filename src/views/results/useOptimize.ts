@@ -2,6 +2,7 @@ import { useAppStore } from '../../store/hooks';
 import {
   selectIsResultFinal,
   selectResultUsage,
+  selectSavedOffcutUse,
   type ResultUsage,
 } from '../../store/optimization/optimizationSelectors';
 import { dismissRunFailure, selectRun } from '../../store/optimization/optimizationSlice';
@@ -33,11 +34,15 @@ export function useOptimize(
   async function askBeforeReplacing(usage: ResultUsage): Promise<OptimizeOptions | null> {
     const work = describeWork(usage);
     const loss = work && `A new plan clears your ${work}.`;
-    if (usage.hasSavedOffcuts) {
+    const offcutUse = selectSavedOffcutUse(store.getState(), projectId);
+    if (usage.hasSavedOffcuts && offcutUse !== 'consumed') {
+      const reversal =
+        offcutUse === 'reserved'
+          ? 'they leave the rack, and the project that is holding some will need optimizing again'
+          : 'the rack goes back to how it was';
       return showDialog<OptimizeOptions>({
         title: 'Did you cut this plan?',
-        message:
-          `Its offcuts are on your rack. If you did not cut it, the rack goes back to how it was. ${loss}`.trim(),
+        message: `Its offcuts are on your rack. If you did not cut it, ${reversal}. ${loss}`.trim(),
         choices: [
           { label: 'Yes, it was cut', value: { shouldReverseSave: false } },
           { label: 'No, it was not cut', value: { shouldReverseSave: true }, variant: 'outlined' },
@@ -46,7 +51,8 @@ export function useOptimize(
     }
     const isConfirmed = await requestConfirmation({
       title: 'Replace this plan?',
-      message: `You have started cutting it. ${loss}`,
+      message:
+        `${usage.hasSavedOffcuts ? 'Its offcuts stay on the rack' : 'You have started cutting it'}. ${loss}`.trim(),
       confirmLabel: 'Replace plan',
       dismissLabel: 'Keep this plan',
     });

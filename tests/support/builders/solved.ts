@@ -21,7 +21,7 @@ export function buildSolvedResult(input: ProjectInput, timeLimitMs?: number): Re
     snapshot: input,
     materialPlans: materialJobs.map((job, index) => ({ ...job, plan: outcome.plans[index] })),
     recuts: [],
-    savedOffcutMaterialIds: [],
+    offcutSaves: [],
     createdAt: input.project.updatedAt,
   };
 }

@@ -51,6 +51,9 @@ export const LayoutCard = memo(function LayoutCardContent(props: LayoutCardProps
   const { repeatCount, cuts } = layout.layout;
   const title = `Layout ${layout.layoutNumber}`;
   const figures = `${formatCount(cuts.length, 'cut')} · ${formatPercent(layout.yieldPercent)}`;
+  // A plan that is out of date because a recut lost its rack offcut is current again after Undo.
+  const canUndoRecut =
+    layout.recut !== null && (report.isCurrent || layout.recut.source.kind === 'rack-offcut');
   // One drawing stands for every copy, so it can mark a spoiled piece only when there is one copy.
   const spoiledPlacementIndexes = useMemo(
     () =>
@@ -94,9 +97,7 @@ export const LayoutCard = memo(function LayoutCardContent(props: LayoutCardProps
         />
         <LayoutProgress projectId={projectId} layout={layout} />
       </Touchable>
-      {layout.recut !== null && report.isCurrent && (
-        <UndoRecutRow report={report} layout={layout} />
-      )}
+      {canUndoRecut && <UndoRecutRow report={report} layout={layout} />}
     </RowCard>
   );
 });

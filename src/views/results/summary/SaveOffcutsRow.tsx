@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectResult } from '../../../store/results/resultsSlice';
 import { saveOffcuts, undoSaveOffcuts } from '../../../store/offcuts/saveOffcutsThunks';
@@ -37,18 +37,18 @@ export function SaveOffcutsRow({ projectId, materialReport }: SaveOffcutsRowProp
   const dispatch = useAppDispatch();
   const materialId = materialReport.material.id;
   const isSaved = useAppSelector(state =>
-    selectResult(state, projectId)?.savedOffcutMaterialIds.includes(materialId),
+    selectResult(state, projectId)?.offcutSaves.some(save => save.materialId === materialId),
   );
   const labels = getLabels(materialReport);
 
+  function saveToRack(): void {
+    if (showProblem(dispatch(saveOffcuts(projectId, materialId)))) {
+      AccessibilityInfo.announceForAccessibility(labels.saved);
+    }
+  }
+
   if (!isSaved) {
-    return (
-      <ActionRow
-        label={labels.save}
-        icon="bookshelf"
-        onPress={() => dispatch(saveOffcuts(projectId, materialId))}
-      />
-    );
+    return <ActionRow label={labels.save} icon="bookshelf" onPress={saveToRack} />;
   }
   return (
     <SavedRow
@@ -63,13 +63,7 @@ function SavedRow({ label, onUndo }: { label: string; onUndo: () => void }) {
   return (
     <View style={styles.row}>
       <Icon name="check-circle" color="success" size={20} />
-      <Text
-        aria-live="polite"
-        variant="secondary"
-        weight="semiBold"
-        color="success"
-        style={styles.label}
-      >
+      <Text variant="secondary" weight="semiBold" color="success" style={styles.label}>
         {label}
       </Text>
       <Button
