@@ -1,16 +1,19 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { readTable, type Delimiter, type ImportTarget, type Table } from '../../services/import';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectImportTarget } from '../../store/import/importSelectors';
 import { importParts, undoImport } from '../../store/import/importThunks';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
+import type { PartValues } from '../../types';
+import { sumBy } from '../../utils/collections';
 import { getDefaultUnit } from '../../utils/length';
 import { formatCount } from '../../utils/text';
 import {
   BottomBar,
   Button,
   EmptyState,
+  LoadingState,
   Screen,
   ScreenHeader,
   showProblem,
@@ -39,13 +42,22 @@ const REFUSAL_TITLES: Record<ListSource, string> = {
   file: 'This file can’t be imported',
 };
 
+/** "11 rows (200 parts)". The total lets the user see that the quantities are read. */
+function describeAddition(parts: PartValues[]): string {
+  const partCount = sumBy(parts, part => part.quantity);
+  const partText = formatCount(partCount, 'part');
+  return partCount === parts.length
+    ? partText
+    : `${formatCount(parts.length, 'row')} (${partText})`;
+}
+
 function MappingEditor({ projectId, table, target, delimiterControl }: MappingEditorProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const format = useAppSelector(state => selectDisplayFormat(state, projectId));
   const draft = useImportDraft(table, getDefaultUnit(format.units), target);
   const isAdded = useRef(false);
-  const partCount = draft.plan.isValid ? draft.plan.value.parts.length : 0;
+  const parts = draft.plan.isValid ? draft.plan.value.parts : [];
 
   function addParts() {
     if (!draft.plan.isValid || isAdded.current) return;
@@ -58,7 +70,7 @@ function MappingEditor({ projectId, table, target, delimiterControl }: MappingEd
     navigation.goBack();
     const invalidCount = draft.invalidRows.length;
     const omission = invalidCount > 0 ? ` · ${formatCount(invalidCount, 'row')} left out` : '';
-    showToast(`Added ${formatCount(partCount, 'part')}${omission}`, {
+    showToast(`Added ${describeAddition(parts)}${omission}`, {
       action: { label: 'Undo', onPress: () => dispatch(undoImport(receipt.value)) },
     });
   }
@@ -68,8 +80,9 @@ function MappingEditor({ projectId, table, target, delimiterControl }: MappingEd
       <MappingList draft={draft} delimiterControl={delimiterControl} format={format} />
       <BottomBar>
         <Button
-          label={partCount === 0 ? 'Add parts' : `Add ${formatCount(partCount, 'part')}`}
-          isDisabled={partCount === 0}
+          label={parts.length === 0 ? 'Add parts' : `Add ${describeAddition(parts)}`}
+          isBusy={draft.isUpdating}
+          isDisabled={parts.length === 0}
           isStretched
           onPress={addParts}
         />
@@ -85,7 +98,23 @@ export function ImportMappingScreen({ route }: ImportMappingScreenProps) {
   // Read once, so that adding the parts does not plan the import again while the screen closes.
   const [target] = useState(() => selectImportTarget(store.getState(), projectId));
   const [delimiter, setDelimiter] = useState<Delimiter | null>(null);
-  const table = useMemo(() => readTable(text, delimiter), [text, delimiter]);
+  // Reading a long list blocks the thread, so the screen first renders as loading.
+  const request = useMemo(() => ({ text, delimiter }), [text, delimiter]);
+  const isLoading = useDeferredValue<typeof request | null>(request, null) !== request;
+  const table = useMemo(
+    () => (isLoading ? null : readTable(text, delimiter)),
+    [isLoading, text, delimiter],
+  );
+
+  if (table === null) {
+    return (
+      <Screen hasBottomBar={false}>
+        <ScreenHeader title="Check the columns" exit="close" />
+        <LoadingState label="Reading your list" />
+      </Screen>
+    );
+  }
+
   const isReadable = table.isValid && target !== null;
 
   return (

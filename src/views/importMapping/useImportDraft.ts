@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useState, useTransition } from 'react';
 import {
   planImport,
   proposeMapping,
@@ -23,6 +23,8 @@ export interface ImportDraft {
   plan: Parsed<ImportPlan>;
   /** In file order. */
   invalidRows: InvalidRow[];
+  /** True while a change is being applied, which takes a moment for a long list. */
+  isUpdating: boolean;
   changeMapping(changes: Partial<Mapping>): void;
   chooseMaterial(groupKey: string, choice: MaterialChoices[string]): void;
 }
@@ -36,6 +38,7 @@ export function useImportDraft(
   const [proposedMapping] = useState(() => proposeMapping(table, defaultUnit));
   const [mapping, setMapping] = useState(proposedMapping);
   const [materialChoices, setMaterialChoices] = useState<MaterialChoices>({});
+  const [isUpdating, startTransition] = useTransition();
   const partList = useMemo(() => readPartList(table, mapping), [table, mapping]);
   const plan = useMemo(
     () => planImport(partList.parts, target, materialChoices),
@@ -55,8 +58,10 @@ export function useImportDraft(
     partList,
     plan,
     invalidRows,
-    changeMapping: changes => setMapping(current => ({ ...current, ...changes })),
+    isUpdating,
+    changeMapping: changes =>
+      startTransition(() => setMapping(current => ({ ...current, ...changes }))),
     chooseMaterial: (groupKey, choice) =>
-      setMaterialChoices(current => ({ ...current, [groupKey]: choice })),
+      startTransition(() => setMaterialChoices(current => ({ ...current, [groupKey]: choice }))),
   };
 }
