@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { selectProjectList } from '../../store/projects/projectSelectors';
 import { createProject } from '../../store/projects/projectThunks';
 import { createSampleProject } from '../../store/projects/sampleProjectThunks';
@@ -19,6 +19,7 @@ import {
   VirtualList,
 } from '../components';
 import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
+import { useFocusedSelector } from '../useFocusedSelector';
 import { ProjectCard } from './ProjectCard';
 
 function AppHeader() {
@@ -53,7 +54,7 @@ export function ProjectsScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { requestName } = useOverlay();
-  const entries = useAppSelector(selectProjectList);
+  const entries = useFocusedSelector(selectProjectList);
 
   function openProject(project: Project) {
     navigation.navigate('Project', { projectId: project.id });

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { selectCutProgress } from '../../../store/results/cutProgressSlice';
-import { useAppSelector } from '../../../store/hooks';
 import { sumBy } from '../../../utils/collections';
 import { findNextOpenCopy } from '../../../utils/cutSteps';
 import type { Report } from '../../../utils/report';
 import { formatCount, formatInteger } from '../../../utils/text';
 import { ActionRow, ProgressBar, RowCard, Text } from '../../components';
+import { usePlanProgress } from './usePlanProgress';
 
 /** Shows nothing until a step is checked. */
 export function CuttingProgressCard({ report }: { report: Report }) {
   const navigation = useNavigation();
   const projectId = report.project.id;
-  const progress = useAppSelector(state => selectCutProgress(state, projectId));
+  const progress = usePlanProgress(projectId);
   const checkedCount = sumBy(progress, entry => entry.checkedStepNumbers.length);
   if (checkedCount === 0) {
     return null;
@@ -29,7 +28,7 @@ export function CuttingProgressCard({ report }: { report: Report }) {
   }
 
   return (
-    <RowCard>
+    <RowCard style={styles.card}>
       <View style={styles.body}>
         <View style={styles.header}>
           <Text role="heading" weight="semiBold">
@@ -49,6 +48,7 @@ export function CuttingProgressCard({ report }: { report: Report }) {
 }
 
 const styles = StyleSheet.create({
+  card: { marginTop: 8, marginBottom: 4 },
   body: { gap: 10, padding: 14 },
   header: {
     flexDirection: 'row',

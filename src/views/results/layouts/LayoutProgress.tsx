@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { selectCutProgress } from '../../../store/results/cutProgressSlice';
-import { useAppSelector } from '../../../store/hooks';
 import { sumBy } from '../../../utils/collections';
 import { countCheckedSteps } from '../../../utils/cutSteps';
 import { formatStockCount, type ReportLayout } from '../../../utils/report';
 import { formatCount, formatInteger } from '../../../utils/text';
 import { Icon, Text } from '../../components';
+import { usePlanProgress } from './usePlanProgress';
 
 /** How much of one layout has been cut. Shows nothing until a step is checked. */
 export function LayoutProgress({ projectId, layout }: { projectId: string; layout: ReportLayout }) {
-  const progress = useAppSelector(state => selectCutProgress(state, projectId));
+  const progress = usePlanProgress(projectId);
   const { cuts, repeatCount } = layout.layout;
   const checkedCounts = [...countCheckedSteps(layout.id, progress).values()];
   const checkedCount = sumBy(checkedCounts, count => count);
