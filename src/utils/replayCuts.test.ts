@@ -1,15 +1,8 @@
+import { buildJobStock } from '../../tests/support/builders/jobs';
 import { replayCuts, toMillimetreRectangle } from './replayCuts';
 
 const job = { kerfMm: 3 };
-const stock = {
-  id: 'sheet',
-  lengthMm: 1000,
-  widthMm: 500,
-  grain: 'length',
-  count: null,
-  priceMinor: null,
-  isOffcut: false,
-};
+const stock = buildJobStock(1000, 500);
 
 function createRip(pieceMm, sourcePieceNumber = 0) {
   return { kind: 'rip', stepNumber: 1, sourcePieceNumber, edge: 'top', pieceMm };

@@ -16,12 +16,12 @@ const AXES: Axis[] = ['x', 'y'];
 function listSubsets(counts: Counts): Counts[] {
   return counts.reduce<Counts[]>(
     (subsets, count) =>
-      subsets.flatMap(subset => Array.from({ length: count + 1 }, (_, n) => [...subset, n])),
+      subsets.flatMap(subset => Array.from({ length: count + 1 }, (_, size) => [...subset, size])),
     [[]],
   );
 }
 
-function subtract(counts: Counts, subset: Counts): Counts {
+function subtractCounts(counts: Counts, subset: Counts): Counts {
   return counts.map((count, index) => count - subset[index]);
 }
 
@@ -74,7 +74,13 @@ function createSheetTest(job: Job, stock: JobStock): (counts: Counts) => boolean
       if (countAll(counts) === 0) return !mustSpan;
       if (countAll(counts) > 1) {
         return AXES.some(next =>
-          canSplit(counts, size, next, job.maxStageCount ? stage + +(next !== axis) : 0, mustSpan),
+          canSplit(
+            counts,
+            size,
+            next,
+            job.maxStageCount ? stage + Number(next !== axis) : 0,
+            mustSpan,
+          ),
         );
       }
       return listPlacedSizes(job.parts[counts.indexOf(1)], stock).some(
@@ -99,7 +105,7 @@ function createSheetTest(job: Job, stock: JobStock): (counts: Counts) => boolean
         return (mustSpan ? [false, true] : [false]).some(
           isSpanRemoved =>
             canYield(subset, removed, axis, stage, mustSpan && isSpanRemoved) &&
-            canYield(subtract(counts, subset), rest, axis, stage, mustSpan && !isSpanRemoved),
+            canYield(subtractCounts(counts, subset), rest, axis, stage, mustSpan && !isSpanRemoved),
         );
       });
     });
@@ -130,10 +136,14 @@ export function createOracle(job: Job): (getCost: (stock: JobStock) => number) =
       const subsets = listSubsets(counts).filter(subset => subset[firstIndex] > 0);
       const costs = job.stock.flatMap((stock, index) => {
         if (stockCounts[index] === 0) return [];
-        const left = stockCounts.map((count, other) => count && count - +(other === index));
+        const remainingCounts = stockCounts.map(
+          (count, other) => count && count - Number(other === index),
+        );
         return subsets
           .filter(subset => tests[index](subset))
-          .map(subset => getCost(stock) + findMinimum(subtract(counts, subset), left));
+          .map(
+            subset => getCost(stock) + findMinimum(subtractCounts(counts, subset), remainingCounts),
+          );
       });
       return Math.min(...costs);
     });

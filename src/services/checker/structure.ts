@@ -1,9 +1,8 @@
-import type { Cut, Job, Layout, Plan, Rectangle, SheetEdge } from '../../types';
+import type { Cut, Job, Layout, Plan, Rectangle } from '../../types';
+import { SHEET_EDGES } from '../../utils/edges';
 import type { Violation } from './types';
 
-const TRIM_EDGES: SheetEdge[] = ['top', 'bottom', 'left', 'right'];
-
-/** Checks the numbers and references that the other rules take for granted. */
+/** Checks the numbers and references that the other rules assume to be valid. */
 export function checkStructure(job: Job, plan: Plan): Violation | null {
   const partIds = new Set(job.parts.map(part => part.id));
   const stockIds = new Set(job.stock.map(stock => stock.id));
@@ -50,7 +49,8 @@ function isValidRectangle({ x, y, width, height }: Rectangle): boolean {
 
 function isValidCut(cut: Cut, expectedStepNumber: number): boolean {
   if (cut.stepNumber !== expectedStepNumber) return false;
-  if (cut.kind === 'trim') return TRIM_EDGES.includes(cut.edge) && Number.isFinite(cut.remainingMm);
+  if (cut.kind === 'trim')
+    return SHEET_EDGES.includes(cut.edge) && Number.isFinite(cut.remainingMm);
   return (cut.edge === 'top' || cut.edge === 'left') && Number.isFinite(cut.pieceMm);
 }
 

@@ -1,7 +1,7 @@
 import type { Job, JobPart, JobStock, Layout } from '../../types';
 import type { UnitRectangle } from '../../utils/replayCuts';
 
-export type Rule =
+type Rule =
   | 'structure'
   | 'quantity'
   | 'stock-count'

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 import type { Job, JobPart, JobStock, MaterialKind, SheetEdge } from '../../../src/types';
+import { SHEET_EDGES } from '../../../src/utils/edges';
 
 export interface TinyJobLimits {
   maxRowCount: number;
   minQuantity: number;
   maxQuantity: number;
 }
-
-const SHEET_EDGES: SheetEdge[] = ['top', 'bottom', 'left', 'right'];
 
 function generateInteger(min: number, max: number): fc.Arbitrary<number> {
   return fc.noBias(fc.integer({ min, max }));

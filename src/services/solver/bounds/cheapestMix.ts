@@ -89,7 +89,7 @@ export function findCheapestMix(
     return hasIntegerCosts ? Math.ceil(cost) : cost;
   }
 
-  function branch(depth: number, bound: number): void {
+  function searchBranch(depth: number, bound: number): void {
     if (depth === order.length) {
       if (!isExcluded(counts)) best = { stockCounts: counts.slice(), lowerBound: bound };
       return;
@@ -101,7 +101,7 @@ export function findCheapestMix(
     for (; counts[index] <= maxCount && nodeCount < MAX_NODE_COUNT; counts[index]++) {
       nodeCount++;
       const childBound = boundCost(depth + 1);
-      if (roundCost(childBound) < best.lowerBound) branch(depth + 1, childBound);
+      if (roundCost(childBound) < best.lowerBound) searchBranch(depth + 1, childBound);
       // The bound is convex in the count, so once it rises past the best mix it stays there.
       else if (childBound > previousBound) break;
       previousBound = childBound;
@@ -110,7 +110,7 @@ export function findCheapestMix(
   }
 
   const rootBound = boundCost(0);
-  if (rootBound < Infinity) branch(0, rootBound);
+  if (rootBound < Infinity) searchBranch(0, rootBound);
   return nodeCount < MAX_NODE_COUNT ? best : { ...best, lowerBound: roundCost(rootBound) };
 }
 

@@ -68,7 +68,7 @@ export function createGuillotineKnapsack(
 
     /** The best pattern with one item in the corner, which a cut along either axis can free first. */
     function buildCornerBlock({ block, xIndex, yIndex }: Entry): Block {
-      const [restX, restY] = [x.rests[lastX][xIndex], y.rests[lastY][yIndex]];
+      const [restX, restY] = [x.restIndexes[lastX][xIndex], y.restIndexes[lastY][yIndex]];
       const isRowBetter =
         table[restX][yIndex] + table[lastX][restY] > table[xIndex][restY] + table[restX][lastY];
       if (isRowBetter) {

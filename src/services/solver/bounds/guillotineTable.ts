@@ -5,11 +5,11 @@ import type { SearchControl } from '../model/types';
  * is one item or two smaller pieces side by side. Sizes are indexes into the raster of each axis.
  */
 
-/** `rests[i][k]` indexes the largest point that fits in `points[i]` beside `points[k]`. */
+/** `restIndexes[i][k]` indexes the largest point that fits in `points[i]` beside `points[k]`. */
 export interface RasterAxis {
-  rests: number[][];
-  /** `halves[i]` indexes the largest point that is at most half of `points[i]`. */
-  halves: number[];
+  restIndexes: number[][];
+  /** `halfIndexes[i]` indexes the largest point that is at most half of `points[i]`. */
+  halfIndexes: number[];
 }
 
 export type Cell = [xIndex: number, yIndex: number];
@@ -28,7 +28,7 @@ interface Line {
 const MIN_GAIN_FACTOR = 1 + 1e-14;
 
 export function createRasterAxis(points: number[]): RasterAxis {
-  const rests = points.map((point, index) => {
+  const restIndexes = points.map((point, index) => {
     let restIndex = index;
     return points.slice(0, index + 1).map(firstPoint => {
       while (points[restIndex] > point - firstPoint) restIndex--;
@@ -36,11 +36,11 @@ export function createRasterAxis(points: number[]): RasterAxis {
     });
   });
   let halfIndex = 0;
-  const halves = points.map(point => {
+  const halfIndexes = points.map(point => {
     while (2 * points[halfIndex + 1] <= point) halfIndex++;
     return halfIndex;
   });
-  return { rests, halves };
+  return { restIndexes, halfIndexes };
 }
 
 /** Raises `table[xIndex][yIndex]` from the value of a single item to that of the best pattern. */
@@ -50,7 +50,7 @@ export function fillTable(
   y: RasterAxis,
   control: SearchControl,
 ): void {
-  const rows = y.halves.map((): Line => ({ values: [0], essentialIndexes: [] }));
+  const rows = y.halfIndexes.map((): Line => ({ values: [0], essentialIndexes: [] }));
   for (let xIndex = 1; xIndex < table.length && !control.shouldStop(); xIndex++) {
     const column: Line = { values: table[xIndex], essentialIndexes: [] };
     for (let yIndex = 1; yIndex < rows.length; yIndex++) {
@@ -69,13 +69,13 @@ export function fillTable(
 
 function findBestSplitValue(line: Line, axis: RasterAxis, index: number): number {
   const { values, essentialIndexes } = line;
-  const rests = axis.rests[index];
-  const halfIndex = axis.halves[index];
+  const restIndexes = axis.restIndexes[index];
+  const halfIndex = axis.halfIndexes[index];
   let bestValue = values[index - 1];
   for (let position = 0, count = essentialIndexes.length; position < count; position++) {
     const firstIndex = essentialIndexes[position];
     if (firstIndex > halfIndex) break;
-    const value = values[firstIndex] + values[rests[firstIndex]];
+    const value = values[firstIndex] + values[restIndexes[firstIndex]];
     if (value > bestValue) bestValue = value;
   }
   return bestValue;
@@ -93,14 +93,14 @@ export function splitCell(
   while (table[xIndex - 1][yIndex] === value) xIndex--;
   while (table[xIndex][yIndex - 1] === value) yIndex--;
   if (xIndex < cell[0] || yIndex < cell[1]) return [[xIndex, yIndex]];
-  for (let first = 1; first <= x.halves[xIndex]; first++) {
-    const rest = x.rests[xIndex][first];
+  for (let first = 1; first <= x.halfIndexes[xIndex]; first++) {
+    const rest = x.restIndexes[xIndex][first];
     if (table[first][yIndex] + table[rest][yIndex] === value) {
       return [first, rest].map(index => [index, yIndex]);
     }
   }
-  for (let first = 1; first <= y.halves[yIndex]; first++) {
-    const rest = y.rests[yIndex][first];
+  for (let first = 1; first <= y.halfIndexes[yIndex]; first++) {
+    const rest = y.restIndexes[yIndex][first];
     if (table[xIndex][first] + table[xIndex][rest] === value) {
       return [first, rest].map(index => [xIndex, index]);
     }

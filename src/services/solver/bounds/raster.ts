@@ -63,7 +63,10 @@ function prepareRaster(
     if (exactPoints !== null && exactPoints.length <= maxPointCount) {
       return { points: exactPoints, blockSizes: sizes };
     }
-    const stepCounts = Array.from({ length: maxPointCount / 2 }, (_, i) => maxPointCount - 1 - i);
+    const stepCounts = Array.from(
+      { length: maxPointCount / 2 },
+      (_, index) => maxPointCount - 1 - index,
+    );
     const areaFactors = stepCounts.map(getAreaFactor);
     const bestFactor = rounding === 'down' ? Math.max(...areaFactors) : Math.min(...areaFactors);
     const stepCount = stepCounts[areaFactors.indexOf(bestFactor)];

@@ -33,6 +33,8 @@ export interface MixRefuter {
   /** The instances to account for, by item index. Leaving an item out only weakens the result. */
   quantities: number[];
   solveKnapsack(stock: Stock, itemValues: number[]): KnapsackResult;
+  /** The search gives up once less than this share of the items is unplaced. */
+  minUnplacedShare: number;
   warmStart: WarmStart;
 }
 
@@ -63,21 +65,24 @@ export function refuteMix(refuter: MixRefuter, stockCounts: number[]): CapacityC
     },
   );
   function addPatterns(patterns: Pattern[]): boolean {
-    const improving = patterns.filter(
-      ({ stock, root }) =>
-        !control.shouldStop() && addPattern(master, { stock: stocks[stock.index], root }),
-    );
+    let hasImproved = false;
+    for (const { stock, root } of patterns) {
+      if (control.shouldStop()) break;
+      if (addPattern(master, { stock: stocks[stock.index], root })) hasImproved = true;
+    }
     optimizeMaster(master, control);
-    return improving.length > 0;
+    return hasImproved;
   }
 
+  // The only cost is the penalty for unplaced items, and the master starts with all of them unplaced.
+  const toleratedCost = FEASIBLE_COST + refuter.minUnplacedShare * readRelaxation(master).cost;
   addPatterns(warmStart.patterns);
   let bestCoverage = Infinity;
   let shouldSmooth = true;
   for (let round = 0; round < MAX_ROUND_COUNT && !control.shouldStop(); round++) {
     const relaxation = readRelaxation(master);
     warmStart.patterns = relaxation.patterns;
-    if (relaxation.cost < FEASIBLE_COST) return null;
+    if (relaxation.cost < toleratedCost) return null;
 
     const duals = normalizeValues(problem, relaxation.itemValues);
     const bestValues = shouldSmooth ? warmStart.itemValues : null;

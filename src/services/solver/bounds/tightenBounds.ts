@@ -9,11 +9,27 @@ import { refuteMix, type MixRefuter, type WarmStart } from './refuteMix';
 interface Effort extends Resolution {
   /** In table cells filled. It limits the time alike on every device. */
   maxWork: number;
+  minUnplacedShare: number;
 }
 
-const COARSE: Effort = { rounding: 'down', maxCellCount: 12_000, maxWork: 200_000 };
-const TRIAL: Effort = { rounding: 'up', maxCellCount: 6_000, maxWork: 200_000 };
-const FINE: Effort = { rounding: 'down', maxCellCount: 160_000, maxWork: 1_200_000 };
+const COARSE_EFFORT: Effort = {
+  rounding: 'down',
+  maxCellCount: 12_000,
+  maxWork: 200_000,
+  minUnplacedShare: 0,
+};
+const TRIAL_EFFORT: Effort = {
+  rounding: 'up',
+  maxCellCount: 6_000,
+  maxWork: 200_000,
+  minUnplacedShare: 0.003,
+};
+const FINE_EFFORT: Effort = {
+  rounding: 'down',
+  maxCellCount: 160_000,
+  maxWork: 1_200_000,
+  minUnplacedShare: 0.003,
+};
 
 /** Each knapsack solution leads to about one pivot per item, on a matrix of items × items. */
 const SIMPLEX_WORK_FACTOR = 0.04;
@@ -44,7 +60,7 @@ export function tightenBounds(
 
 /** Each round takes the cheapest mix that the known constraints allow, and tries to refute it. */
 function refuteCheapestMixes(problem: Problem, incumbent: Incumbent, control: SearchControl): void {
-  const refuter = createRefuter(problem, COARSE, control, createWarmStart(incumbent));
+  const refuter = createSheetRefuter(problem, COARSE_EFFORT, control, createWarmStart(incumbent));
   const options = listStockOptions(problem, stock => stock.cost);
   const constraints = listQuickConstraints(problem);
   for (let round = 0; round < MAX_MIX_COUNT && !incumbent.isCostProven(); round++) {
@@ -61,8 +77,9 @@ function refuteOneSheetFewer(problem: Problem, incumbent: Incumbent, control: Se
   const count = countNewStock(incumbent.getSolution()) - 1;
   const mix = problem.stocks.map(stock => (stock.isOffcut ? stock.count : count));
   const warmStart = createWarmStart(incumbent);
-  if (refuteMix(createRefuter(problem, TRIAL, control, warmStart), mix) === null) return;
-  const constraint = refuteMix(createRefuter(problem, FINE, control, warmStart), mix);
+  if (refuteMix(createSheetRefuter(problem, TRIAL_EFFORT, control, warmStart), mix) === null)
+    return;
+  const constraint = refuteMix(createSheetRefuter(problem, FINE_EFFORT, control, warmStart), mix);
   if (constraint) incumbent.raiseBounds(deriveBounds(problem, [constraint]));
 }
 
@@ -70,7 +87,7 @@ function createWarmStart(incumbent: Incumbent): WarmStart {
   return { patterns: incumbent.getSolution(), itemValues: null };
 }
 
-function createRefuter(
+function createSheetRefuter(
   problem: Problem,
   effort: Effort,
   control: SearchControl,
@@ -92,6 +109,7 @@ function createRefuter(
       work += knapsacks[index].cellCount + simplexWork;
       return knapsacks[index].solve(itemValues);
     },
+    minUnplacedShare: effort.minUnplacedShare,
     warmStart,
   };
 }

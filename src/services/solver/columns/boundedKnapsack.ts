@@ -34,20 +34,20 @@ export function solveBoundedKnapsack<Content>(
   let bestValue = 0;
   let nodeCount = 0;
 
-  function branch(firstIndex: number, room: number, value: number): void {
+  function searchBranch(firstIndex: number, freeSize: number, value: number): void {
     if (value > bestValue) {
       bestValue = value * MIN_GAIN_FACTOR;
       bestCounts = counts.slice();
     }
-    for (let index = firstIndex; room >= minSizesFrom[index]; index++) {
-      if (value + room * densities[index] <= bestValue) return;
+    for (let index = firstIndex; freeSize >= minSizesFrom[index]; index++) {
+      if (value + freeSize * densities[index] <= bestValue) return;
       const entry = entries[index];
-      if (entry.size > room) continue;
-      const maxCount = Math.min(entry.maxCount, Math.floor(room / entry.size));
+      if (entry.size > freeSize) continue;
+      const maxCount = Math.min(entry.maxCount, Math.floor(freeSize / entry.size));
       for (let count = maxCount; count > 0 && nodeCount < maxNodeCount; count--) {
         nodeCount++;
         counts[index] = count;
-        branch(index + 1, room - count * entry.size, value + count * entry.value);
+        searchBranch(index + 1, freeSize - count * entry.size, value + count * entry.value);
       }
       counts[index] = 0;
     }
@@ -55,15 +55,15 @@ export function solveBoundedKnapsack<Content>(
 
   /** The best value if entries could be divided. */
   function getFractionalValue(): number {
-    let room = capacity;
+    let freeSize = capacity;
     return entries.reduce((value, entry, index) => {
-      const size = Math.min(room, entry.maxCount * entry.size);
-      room -= size;
+      const size = Math.min(freeSize, entry.maxCount * entry.size);
+      freeSize -= size;
       return value + size * densities[index];
     }, 0);
   }
 
-  branch(0, capacity, 0);
+  searchBranch(0, capacity, 0);
   return {
     picks: entries
       .map((entry, index) => ({ entry, count: bestCounts[index] }))

@@ -38,16 +38,15 @@ export function findBestPartition(
   for (const { stock, patterns } of stockPatterns) {
     // In ascending order a subset builds on others of the same round, so one round has no limit.
     const isUnlimited = stock.count >= instances.length;
-    const masks = areas.map((_, mask) => mask).slice(1);
+    const masks = [...new Set(subsets.canonicalMasks)].sort((a, b) => a - b).slice(1);
     if (!isUnlimited) masks.reverse();
     for (let round = 0; round < (isUnlimited ? 1 : stock.count); round++) {
-      const improvedMasks = masks.filter(
-        mask =>
-          subsets.canonicalMasks[mask] === mask &&
-          !control.shouldStop() &&
-          improvePartition(partitions, subsets, mask, stock, patterns),
-      );
-      if (improvedMasks.length === 0) break;
+      let hasImproved = false;
+      for (const mask of masks) {
+        if (control.shouldStop()) break;
+        if (improvePartition(partitions, subsets, mask, stock, patterns)) hasImproved = true;
+      }
+      if (!hasImproved) break;
     }
   }
 

@@ -16,7 +16,7 @@ export function searchSheetsExactly(
   incumbent: Incumbent,
   control: SearchControl,
 ): boolean {
-  // Bounds that hold without the first cut and the stage limit come first, as they need no caveat.
+  // Bounds that hold without the first cut and the stage limit come first, as they have no conditions.
   const freeProblem = { ...problem, firstAxis: null, maxStageCount: Infinity };
   const hasConditions = listConditions(problem).length > 0;
   for (const variant of hasConditions ? [freeProblem, problem] : [problem]) {
@@ -58,10 +58,10 @@ function findOptima(
   }
 
   const score = scoreSolution(problem, incumbent.getSolution());
-  const affordableStock = problem.stocks
+  const candidateStock = problem.stocks
     .filter(stock => score.unplacedArea > 0 || stock.cost <= score.cost)
     .map(stock => ({ stock, patterns: getPatterns(stock) }));
-  const cheapest = findBestPartition(subsets, affordableStock, control);
+  const cheapest = findBestPartition(subsets, candidateStock, control);
   if (countNewStock(cheapest) <= incumbent.getBounds().stockCount || hasOneCost(problem)) {
     return { cheapest, fewest: cheapest };
   }

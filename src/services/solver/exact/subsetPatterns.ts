@@ -36,11 +36,12 @@ export function findSubsetPatterns(
       (_, bitIndex) => patterns[canonicalMasks[mask | (1 << bitIndex)]] !== null,
     );
     if (index < 0) return null;
-    let matchCount = 0;
-    const root = filterLeaves(
-      patterns[canonicalMasks[mask | (1 << index)]]!.root,
-      leaf => leaf.item !== instances[index] || matchCount++ > 0,
-    )!;
+    let isRemoved = false;
+    const root = filterLeaves(patterns[canonicalMasks[mask | (1 << index)]]!.root, leaf => {
+      if (isRemoved || leaf.item !== instances[index]) return true;
+      isRemoved = true;
+      return false;
+    })!;
     return isPatternAllowed(problem, { stock, root }) ? { stock, root } : null;
   }
 
@@ -62,7 +63,7 @@ export function findSubsetPatterns(
     return null;
   }
 
-  /** A forced first cut along `axis` gives way where an item spans the stock along it. */
+  /** A forced first cut along `axis` does not apply where an item spans the stock along it. */
   function searchSpanningItems(mask: number, axis: Axis): Pattern | null {
     const getFront = getReader({ axis: getOtherAxis(axis), stageCount: maxStageCount });
     const stockSize = getSizeAlong(stock, axis);

@@ -55,7 +55,9 @@ export function createSubsets(problem: Problem): Subsets {
 
 /** Returns the one instance of `mask`, or null if it has several. */
 export function getSoleInstance({ instances }: Subsets, mask: number): Item | null {
-  return (mask & (mask - 1)) === 0 ? instances[31 - Math.clz32(mask)] : null;
+  const hasOneBit = (mask & (mask - 1)) === 0;
+  const highestBitIndex = 31 - Math.clz32(mask);
+  return hasOneBit ? instances[highestBitIndex] : null;
 }
 
 export function exceedsArea({ areas }: Subsets, mask: number, stock: Stock): boolean {

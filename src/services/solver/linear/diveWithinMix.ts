@@ -27,7 +27,11 @@ export function diveWithinMix(
   const mixSearch = { ...search, problem: { ...problem, stocks } };
   let stepCount = 0;
 
-  function dive(demand: Demand, patterns: Pattern[], discrepancyCount: number): Solution | null {
+  function diveFrom(
+    demand: Demand,
+    patterns: Pattern[],
+    discrepancyCount: number,
+  ): Solution | null {
     if (++stepCount > MAX_STEP_COUNT || control.shouldStop()) return null;
     if (countInstances(demand) <= RESIDUAL_INSTANCE_COUNT) {
       const request = { demand, minOffcutItemLength: 0, maxNodeCount: RESIDUAL_NODE_COUNT };
@@ -42,7 +46,11 @@ export function diveWithinMix(
     for (const [index, fixed] of listRoundings(problem, relaxation).entries()) {
       const nextDiscrepancyCount = discrepancyCount + Math.sign(index);
       if (nextDiscrepancyCount > MAX_DISCREPANCY_COUNT) break;
-      const rest = dive(subtractSolution(demand, fixed), relaxation.patterns, nextDiscrepancyCount);
+      const rest = diveFrom(
+        subtractSolution(demand, fixed),
+        relaxation.patterns,
+        nextDiscrepancyCount,
+      );
       if (rest) return [...fixed, ...rest];
     }
     return null;
@@ -50,7 +58,7 @@ export function diveWithinMix(
 
   const toProblemStock = (pattern: Pattern) => problem.stocks[pattern.stock.index];
   const patterns = startPatterns.map(pattern => ({ ...pattern, stock: toProblemStock(pattern) }));
-  const solution = dive(getFullDemand(mixSearch.problem), patterns, 0);
+  const solution = diveFrom(getFullDemand(mixSearch.problem), patterns, 0);
   return solution?.map(pattern => ({ ...pattern, stock: toProblemStock(pattern) })) ?? 'undecided';
 }
 

@@ -16,7 +16,7 @@ const NODES_PER_STOP_CHECK = 2000;
 
 /**
  * Decides whether all of `demand` fits on its stock, by filling one length after another. It tries
- * only fills to which no item could be added, and only while the waste so far can be afforded.
+ * only fills to which no item could be added, and only while the waste is within the spare length.
  */
 export function packLengths(
   problem: Problem,
@@ -46,25 +46,41 @@ export function packLengths(
     if (lengthIndex >= (firstFailureByKey.get(key) ?? lengths.length)) return false;
     const stock = lengths[lengthIndex];
     const fill = fills[lengthIndex];
-    const maxRoom = (stock.isOffcut ? spareOffcutLength : spareLength) - waste;
-    // Among equal lengths, the largest item may as well go on the first.
+    const maxFreeLength = (stock.isOffcut ? spareOffcutLength : spareLength) - waste;
+    // Among equal lengths, putting the largest item on the first loses no solution.
     const requiredIndex = stock === lengths[lengths.length - 1] ? largestIndex : -1;
 
-    /** `available` is the length of the items from `index` on. The fill must leave below `limit`. */
-    function fillFrom(index: number, room: number, available: number, limit: number): boolean {
+    /** `itemLength` totals the items from `index` on. The fill must leave less than `wasteLimit`. */
+    function fillFrom(
+      index: number,
+      freeLength: number,
+      itemLength: number,
+      wasteLimit: number,
+    ): boolean {
       if (++nodeCount % NODES_PER_STOP_CHECK === 0) {
         isAborted = nodeCount >= maxNodeCount || control.shouldStop();
       }
-      if (isAborted || room - available >= limit) return false;
-      if (index === items.length) return packFrom(lengthIndex + 1, waste + room);
+      if (isAborted || freeLength - itemLength >= wasteLimit) return false;
+      if (index === items.length) return packFrom(lengthIndex + 1, waste + freeLength);
       const { width } = items[index];
       const quantity = remaining[index];
       const minCount = index === requiredIndex ? 1 : 0;
-      for (let count = Math.min(quantity, Math.floor(room / width)); count >= minCount; count--) {
+      for (
+        let count = Math.min(quantity, Math.floor(freeLength / width));
+        count >= minCount;
+        count--
+      ) {
         fill[index] = count;
         remaining[index] = quantity - count;
-        const nextLimit = count < quantity && width < limit ? width : limit;
-        if (fillFrom(index + 1, room - count * width, available - quantity * width, nextLimit)) {
+        const nextWasteLimit = count < quantity && width < wasteLimit ? width : wasteLimit;
+        if (
+          fillFrom(
+            index + 1,
+            freeLength - count * width,
+            itemLength - quantity * width,
+            nextWasteLimit,
+          )
+        ) {
           return true;
         }
       }
@@ -73,8 +89,9 @@ export function packLengths(
       return false;
     }
 
-    const available = sumBy(items, (item, index) => item.width * remaining[index]);
-    if (maxRoom >= 0 && fillFrom(largestIndex, stock.width, available, maxRoom + 1)) return true;
+    const itemLength = sumBy(items, (item, index) => item.width * remaining[index]);
+    if (maxFreeLength >= 0 && fillFrom(largestIndex, stock.width, itemLength, maxFreeLength + 1))
+      return true;
     firstFailureByKey.set(key, lengthIndex);
     return false;
   }
@@ -93,7 +110,9 @@ function listLengths(problem: Problem, demand: Demand): Stock[] {
   const instanceCount = countInstances(demand);
   return problem.stocks
     .slice()
-    .sort((a, b) => +b.isOffcut - +a.isOffcut || a.width - b.width || a.index - b.index)
+    .sort(
+      (a, b) => Number(b.isOffcut) - Number(a.isOffcut) || a.width - b.width || a.index - b.index,
+    )
     .flatMap(stock =>
       new Array<Stock>(Math.min(demand.stockCounts[stock.index], instanceCount)).fill(stock),
     );

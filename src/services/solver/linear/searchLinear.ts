@@ -40,7 +40,7 @@ export function searchLinear(problem: Problem, incumbent: Incumbent, control: Se
   );
   if (control.shouldStop()) return;
 
-  const refuter = createRefuter(problem, control, root.patterns);
+  const refuter = createLinearRefuter(problem, control, root.patterns);
   const rootConstraint = createConstraint(
     getTotalValue(problem, root.itemValues),
     problem.stocks.map(stock => refuter.solveKnapsack(stock, root.itemValues).upperBound),
@@ -81,12 +81,17 @@ function createColumnSearch(problem: Problem, control: SearchControl): ColumnSea
   };
 }
 
-function createRefuter(problem: Problem, control: SearchControl, patterns: Pattern[]): MixRefuter {
+function createLinearRefuter(
+  problem: Problem,
+  control: SearchControl,
+  patterns: Pattern[],
+): MixRefuter {
   const { quantities } = getFullDemand(problem);
   return {
     problem,
     control,
     quantities,
+    minUnplacedShare: 0,
     warmStart: { patterns, itemValues: null },
     solveKnapsack: (stock, itemValues) =>
       solveLinearKnapsack(problem, { stock, itemValues, quantities }, BOUNDING_NODE_COUNT),

@@ -74,17 +74,21 @@ function maximizeOffcutUse(problem: Problem, incumbent: Incumbent, control: Sear
   const offcutLength = sumBy(problem.stocks, stock =>
     stock.isOffcut ? stock.width * stock.count : 0,
   );
-  let reached = scoreSolution(problem, incumbent.getSolution()).offcutItemArea;
-  let limit = Math.min(offcutLength, getDemandArea(problem, demand));
-  while (reached < limit && !control.shouldStop()) {
-    const target = Math.ceil((reached + limit) / 2);
-    const request = { demand, minOffcutItemLength: target, maxNodeCount: MAX_OFFCUT_NODE_COUNT };
+  let reachedLength = scoreSolution(problem, incumbent.getSolution()).offcutItemArea;
+  let maxLength = Math.min(offcutLength, getDemandArea(problem, demand));
+  while (reachedLength < maxLength && !control.shouldStop()) {
+    const targetLength = Math.ceil((reachedLength + maxLength) / 2);
+    const request = {
+      demand,
+      minOffcutItemLength: targetLength,
+      maxNodeCount: MAX_OFFCUT_NODE_COUNT,
+    };
     const outcome = packLengths(problem, request, control);
     if (Array.isArray(outcome)) {
       incumbent.offerSolution(outcome);
-      reached = scoreSolution(problem, outcome).offcutItemArea;
+      reachedLength = scoreSolution(problem, outcome).offcutItemArea;
     } else {
-      limit = target - 1;
+      maxLength = targetLength - 1;
     }
   }
 }
