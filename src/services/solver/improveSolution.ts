@@ -35,11 +35,14 @@ function improveSheetSolution(packer: Packer, incumbent: Incumbent): void {
 
   const moderatePacker = limitStages(packer, MODERATE_STAGE_COUNT);
   repackBriefly(moderatePacker, incumbent);
-  const estimatedMinCost = isSuitedToColumnGeneration(problem)
-    ? searchColumns(moderatePacker, incumbent)
-    : 0;
-  if (!incumbent.isCostProven()) tightenBounds(problem, incumbent, control);
-  repackThoroughly(packer, incumbent, estimatedMinCost);
+  if (isSuitedToColumnGeneration(problem)) {
+    repackThoroughly(packer, incumbent, searchColumns(moderatePacker, incumbent));
+    if (!incumbent.isCostProven()) tightenBounds(problem, incumbent, control);
+  } else {
+    // With no estimate of the lowest cost, only a stronger bound can spare the long search.
+    if (!incumbent.isCostProven()) tightenBounds(problem, incumbent, control);
+    repackThoroughly(packer, incumbent);
+  }
 }
 
 function improveLinearSolution(packer: Packer, incumbent: Incumbent): void {

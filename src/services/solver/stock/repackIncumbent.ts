@@ -9,6 +9,8 @@ import { reduceInChunks } from './reduceInChunks';
 /** The work without a saving that ends a search, per instance and at most. */
 const SHORT_SEARCH = { workPerInstance: 100, maxWork: 8_000 };
 const LONG_SEARCH = { workPerInstance: 3_000, maxWork: 150_000 };
+/** With several stock sizes a saving is a small part of a sheet, and each one restarts the count. */
+const LONG_MIXED_SEARCH = { workPerInstance: 1_500, maxWork: 100_000 };
 /** A problem with more instances than this is searched in chunks. */
 const MAX_WHOLE_INSTANCE_COUNT = 400;
 const CHUNK_PASS_WORK = 40_000;
@@ -47,7 +49,8 @@ export function repackBriefly(packer: Packer, incumbent: Incumbent): void {
 /** Searches until the cost reaches its bound or `estimatedMinCost`, or savings stop coming. */
 export function repackThoroughly(packer: Packer, incumbent: Incumbent, estimatedMinCost = 0): void {
   if (canRepackWhole(packer)) {
-    repackWhole(packer, incumbent, LONG_SEARCH, estimatedMinCost);
+    const length = packer.problem.stocks.length > 1 ? LONG_MIXED_SEARCH : LONG_SEARCH;
+    repackWhole(packer, incumbent, length, estimatedMinCost);
   } else if (canSave(incumbent, estimatedMinCost)) {
     incumbent.offerSolution(reduceInChunks(packer, incumbent.getSolution(), CHUNK_PASS_WORK));
   }

@@ -16,8 +16,8 @@ import { mergeLayouts } from './mergeLayouts';
 import { rearrangeItems } from './rearrangeItems';
 
 const MERGE_WORK_PER_LAYOUT = 4_000;
-const MAX_MERGE_WORK = 25_000;
-const MAX_REARRANGE_WORK = 40_000;
+const MAX_MERGE_WORK = 18_000;
+const MAX_REARRANGE_WORK = 28_000;
 /** Copies of a layout share its settings, so their effort grows slower than their number. */
 const REPEAT_EXPONENT = 0.75;
 const MIN_MERGED_STAGE_COUNT = 3;
@@ -39,7 +39,7 @@ function listSpareOffcuts(packer: Packer, solution: Solution): Bin[] {
 
 /** Grows quickly over the small jobs, whose every layout is studied, and then slowly. */
 function getRearrangeWork(instanceCount: number): number {
-  return Math.min(100 * instanceCount ** 2, 8_000 + 250 * instanceCount, MAX_REARRANGE_WORK);
+  return Math.min(100 * instanceCount ** 2, 8_000 + 150 * instanceCount, MAX_REARRANGE_WORK);
 }
 
 /** Items move only between patterns with the same repeat count, which keeps every total. */
