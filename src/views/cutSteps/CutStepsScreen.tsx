@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { selectCutProgress } from '../../store/results/cutProgressSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useAppStore } from '../../store/hooks';
 import type { LayoutCopy } from '../../types';
 import { countCheckedSteps, findOpenCopyIndex } from '../../utils/cutSteps';
 import { formatCount, formatInteger } from '../../utils/text';
@@ -43,9 +43,10 @@ function CutSteps({
   const projectId = report.project.id;
   const navigation = useNavigation();
   const pickCopy = useCopyPicker(reportLayout);
-  const progress = useAppSelector(state => selectCutProgress(state, projectId));
+  const store = useAppStore();
+  const getProgress = () => selectCutProgress(store.getState(), projectId);
   // Fixed on opening, so that checking the last step does not switch to the next copy by itself.
-  const [firstOpenCopyIndex] = useState(() => findOpenCopyIndex(reportLayout, progress) ?? 0);
+  const [firstOpenCopyIndex] = useState(() => findOpenCopyIndex(reportLayout, getProgress()) ?? 0);
   const copyIndex = requestedCopyIndex ?? firstOpenCopyIndex;
 
   function showCopy(copy: LayoutCopy) {
@@ -53,7 +54,7 @@ function CutSteps({
   }
 
   async function switchCopy() {
-    const checkedCounts = countCheckedSteps(layoutId, progress);
+    const checkedCounts = countCheckedSteps(layoutId, getProgress());
     const pickedIndex = await pickCopy({
       selectedCopyIndex: copyIndex,
       describeCopy: index => describeProgress(checkedCounts.get(index) ?? 0, layout.cuts.length),

@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectParts } from '../../store/parts/partsSlice';
-import { selectDisplayFormat } from '../../store/projects/projectSelectors';
-import { BottomBar, Button, EmptyState, useIsCompactWindow, VirtualList } from '../components';
+import { BottomBar, Button, EmptyState, useIsCompactWindow } from '../components';
 import { usePartsTransfer } from '../importMapping/usePartsTransfer';
 import { OptimizeButton } from '../project/OptimizeButton';
 import type { ProjectTabProps } from '../project/projectTab';
-import { MaterialHeader } from './MaterialHeader';
-import { buildPartListItems } from './partListItems';
-import { PartRow } from './PartRow';
+import { PartList } from './PartList';
 import { PartsIllustration } from './PartsIllustration';
 
 const TRANSFER_BUTTON_PROPS = {
@@ -48,33 +44,13 @@ function TransferButtons({ projectId, hasParts }: { projectId: string; hasParts:
 
 export function PartsTab({ projectId, onShowTab }: ProjectTabProps) {
   const navigation = useNavigation();
-  const parts = useAppSelector(state => selectParts(state, projectId));
-  const format = useAppSelector(state => selectDisplayFormat(state, projectId));
-  const items = useMemo(() => buildPartListItems(parts), [parts]);
-  const hasParts = parts.length > 0;
+  const hasParts = useAppSelector(state => selectParts(state, projectId).length > 0);
   const transferButtons = <TransferButtons projectId={projectId} hasParts={hasParts} />;
 
   return (
     <>
       {hasParts ? (
-        <VirtualList
-          data={items}
-          keyExtractor={item => item.key}
-          getItemType={item => item.type}
-          ListHeaderComponent={transferButtons}
-          renderItem={({ item }) =>
-            item.type === 'header' ? (
-              <MaterialHeader item={item} format={format} />
-            ) : (
-              <PartRow
-                part={item.part}
-                format={format}
-                isFirst={item.isFirst}
-                isLast={item.isLast}
-              />
-            )
-          }
-        />
+        <PartList projectId={projectId} header={transferButtons} />
       ) : (
         <EmptyState
           illustration={<PartsIllustration />}

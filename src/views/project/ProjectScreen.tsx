@@ -2,12 +2,11 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { flushChanges } from '../../store/persistence/autosave';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectParts } from '../../store/parts/partsSlice';
 import { selectProjectLoadStatus } from '../../store/projects/projectLoadsSlice';
 import { selectProject } from '../../store/projects/projectsSlice';
 import { loadProject } from '../../store/projects/projectThunks';
-import type { Project } from '../../types';
 import {
   Button,
   EmptyState,
@@ -44,18 +43,21 @@ const TAB_COMPONENTS = {
   results: ResultsTab,
 };
 
-function ProjectMenuButton({ project }: { project: Project }) {
+function ProjectMenuButton({ projectId }: { projectId: string }) {
   const navigation = useNavigation();
   const { showActionMenu } = useOverlay();
   const listProjectActions = useProjectActions();
-  const canReorder = useAppSelector(state => selectParts(state, project.id).length > 1);
+  const store = useAppStore();
 
   async function openMenu() {
+    const state = store.getState();
+    const project = selectProject(state, projectId);
+    if (!project) return;
     const reorderOption: MenuOption<() => void> = {
       label: 'Reorder parts',
       icon: 'swap-vertical',
-      isDisabled: !canReorder,
-      value: () => navigation.navigate('ReorderParts', { projectId: project.id }),
+      isDisabled: selectParts(state, projectId).length < 2,
+      value: () => navigation.navigate('ReorderParts', { projectId }),
     };
     const options = [reorderOption, ...listProjectActions(project, navigation.goBack)];
     await showActionMenu({ title: project.name, options });
@@ -68,7 +70,8 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
   const { projectId } = route.params;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const project = useAppSelector(state => selectProject(state, projectId));
+  // Every edit changes the project's date, which would render the whole screen.
+  const projectName = useAppSelector(state => selectProject(state, projectId)?.name);
   const loadStatus = useAppSelector(state => selectProjectLoadStatus(state, projectId));
   const isShortWindow = useIsShortWindow();
   const [tab, setTab] = useState<ProjectTab>('parts');
@@ -89,7 +92,7 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
   }, []);
 
   // A deleted project's screen stays mounted during the back transition.
-  if (!project) return null;
+  if (projectName === undefined) return null;
 
   const TabComponent = TAB_COMPONENTS[tab];
   const tabs = (
@@ -107,9 +110,9 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
   );
   return (
     <Screen>
-      <ScreenHeader title={project.name}>
+      <ScreenHeader title={projectName}>
         {isShortWindow && tabs}
-        <ProjectMenuButton project={project} />
+        <ProjectMenuButton projectId={projectId} />
       </ScreenHeader>
       {!isShortWindow && tabs}
       {loadStatus === 'loading' && <LoadingState label="Opening the project" />}
