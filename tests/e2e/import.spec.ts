@@ -45,11 +45,11 @@ test('pasted rows are mapped and added, and an invalid row has its reason', asyn
     await mapColumn(page, index + 1, label);
   }
   await expect(getVisibleText(page, 'Row 3: length “tbc” is not a size')).toBeVisible();
-  await tapButton(page, 'Add 3 parts');
+  await tapButton(page, /^Add 3 (row|part)/);
   await expect(getPartRows(page)).toHaveText([
-    /Side720 × 560 mm.*×2/,
-    /Shelf562.5 × 500 mm.*×3/,
-    /Top600 × 580 mm.*×1/,
+    /Side720 × 560\smm.*×2/,
+    /Shelf562.5 × 500\smm.*×3/,
+    /Top600 × 580\smm.*×1/,
   ]);
 });
 
@@ -59,8 +59,8 @@ test('a changed column and unit change the parts', async ({ page }) => {
   await mapColumn(page, 2, 'Width');
   await tapButton(page, /^Sizes are in/);
   await chooseOption(page, 'Centimetres');
-  await tapButton(page, 'Add 1 part');
-  await expect(getPartRows(page)).toHaveText([/Side720 × 560 mm/]);
+  await tapButton(page, /^Add 1 (row|part)/);
+  await expect(getPartRows(page)).toHaveText([/Side720 × 560\smm/]);
 });
 
 test('the separator can be overridden', async ({ page }) => {
@@ -74,7 +74,7 @@ test('the separator can be overridden', async ({ page }) => {
 test('the header switch takes the first row out of the parts', async ({ page }) => {
   await pasteText(page, 'Side;720;560;2\nTop;600;580;1');
   await page.getByRole('switch', { name: 'Header row' }).tap();
-  await expect(getButton(page, 'Add 1 part')).toBeVisible();
+  await expect(getButton(page, /^Add 1 (row|part)/)).toBeVisible();
 });
 
 test('choosing the decimal mark settles an ambiguous size', async ({ page }) => {
@@ -82,8 +82,8 @@ test('choosing the decimal mark settles an ambiguous size', async ({ page }) => 
   await expect(getVisibleText(page, 'Row 2: length 1.200 could mean 1200 or 1.2')).toBeVisible();
   await tapButton(page, /^Decimal mark/);
   await chooseOption(page, /^Comma/);
-  await tapButton(page, 'Add 1 part');
-  await expect(getPartRows(page)).toHaveText([/Top1200 × 560 mm/]);
+  await tapButton(page, /^Add 1 (row|part)/);
+  await expect(getPartRows(page)).toHaveText([/Top1200 × 560\smm/]);
 });
 
 test('rows without a material go to the one that the user names', async ({ page }) => {
@@ -91,7 +91,7 @@ test('rows without a material go to the one that the user names', async ({ page 
   await tapButton(page, /^Material: /);
   await getField(page, 'Name').fill('Poplar ply');
   await tapDialogButton(page, 'Use this name');
-  await tapButton(page, 'Add 1 part');
+  await tapButton(page, /^Add 1 (row|part)/);
   await expect(getPartRows(page)).toHaveCount(1);
   await expect(getVisibleText(page, 'Poplar ply')).toBeVisible();
 });
@@ -105,7 +105,7 @@ test('an invalid row past the tenth is listed', async ({ page }) => {
 
 test('a picked file is imported and survives a restart', async ({ page }) => {
   await importFile(page, getFixturePath('opencutlist-french-decimal-comma.csv'));
-  await tapButton(page, 'Add 3 parts');
+  await tapButton(page, /^Add 3 (row|part)/);
   await expect(getPartRows(page)).toHaveCount(3);
   await restartApp(page);
   await openProject(page);
@@ -116,13 +116,13 @@ test('saw sizes that the bands do not explain are offered', async ({ page }) => 
   await pasteText(page, 'Name;Qty;Length - raw;Width - raw;Length;Width\nTop;1;610;590;600;580');
   await expect(getVisibleText(page, 'Saw sizes differ in 1 row')).toBeVisible();
   await tapButton(page, 'Use the list’s saw sizes');
-  await tapButton(page, 'Add 1 part');
-  await expect(getPartRows(page)).toHaveText([/Top610 × 590 mm/]);
+  await tapButton(page, /^Add 1 (row|part)/);
+  await expect(getPartRows(page)).toHaveText([/Top610 × 590\smm/]);
 });
 
 test('Undo removes the imported parts and their new material', async ({ page }) => {
   await pasteText(page, 'Name,Length,Width,Qty,Material\nSide,720,560,2,Poplar ply');
-  await tapButton(page, 'Add 1 part');
+  await tapButton(page, /^Add 1 (row|part)/);
   await tapButton(page, 'Undo');
   await expect(getVisibleText(page, 'No parts yet')).toBeVisible();
   await tapButton(page, 'Paste');
@@ -131,7 +131,7 @@ test('Undo removes the imported parts and their new material', async ({ page }) 
 
 test('a double tap on Add imports once', async ({ page }) => {
   await pasteText(page, 'Side;720;560;2');
-  await getButton(page, 'Add 1 part').evaluate((button: HTMLElement) => {
+  await getButton(page, /^Add 1 (row|part)/).evaluate((button: HTMLElement) => {
     button.click();
     button.click();
   });
@@ -163,7 +163,7 @@ for (const { cause, file } of REFUSED_FILES) {
 
 test('an exported parts list imports as the same parts', async ({ page }) => {
   await pasteText(page, 'Name;L;W;Qty;Material;Band L1\n=1+1;716;396;2;Oak;ABS (2 x 23)');
-  await tapButton(page, 'Add 1 part');
+  await tapButton(page, /^Add 1 (row|part)/);
   const { fileName, bytes } = await captureSharedFile(page, () => tapButton(page, 'Export CSV'));
   expect(fileName).toBe('Cabinet - parts.csv');
   expect(bytes.toString()).toContain(
@@ -171,6 +171,6 @@ test('an exported parts list imports as the same parts', async ({ page }) => {
   );
 
   await importFile(page, { name: fileName, content: bytes });
-  await tapButton(page, 'Add 1 part');
-  await expect(getPartRows(page)).toHaveText(Array(2).fill(/[=]1\+1716 × 396 mm.*716 × 394/));
+  await tapButton(page, /^Add 1 (row|part)/);
+  await expect(getPartRows(page)).toHaveText(Array(2).fill(/[=]1\+1716 × 396\smm.*716 × 394/));
 });

@@ -82,6 +82,23 @@ describe('the material', () => {
     expect(listMaterialNames('Part,L,W,Qty\nOak top\nSide,720,560,2')).toEqual([null]);
   });
 
+  it.each([
+    [
+      'a header with the word material',
+      'L;W;Tipo di materiale;Nome del materiale\n720;560;Pannello;Rovere',
+      'Rovere',
+    ],
+    [
+      'an unknown header above materials',
+      'Part,L,W,Product\nSide,720,560,Oak veneer',
+      'Oak veneer',
+    ],
+    ['a gauge', 'L,W,Material,Gauge\n720,560,Steel,16', 'Steel 16'],
+    ['a diameter', 'Length,Diameter,Material\n720,12,Steel', 'Steel 12'],
+  ])('is read from %s', (_, text, name) => {
+    expect(listMaterialNames(text)).toEqual([name]);
+  });
+
   it('is repeated by a ditto mark', () => {
     const text = 'L,W,Qty,Material\n720,560,2,Birch\n562,500,3,ditto\n564,100,2,〃';
     expect(listMaterialNames(text)).toEqual(['Birch', 'Birch', 'Birch']);
@@ -105,6 +122,14 @@ it.each([
   expect(part.bands[0].bandType).toMatchObject({ name, thicknessMm });
 });
 
+it.each(['nil', 'raw', 'no edge'])('leaves an edge marked %s unbanded', word => {
+  expect(readList(`L,W,Qty,Edge L1\n720,560,2,${word}`).parts[0].bands).toEqual([]);
+});
+
+it('reads a size under B x H with the width first', () => {
+  expect(readList('Teil;Maße (B x H);Anzahl\nSide;560 x 720;2').parts).toMatchObject([SIDE]);
+});
+
 it('does not import the rows under a Stock heading as parts', () => {
   const { parts, invalidRows } = readList('Part,L,W,Qty\nSide,720,560,2\nStock\nPly,2440,1220,5');
   expect(parts).toMatchObject([SIDE]);
@@ -117,6 +142,7 @@ it.each([
   ['edges that it cannot place', 'L,W,Qty,Edge 1,Edge 2\n720,560,2,x,', /“Edge 1”\.$/],
   ['a band thickness column', 'L,W,Qty,L1,Edge thickness\n720,560,2,x,2', /“Edge thickness”/],
   ['widths in metres', 'Länge [m];Breite;Anzahl\n0,72;0,56;2', /very small/],
+  ['a total without a label', 'Part,L,W,Qty\nA,720,560,2\nB,500,300,2\n,1220,860,4', /Row 4/],
   ['a guessed thickness', 'Side\t720\t560\t2\t18', /guessed/],
 ])('warns of %s', (_, text, warning) => {
   expect(readList(text).warnings).toEqual([expect.stringMatching(warning)]);

@@ -24,7 +24,7 @@ export type ColumnField =
   | 'quantity'
   | 'material'
   | 'thickness'
-  | 'colour'
+  | 'variant'
   | 'section'
   | 'grain'
   | 'rotation'

@@ -6,21 +6,25 @@ import { selectBandTypes } from '../materials/bandTypesSlice';
 import { selectImportTarget } from './importSelectors';
 import { importParts, pickListFile, readClipboardList, undoImport } from './importThunks';
 import { selectMaterials } from '../materials/materialsSlice';
+import { optimizeProject } from '../optimization/optimizationThunks';
 import { selectParts } from '../parts/partsSlice';
 import { createProject, deleteProject } from '../projects/projectThunks';
+import { selectReport } from '../results/reportSelectors';
+import { addStockItem } from '../stock/stockThunks';
 
 const LIST = 'Name,L,W,Qty,Material,L1\nSide,720,560,2,Birch,ABS (1 x 23)\nBack,700,500,1,MDF,';
 const NO_RECORDS = { parts: [], materials: [], bandTypes: [] };
 
-async function openProject() {
+async function openProject(list = LIST) {
   const services = createTestServices();
   const store = await startStore(services);
   const projectId = store.dispatch(createProject('Cabinet')).id;
   const createPlan = () =>
-    unwrapValue(planImport(readList(LIST).parts, selectImportTarget(store.getState(), projectId)!));
+    unwrapValue(planImport(readList(list).parts, selectImportTarget(store.getState(), projectId)!));
   return {
     services,
     dispatch: store.dispatch,
+    getState: store.getState,
     projectId,
     createPlan,
     importList: () => unwrapValue(store.dispatch(importParts(projectId, createPlan()))),
@@ -104,4 +108,18 @@ describe('reading a list', () => {
       problem: expect.stringContaining(cause),
     });
   });
+});
+
+it('gives one name at two thicknesses a sheet of each', async () => {
+  const list = 'L,W,Material,Thickness\n500,300,Birch,18\n500,300,Birch,6';
+  const { dispatch, getState, importList, projectId } = await openProject(list);
+  for (const materialId of importList().materialIds) {
+    const size = { lengthMm: 2440, widthMm: 1220, grain: 'length' } as const;
+    dispatch(addStockItem(projectId, { ...size, materialId, count: null, priceMinor: null }));
+  }
+  await dispatch(optimizeProject(projectId));
+  expect(selectReport(getState(), projectId)?.materials).toMatchObject([
+    { material: { thicknessMm: 18 }, newStockCount: 1 },
+    { material: { thicknessMm: 6 }, newStockCount: 1 },
+  ]);
 });

@@ -61,6 +61,23 @@ function SawSizeNotice({ draft, format, plan }: NoticesProps & { plan: ImportPla
   );
 }
 
+/** The list names these band types without a thickness, so their parts are sawn at full size. */
+function BandThicknessNotice({ plan }: { plan: ImportPlan }) {
+  const names = plan.newBandTypes.filter(type => type.thicknessMm === 0).map(type => type.name);
+  return names.length === 0 ? null : (
+    <Notice
+      tone="neutral"
+      icon="information-outline"
+      title={
+        names.length === 1
+          ? `${names[0]} has no thickness`
+          : `${names.length} band types have no thickness`
+      }
+      message="To take the banding off at the saw, open a part afterwards and edit its band type."
+    />
+  );
+}
+
 export function MappingNotices({ draft, format }: NoticesProps) {
   const { mapping, partList, plan } = draft;
   return (
@@ -82,6 +99,9 @@ export function MappingNotices({ draft, format }: NoticesProps) {
           title="Too much to add"
           message={plan.problem}
         />
+      )}
+      {plan.isValid && mapping.columns.sawLength === undefined && (
+        <BandThicknessNotice plan={plan.value} />
       )}
       {partList.warnings.length > 0 && (
         <Notice

@@ -47,7 +47,7 @@ export const COLUMN_CHOICES: Record<ColumnChoice, { label: string; description?:
   bandType: { label: 'Band type' },
   sawLength: { label: 'Saw length', description: 'Already allows for banding' },
   sawWidth: { label: 'Saw width', description: 'Already allows for banding' },
-  colour: { label: 'Colour', description: 'Of the board: each colour is its own material' },
+  variant: { label: 'Variant', description: 'A colour or gauge. Each is its own material' },
   section: { label: 'Section', description: 'Of a board, bar or pipe, as in 2x4' },
   unit: { label: 'Unit', description: 'The unit of each row' },
   enabled: { label: 'Include', description: 'No leaves the row out' },

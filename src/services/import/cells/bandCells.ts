@@ -16,11 +16,12 @@ const NAME_AND_SIZE = /^(.+) \(([^()]+)\)$/;
 /** `2mm` in "2mm ABS", or `0.8` in "ABS 23x0.8" and "ABS 0.8x23". No band is over 3 mm thick. */
 const THICKNESS_IN_NAME =
   /(?:^|[^\d.,/])([0-3](?:[.,]\d+)?) ?(?:mm|мм|[x×] ?\d\d)|(?:^|[^\d/])\d\d ?[x×] ?([0-3](?:[.,]\d+)?)(?![\d/])/i;
+const BARE_EDGE = /^(nil|raw|bare|no (edge|edging|band|banding)|ohne|keine|sans)$/i;
 const ALL_EDGES = /^(all|all (4|four)|all round|all around|4|four)( edges| sides)?$/;
 const EDGE_TOKEN = /([012]) ?x? ?(long|short|[lws])|([lw][12])|(long|short|front|[lws])/g;
 
 export function isUnbanded(cell: string): boolean {
-  return isBlankOrAbsent(cell) || readFlag(cell) === false;
+  return isBlankOrAbsent(cell) || readFlag(cell) === false || BARE_EDGE.test(cell);
 }
 
 function readBandSize(

@@ -28,7 +28,7 @@ const FINISHED =
 const SAW =
   'saw, sawn, cut, cutting, raw, rough, roh, zuschnitt, débit, brute, de coupe, de corte, di taglio, заготовки';
 const BAND =
-  'band, banding, edge, edges, edging, edge band, edge banding, eb, tape, kante, kantenband, chant, canto, кромка';
+  'band, banding, edge, edges, edging, edge band, edge banding, eb, tape, kante, kantenband, chant, canto, кромка, bordo, kant';
 
 function listSizeNames(nouns: string): string[] {
   return [...combineWords(FINISHED, nouns), ...splitList(nouns)];
@@ -58,45 +58,45 @@ export const HEADER_SYNONYMS: Record<HeaderMeaning, string[]> = {
   ),
   number: splitList('number, num, no, nr, n, #'),
   material: splitList(
-    'material name, nom de la matière, material, materials, mat, matl, sheet material, board material, werkstoff, matière, matériau, materiale, materiaal, materiał, материал, матеріал, stock, sheet, board, wood, species, timber, lumber, substrate, platte, płyta, sheet type, board type, wood type, material type',
+    'material name, nom de la matière, material, materials, mat, matl, sheet material, board material, werkstoff, matière, matériau, materiale, materiaal, materiał, материал, матеріал, stock, sheet, board, wood, species, timber, lumber, substrate, platte, płyta, sheet type, board type, wood type, material type, grade',
   ),
-  colour: splitList(
-    'colour, color, decor, dekor, farbe, couleur, coloris, colore, kleur, kolor, цвет',
+  variant: splitList(
+    'colour, color, decor, dekor, farbe, couleur, coloris, colore, kleur, kolor, цвет, gauge',
   ),
   section: splitList(
-    'section, cross section, section size, profile, profil, querschnitt, nominal size, stock size, lumber size, сечение, профиль',
+    'section, cross section, section size, profile, profil, querschnitt, nominal size, stock size, lumber size, shape, diameter, dia, durchmesser, сечение, профиль',
   ),
   grain: splitList(
     'grain, grain direction, grain dir, grain lock, lock grain, grain locked, fixed grain, has grain, with grain, follow grain, match grain, no rotate, no rotation, lock rotation, rotation lock, maserung, faserrichtung, fil, sens du fil, veta, nerf, текстура',
   ),
   rotation: splitList(
-    'can rotate, may rotate, allow rotation, allow rotate, rotation allowed, rotatable, rotate, rotation, drehbar, drehen, поворот, вращение',
+    'can rotate, may rotate, allow rotation, allow rotate, rotation allowed, rotatable, ignore grain, rotate, rotation, drehbar, drehen, поворот, вращение',
   ),
   bandL1: [
     ...combineWords(
       BAND,
-      'l1, length 1, long 1, länge 1, longueur 1, длина 1, д1, top, front, oben, vorne',
+      'l1, length 1, long 1, länge 1, longueur 1, lunghezza 1, lengte 1, длина 1, д1, top, front, oben, vorne',
     ),
     ...splitList('l1, long edge 1, д1'),
   ],
   bandL2: [
     ...combineWords(
       BAND,
-      'l2, length 2, long 2, länge 2, longueur 2, длина 2, д2, bottom, back, unten, hinten',
+      'l2, length 2, long 2, länge 2, longueur 2, lunghezza 2, lengte 2, длина 2, д2, bottom, back, unten, hinten',
     ),
     ...splitList('l2, long edge 2, д2'),
   ],
   bandW1: [
     ...combineWords(
       BAND,
-      'w1, width 1, short 1, s1, b1, breite 1, largeur 1, ширина 1, ш1, left, links',
+      'w1, width 1, short 1, s1, b1, breite 1, largeur 1, larghezza 1, breedte 1, ширина 1, ш1, left, links',
     ),
     ...splitList('w1, b1, short edge 1, ш1'),
   ],
   bandW2: [
     ...combineWords(
       BAND,
-      'w2, width 2, short 2, s2, b2, breite 2, largeur 2, ширина 2, ш2, right, rechts',
+      'w2, width 2, short 2, s2, b2, breite 2, largeur 2, larghezza 2, breedte 2, ширина 2, ш2, right, rechts',
     ),
     ...splitList('w2, b2, short edge 2, ш2'),
   ],

@@ -1,4 +1,5 @@
 import type { LengthUnit } from '../../../utils/length';
+import { hasMaterialWord } from '../cells/cellWords';
 import { readUnit } from '../cells/sizeCells';
 import type { ColumnIndexes, Row } from '../types';
 import type { HeaderMeaning } from './headerSynonyms';
@@ -11,6 +12,7 @@ const UNSUITED_CONTENT_RANK = 100_000;
 const NOTES_HEADER = /note|comment|remark|info/i;
 /** "Nombre" is also a name in Spanish, and "Units" also heads a column of mm or in. */
 const QUANTITY_IF_INTEGER = /^(nombre|units)$/i;
+const OTHER_MATERIAL_HEADER = /edg|band|kant|lamin|finish|face/i;
 const SIDE_NAME = /top|bottom|left|right|oben|unten|links|rechts/i;
 
 /** "No." heads item numbers in some lists and quantities in others. */
@@ -27,7 +29,7 @@ function rankContent(meaning: HeaderMeaning, profile: ColumnProfile): number | n
         return 2 * UNSUITED_CONTENT_RANK;
       }
       return profile.content === 'text' ? 0 : UNSUITED_CONTENT_RANK;
-    case 'colour':
+    case 'variant':
       // A drawing program exports the display colour of a part as #rrggbb.
       return profile.cells.some(cell => cell.startsWith('#')) ? null : 0;
     case 'unit':
@@ -86,6 +88,22 @@ function findUnknownTextColumn(header: Row, dataRows: Row[], unit: LengthUnit): 
   return index === -1 ? undefined : index;
 }
 
+/** Left unmapped, a column of materials would put all of them on one kind of sheet. */
+function findUnknownMaterialColumn(
+  header: Row,
+  dataRows: Row[],
+  unit: LengthUnit,
+): number | undefined {
+  const index = header.cells.findIndex((cell, cellIndex) => {
+    if (matchHeader(cell) !== null || OTHER_MATERIAL_HEADER.test(cell) || NOTES_HEADER.test(cell)) {
+      return false;
+    }
+    const { cells } = profileColumn(dataRows, cellIndex, unit);
+    return 2 * cells.filter(hasMaterialWord).length > cells.length;
+  });
+  return index === -1 ? undefined : index;
+}
+
 /** When the height is the length, the left and right edges are the ones as long as the length. */
 function transposeBandColumns(columns: ColumnIndexes): ColumnIndexes {
   const { bandL1, bandL2, bandW1, bandW2 } = columns;
@@ -104,6 +122,8 @@ export function mapHeaderColumns(header: Row, dataRows: Row[], unit: LengthUnit)
     columns.section ??= size;
   }
   columns.name ??= findUnknownTextColumn(header, dataRows, unit);
+  const materialIndex = columns.material ?? findUnknownMaterialColumn(header, dataRows, unit);
+  columns.material = materialIndex === columns.name ? undefined : materialIndex;
   const hasSideHeaders = [columns.bandL1, columns.bandW1].some(
     index => index !== undefined && SIDE_NAME.test(header.cells[index]),
   );

@@ -12,6 +12,9 @@ const WORD = /[a-z0-9#ß-ɏЀ-ӿ]+|["']/g;
 const REMARK = /[([{,].*/;
 const QUANTITY_WORD = /qty|quantit|\b(pcs|pieces|copies)\b|anzahl|menge/i;
 const OTHER_COUNT_WORD = /edge|band|hole|sheet|stock|price|cost|kante/i;
+const MATERIAL_HEADER = /materiaa?l|matière|werkstoff|материал/i;
+const MATERIAL_DETAIL_WORD =
+  /edg|band|kant|price|cost|preis|area|weight|length|width|size|typ|tipo|art$/i;
 const INEXACT_RANK = 10_000;
 
 /** Gives the quantity only if no other header does. */
@@ -56,6 +59,9 @@ export function matchHeader(header: string): HeaderMatch | null {
     : undefined;
   if (inexactMatch) {
     return { ...inexactMatch, rank: inexactMatch.rank + INEXACT_RANK };
+  }
+  if (MATERIAL_HEADER.test(header) && !MATERIAL_DETAIL_WORD.test(header)) {
+    return { meaning: 'material', rank: 2 * INEXACT_RANK };
   }
   // An unmapped quantity would import too few parts, so one quantity word is enough.
   return QUANTITY_WORD.test(header) && !OTHER_COUNT_WORD.test(header) ? LAST_RESORT_QUANTITY : null;

@@ -26,7 +26,7 @@ function readSection(row: Row, { format }: ReadContext): string {
     : (SECTION_IN_NAME.exec(getCell(row, 'name', format))?.[0] ?? '');
 }
 
-/** Colour and section are part of the name: grey MFC is not white MFC, nor 2x4 pine 2x6 pine. */
+/** Variant and section are part of the name: grey MFC is not white MFC, nor 2x4 pine 2x6 pine. */
 export function readMaterialName(
   row: Row,
   isLinear: boolean,
@@ -34,7 +34,7 @@ export function readMaterialName(
 ): Parsed<string | null> {
   const cells = [
     readMaterialCell(row, context),
-    getCell(row, 'colour', context.format),
+    getCell(row, 'variant', context.format),
     isLinear ? readSection(row, context) : '',
   ];
   const name = parseName(unguardText(cells.filter(cell => !isBlankOrAbsent(cell)).join(' ')));

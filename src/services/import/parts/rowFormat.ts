@@ -21,7 +21,7 @@ export interface RowFormat {
 }
 
 const SIZE_FIELDS = ['length', 'width', 'size', 'thickness', 'sawLength', 'sawWidth'] as const;
-const WIDTH_FIRST_HEADER = /\b(w|width)\s*[x×]\s*(l|length|h|height)\b/i;
+const WIDTH_FIRST_HEADER = /\b(w|width|b|breite)\s*[x×]\s*(l|length|länge|h|height|höhe)\b/i;
 /** No sheet is this thick in centimetres or inches. */
 const MIN_THICKNESS_READ_AS_MM = 8;
 

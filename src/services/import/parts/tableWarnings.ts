@@ -1,3 +1,4 @@
+import { sumBy } from '../../../utils/collections';
 import { formatCount } from '../../../utils/text';
 import { isUnbanded } from '../cells/bandCells';
 import { quoteCell } from '../cells/cellWords';
@@ -10,7 +11,8 @@ import type { ImportedPart, Mapping, Row, Table } from '../types';
 const MIN_USUAL_LENGTH_MM = 130;
 const MIN_USUAL_WIDTH_MM = 3;
 const MAX_USUAL_WIDTH_MM = 3_300;
-const BAND_HEADER = /edg(e|ing)|band|kante|chant|canto|кромка/i;
+const BAND_HEADER =
+  /edg(e|ing)|band|kante|chant|canto|кромка|^(front|back|left|right|top|bottom)$/i;
 const THICKNESS_HEADER = /thick|thk|dicke|stärke|épaisseur/i;
 const TOTAL_HEADER = /total|cost|price|metres|meters|\(m\)/i;
 
@@ -84,6 +86,17 @@ function findSkippedRowWarning({ rows }: Table, { headerIndex }: Mapping): strin
     : null;
 }
 
+function findTotalRowWarning(parts: ImportedPart[]): string | null {
+  const lastPart = parts[parts.length - 1];
+  const otherParts = parts.slice(0, -1);
+  const isTotal =
+    otherParts.length > 1 &&
+    lastPart.name === '' &&
+    otherParts.every(part => part.name !== '') &&
+    lastPart.quantity === sumBy(otherParts, part => part.quantity);
+  return isTotal ? `Row ${lastPart.row.lineNumber} looks like a total, not a part.` : null;
+}
+
 /** Lists the signs that `mapping` misreads the table as a whole. */
 export function listTableWarnings(table: Table, mapping: Mapping, parts: ImportedPart[]): string[] {
   if (parts.length === 0) {
@@ -98,5 +111,6 @@ export function listTableWarnings(table: Table, mapping: Mapping, parts: Importe
       : null,
     header ? findSkippedColumnWarning(header, mapping, parts) : null,
     findSkippedRowWarning(table, mapping),
+    findTotalRowWarning(parts),
   ].filter(warning => warning !== null);
 }
