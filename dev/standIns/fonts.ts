@@ -5,7 +5,14 @@ import type { FontWeight } from '../../src/services/types';
 
 const FONT_URLS: Record<FontWeight, string> = { regular: regularUrl, semiBold: semiBoldUrl };
 
-export async function loadFont(weight: FontWeight): Promise<string> {
+/** Each font is fetched once, so that exports go on working offline, as they do on the phone. */
+const loadedFonts: Partial<Record<FontWeight, string>> = {};
+
+async function fetchFont(weight: FontWeight): Promise<string> {
   const response = await fetch(FONT_URLS[weight]);
   return toBase64(new Uint8Array(await response.arrayBuffer()));
+}
+
+export async function loadFont(weight: FontWeight): Promise<string> {
+  return (loadedFonts[weight] ??= await fetchFont(weight));
 }
