@@ -23,7 +23,10 @@ test.beforeEach(async ({ page }) => {
 test('copying a row of 12 gives two rows and 24 parts', async ({ page }) => {
   await addPart(page, { name: 'Shelf', length: 560, width: 300, quantity: 12 });
   await tapButton(page, 'Copy #1 Shelf');
-  await expect(getPartRows(page)).toHaveText([/Shelf560 × 300 mm.*×12/, /Shelf560 × 300 mm.*×12/]);
+  await expect(getPartRows(page)).toHaveText([
+    /Shelf560 × 300\smm.*×12/,
+    /Shelf560 × 300\smm.*×12/,
+  ]);
   await expect(getVisibleText(page, '24 parts')).toBeVisible();
 });
 
@@ -148,6 +151,6 @@ test.describe('the part form', () => {
     await showTab(page, 'Settings');
     await chooseOption(page, 'Millimetres');
     await showTab(page, 'Parts');
-    await expect(getPartRows(page)).toHaveText([/562\.5 × 300 mm.*×2/]);
+    await expect(getPartRows(page)).toHaveText([/562\.5 × 300\smm.*×2/]);
   });
 });

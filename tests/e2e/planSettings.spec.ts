@@ -31,7 +31,7 @@ test('a banded door is drawn and cut at its saw size', async ({ page }) => {
 test('banding is totalled and priced by type', async ({ page }) => {
   await enterSheetProject(page, [BANDED_DOOR]);
   await optimize(page);
-  await expect(getSummary(page)).toContainText(/White ABS.*2\.3 m · £2\.30/);
+  await expect(getSummary(page)).toContainText(/White ABS.*2\.3\sm · £2\.30/);
 });
 
 test('switching the deduction off cuts a banded door at its entered size', async ({ page }) => {

@@ -25,7 +25,7 @@ test('a fresh install is empty, and a new project has no parts', async ({ page }
 test('a project needs a name', async ({ page }) => {
   await tapButton(page, 'Create project');
   await tapDialogButton(page, 'Create');
-  await expect(page.getByRole('alert')).toHaveText('Enter a name.');
+  await expect(page.getByRole('alert')).toHaveText('Enter a name');
 });
 
 test('the sample project optimizes as it is, and its card shows the outcome', async ({ page }) => {

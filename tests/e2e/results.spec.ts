@@ -50,7 +50,7 @@ test('an oversized part is flagged with its numbers, and the rest is laid out', 
   ];
   await enterSheetProject(page, parts, KERF_AND_TRIM);
   await optimize(page);
-  await expect(getVisibleText(page, "#2 Plinth doesn't fit")).toBeVisible();
+  await expect(getVisibleText(page, '#2 Plinth doesn’t fit')).toBeVisible();
   await expect(getVisibleText(page, 'leaves 2420 × 1200 mm after 10 mm of trim')).toBeVisible();
   await expect(getLayoutCard(page, 1)).toContainText('#1 Shelf');
 });

@@ -32,7 +32,7 @@ test.describe('in the United States', () => {
     await showTab(page, 'Settings');
     await chooseOption(page, 'Millimetres');
     await showTab(page, 'Parts');
-    await expect(getPartRows(page)).toHaveText([/590\.55 × 254 mm/]);
+    await expect(getPartRows(page)).toHaveText([/590\.55 × 254\smm/]);
   });
 
   test('the separator and /16 keys type sixteenths', async ({ page }) => {
@@ -55,6 +55,6 @@ test.describe('in Germany', () => {
 
   test('sizes are typed and shown with a decimal comma', async ({ page }) => {
     await addPart(page, { length: '562,5', width: 300 });
-    await expect(getPartRows(page)).toHaveText([/562,5 × 300 mm/]);
+    await expect(getPartRows(page)).toHaveText([/562,5 × 300\smm/]);
   });
 });

@@ -36,7 +36,7 @@ export function EmptyState({
       ) : (
         illustration
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isShortWindow && styles.textsInRow]}>
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', gap: 32, paddingBottom: 16 },
   texts: { width: '100%', maxWidth: 360, alignItems: 'center' },
+  textsInRow: { flexShrink: 1 },
   iconCircle: {
     width: 88,
     height: 88,

@@ -34,7 +34,7 @@ export function ScreenHeader({ title, detail, exit = 'back', children }: ScreenH
               variant="secondary"
               color="textSecondary"
               style={styles.detail}
-            >{` ${detail}`}</Text>
+            >{`\u2002${detail}`}</Text>
           )}
         </Text>
         {children}

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { Children, useContext, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { mapValues } from '../../utils/collections';
 import { createThemedStyles, FONTS, MAX_FONT_SCALES, TYPOGRAPHY, type ColorName } from '../theme';
@@ -11,8 +11,8 @@ interface TextProps extends NativeTextProps {
 }
 
 /** Keeps a figure and its unit on one line. */
-function joinUnits(text: string): string {
-  return text.replace(/(\d) (?=(mm|m|ft)\b)/g, '$1\u00A0');
+function joinUnits(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? child.replace(/(\d) (?=(mm|m|ft)\b)/g, '$1\u00A0') : child;
 }
 
 export function Text({
@@ -31,7 +31,7 @@ export function Text({
       style={[variantStyles[variant], weight && weightStyles[weight], colorStyles[color], style]}
       {...props}
     >
-      {typeof children === 'string' ? joinUnits(children) : children}
+      {Children.map(children, joinUnits)}
     </NativeText>
   );
 }

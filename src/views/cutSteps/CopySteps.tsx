@@ -3,7 +3,7 @@ import { selectCutProgress } from '../../store/results/cutProgressSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { LayoutCopy } from '../../types';
 import { buildCutSteps, describeCutStep, findNextOpenCopy } from '../../utils/cutSteps';
-import { PinnedContent, useAnnouncement } from '../components';
+import { PinnedContent, useAnnouncement, useIsShortWindow } from '../components';
 import { useMeasuredSize } from '../drawing/useMeasuredSize';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { useSpoiledPieceMenu } from '../layout/useSpoiledPieceMenu';
@@ -17,6 +17,8 @@ import { useCutProgress } from './useCutProgress';
 
 /** The card without its drawing. */
 const CARD_TEXT_HEIGHT = 180;
+/** The card's closing sentences, which a short window leaves to scrolling. */
+const SENTENCES_HEIGHT = 52;
 const MIN_LIST_HEIGHT = 80;
 const MIN_DRAWING_HEIGHT = 64;
 const GAP = 12;
@@ -45,7 +47,11 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
   const nextCopy = step ? null : findNextOpenCopy(report.layouts, reportLayout.id, planProgress);
   const spoiledPlacementIndexes = getSpoiledPlacementIndexes(copy);
   const isSideBySide = window.width > window.height;
-  const maxDrawingHeight = getMaxDrawingHeight((body ?? window).height, isSideBySide);
+  const scrolledHeight = useIsShortWindow() ? SENTENCES_HEIGHT : 0;
+  const maxDrawingHeight = getMaxDrawingHeight(
+    (body ?? window).height + scrolledHeight,
+    isSideBySide,
+  );
   const cardProps = { ...openLayout, maxDrawingHeight, spoiledPlacementIndexes };
 
   useAnnouncement(

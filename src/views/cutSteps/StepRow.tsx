@@ -58,7 +58,7 @@ export const StepRow = memo(function StepRowContent({
         <Text color={color}>
           {stepNumber}. {text.action}{' '}
           <Text weight="semiBold" color={color}>
-            {text.size.replace(' ', '\u00A0')}
+            {text.size}
           </Text>{' '}
           {text.object}
         </Text>

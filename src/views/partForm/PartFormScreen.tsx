@@ -148,6 +148,6 @@ export function PartFormScreen({
 }
 
 const styles = StyleSheet.create({
-  addNextButton: { flexShrink: 1 },
+  addNextButton: { flexGrow: 0.5, flexShrink: 1 },
   saveButton: { flexGrow: 1 },
 });

@@ -38,6 +38,7 @@ function AppHeader() {
           icon="bookshelf"
           variant="outlined"
           size="small"
+          style={styles.rackButton}
           onPress={() => navigation.navigate('OffcutRack')}
         />
         <IconButton
@@ -115,14 +116,13 @@ const styles = StyleSheet.create({
   header: {
     ...COLUMN_STYLE,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: 4,
     paddingLeft: SCREEN_MARGIN,
     paddingRight: 8,
     paddingVertical: 6,
   },
+  rackButton: { flexShrink: 1, paddingHorizontal: 8 },
   brand: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { paddingTop: 8, paddingBottom: 14 },
 });

@@ -5,6 +5,7 @@ import { selectIsResultDamaged } from '../../store/projects/projectLoadsSlice';
 import { sumBy } from '../../utils/collections';
 import { formatCount } from '../../utils/text';
 import { BottomBar, Button, EmptyState, SheetIllustration } from '../components';
+import { PartsIllustration } from '../parts/PartsIllustration';
 import { OptimizeButton } from '../project/OptimizeButton';
 import type { ProjectTabProps } from '../project/projectTab';
 
@@ -21,7 +22,7 @@ export function NoResult({ projectId, onShowTab }: ProjectTabProps) {
   if (parts.length === 0) {
     return (
       <EmptyState
-        illustration="ruler-square"
+        illustration={<PartsIllustration />}
         title="Nothing to cut yet"
         message="List the parts that you need, and their cutting plan appears here."
       >

@@ -4,9 +4,20 @@ import { useAppSelector } from '../../store/hooks';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import { OUT_OF_DATE_TEXT, type Report } from '../../utils/report';
 import { formatInteger } from '../../utils/text';
-import { ActionRow, CardSegment, Notice, SectionHeader, Text, VirtualList } from '../components';
+import {
+  ActionRow,
+  CardSegment,
+  Notice,
+  PinnedContent,
+  SectionHeader,
+  Text,
+  useIsCompactWindow,
+  useIsShortWindow,
+  VirtualList,
+} from '../components';
 import type { ProjectTab } from '../project/projectTab';
 import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
+import { CuttingProgressCard } from './layouts/CuttingProgressCard';
 import { LayoutCard } from './layouts/LayoutCard';
 import { SuggestionsCard } from './notices/SuggestionsCard';
 import { UnplacedHeading, UnplacedRow } from './notices/UnplacedRow';
@@ -23,8 +34,30 @@ interface ResultListProps {
   onShowTab: (tab: ProjectTab) => void;
 }
 
+/** It stays in view, so a small window gets its title alone. */
+function OutOfDateNotice() {
+  const isCompactWindow = useIsCompactWindow();
+  const isShortWindow = useIsShortWindow();
+  const message = 'The parts, stock or settings have changed since this plan was made.';
+  return (
+    <View role="alert" style={styles.outOfDate}>
+      <PinnedContent>
+        <Notice
+          tone="warning"
+          icon="refresh"
+          title={OUT_OF_DATE_TEXT}
+          message={isCompactWindow || isShortWindow ? undefined : message}
+        />
+      </PinnedContent>
+    </View>
+  );
+}
+
 export function ResultList({ report, onShowTab }: ResultListProps) {
-  const format = useAppSelector(state => selectDisplayFormat(state, report.project.id));
+  const projectFormat = useAppSelector(state => selectDisplayFormat(state, report.project.id));
+  // The prices of an out-of-date result are in the currency that the project had then.
+  const { currency } = report.project;
+  const format = useMemo(() => ({ ...projectFormat, currency }), [projectFormat, currency]);
   const suggestions = useSuggestions(report);
   const [isUnplacedListExpanded, setIsUnplacedListExpanded] = useState(false);
   const rows = useMemo(
@@ -91,18 +124,10 @@ export function ResultList({ report, onShowTab }: ResultListProps) {
 
   return (
     <View style={styles.container}>
-      {!report.isCurrent && (
-        <View role="alert" style={styles.outOfDate}>
-          <Notice
-            tone="warning"
-            icon="refresh"
-            title={OUT_OF_DATE_TEXT}
-            message="The parts, stock or settings have changed since this plan was made."
-          />
-        </View>
-      )}
+      {!report.isCurrent && <OutOfDateNotice />}
       <VirtualList
         data={rows}
+        ListHeaderComponent={report.isCurrent ? <CuttingProgressCard report={report} /> : null}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         renderItem={({ item, index }) => (

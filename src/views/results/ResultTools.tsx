@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Report } from '../../utils/report';
 import { Button } from '../components';
 import { useExport } from '../export/useExport';
-import { CuttingProgressCard } from './layouts/CuttingProgressCard';
 
 /** What to do next with a current result. */
 export function ResultTools({ report }: { report: Report }) {
@@ -12,23 +11,19 @@ export function ResultTools({ report }: { report: Report }) {
   const { exportLabels } = useExport(projectId);
   const buttonProps = { variant: 'outlined', size: 'small', style: styles.button } as const;
   return (
-    <View style={styles.tools}>
-      <View style={styles.buttons}>
-        <Button
-          {...buttonProps}
-          label="Shopping list"
-          icon="cart-outline"
-          onPress={() => navigation.navigate('ShoppingList', { projectId })}
-        />
-        <Button {...buttonProps} label="Part labels" icon="label-outline" onPress={exportLabels} />
-      </View>
-      <CuttingProgressCard report={report} />
+    <View style={styles.buttons}>
+      <Button
+        {...buttonProps}
+        label="Shopping list"
+        icon="cart-outline"
+        onPress={() => navigation.navigate('ShoppingList', { projectId })}
+      />
+      <Button {...buttonProps} label="Part labels" icon="label-outline" onPress={exportLabels} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: 12 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1 },
 });

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { DoubleTapBlocker } from '../DoubleTapBlocker';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { DiscardGuard } from './DiscardGuard';
@@ -14,6 +16,11 @@ interface FormScreenProps<Draft extends FieldValues, Values> {
   headerAction?: ReactNode;
   buttons: ReactNode;
   children: ReactNode;
+}
+
+/** A double tap on the Save of a form opened from this one must not save this one too. */
+function FocusTapBlocker() {
+  return useIsFocused() ? <DoubleTapBlocker /> : null;
 }
 
 export function FormScreen<Draft extends FieldValues, Values>({
@@ -31,7 +38,15 @@ export function FormScreen<Draft extends FieldValues, Values>({
       </ScreenHeader>
       <FormProvider {...form}>
         <DiscardGuard exit={exit} />
-        <FormBody buttons={buttons} contentStyle={styles.fields}>
+        <FormBody
+          buttons={
+            <>
+              {buttons}
+              <FocusTapBlocker />
+            </>
+          }
+          contentStyle={styles.fields}
+        >
           {children}
         </FormBody>
       </FormProvider>

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme';
+import { PinnedContent } from '../PinnedContent';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 import { Scrim } from './Scrim';
@@ -26,11 +27,15 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
         <View role="dialog" aria-label={title} style={[styles.dialog, margin]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
+            <PinnedContent>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            </PinnedContent>
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
-            <View style={styles.controls}>{children}</View>
+            <View style={styles.controls}>
+              <PinnedContent>{children}</PinnedContent>
+            </View>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
@@ -51,6 +56,7 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: 400,
     borderRadius: 24,
     borderWidth: 1,
+    overflow: 'hidden',
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },

@@ -47,7 +47,7 @@ export function NameDialog({
         onChangeText={setName}
         onSubmitEditing={submitName}
         placeholder={placeholder}
-        problem={hasSubmitted && isBlank ? 'Enter a name.' : undefined}
+        problem={hasSubmitted && isBlank ? 'Enter a name' : undefined}
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
         autoFocus

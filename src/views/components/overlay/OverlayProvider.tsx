@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { useIsPastDoubleTap } from '../doubleTap';
+import { DoubleTapBlocker } from '../DoubleTapBlocker';
 
 /** Resolves with the value passed to `close`, or with null when the user dismisses the overlay. */
 export type ShowOverlay = <Value>(
@@ -22,11 +22,6 @@ interface Overlay {
 }
 
 export const OverlayContext = createContext<ShowOverlay | null>(null);
-
-/** Covers a new overlay briefly, or the second tap of a double tap would answer or dismiss it. */
-function DoubleTapBlocker() {
-  return useIsPastDoubleTap() ? null : <View collapsable={false} style={StyleSheet.absoluteFill} />;
-}
 
 /**
  * Shows one dialog or bottom sheet at a time above `children`. It avoids `Modal`, because iOS

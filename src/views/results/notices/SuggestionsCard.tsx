@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { describeSuggestion, type Suggestion } from '../../../services/suggestions';
-import { useAppDispatch } from '../../../store/hooks';
-import { applySuggestion } from '../../../store/suggestions/suggestionsThunks';
+import { useAppStore } from '../../../store/hooks';
+import { selectResult } from '../../../store/results/resultsSlice';
+import { applySuggestion, undoSuggestion } from '../../../store/suggestions/suggestionsThunks';
 import type { LengthFormat } from '../../../types';
 import { STOCK_NOUNS } from '../../../utils/jobs';
 import { formatStockCount, type Report } from '../../../utils/report';
-import { Button, Icon, showToast, Text } from '../../components';
+import { Button, Icon, showProblem, showToast, Text } from '../../components';
 import { createThemedStyles, RADII } from '../../theme';
 
 interface SuggestionsCardProps {
@@ -17,7 +18,7 @@ interface SuggestionsCardProps {
 
 export function SuggestionsCard({ report, suggestions, format }: SuggestionsCardProps) {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const { job } = report.materials.find(
     ({ material }) => material.id === suggestions[0].materialId,
   )!;
@@ -28,8 +29,12 @@ export function SuggestionsCard({ report, suggestions, format }: SuggestionsCard
     mostSaved === 1 ? `a ${STOCK_NOUNS[job.kind]}` : formatStockCount(mostSaved, job.kind);
 
   function applyAndAnnounce(suggestion: Suggestion): void {
-    if (dispatch(applySuggestion(report.project.id, suggestion))) {
-      showToast(`Applied. That saves ${formatStockCount(suggestion.savedStockCount, job.kind)}`);
+    const previousResult = selectResult(getState(), report.project.id);
+    if (previousResult && dispatch(applySuggestion(report.project.id, suggestion))) {
+      const onPress = () => showProblem(dispatch(undoSuggestion(previousResult, suggestion)));
+      showToast(`Applied. That saves ${formatStockCount(suggestion.savedStockCount, job.kind)}`, {
+        action: { label: 'Undo', onPress },
+      });
     }
   }
 

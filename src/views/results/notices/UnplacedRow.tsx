@@ -40,7 +40,7 @@ function getTitle({ report, materialReport, parts, format }: UnplacedRowProps): 
   if (reason === 'stock-ran-out') {
     return `${formatPartLabel(part)}: ${formatInteger(quantity)} of ${formatInteger(part.quantity)} left out`;
   }
-  return `${formatPartLabel(part)} doesn't fit`;
+  return `${formatPartLabel(part)} doesn’t fit`;
 }
 
 export function UnplacedRow(props: UnplacedRowProps) {

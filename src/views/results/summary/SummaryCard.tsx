@@ -35,7 +35,7 @@ export function SummaryCard({ report, materialReport, format, onShowTab }: Summa
             {materialName}
           </Text>
           <View style={styles.headline}>
-            <Text role="heading" variant="title">
+            <Text accessible role="heading" variant="title">
               {newStockCount > 0 ? formatStockCount(newStockCount, job.kind) : `No new ${noun}s`}
             </Text>
             {badge && <BadgeTag badge={badge} />}

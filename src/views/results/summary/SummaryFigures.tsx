@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { DisplayFormat } from '../../../types';
 import { sumBy } from '../../../utils/collections';
 import { formatLongLength } from '../../../utils/length';
@@ -9,10 +9,22 @@ import { Text } from '../../components';
 import { useTheme, type ColorName } from '../../theme';
 import { USAGE_COLORS } from './UsageBar';
 
-/** The narrowest window, in points at the default text size, that holds three columns. */
+/** The narrowest windows, in points at the default text size, that hold three and two columns. */
 const THREE_COLUMN_WIDTH = 360;
-const THREE_COLUMN_STYLES = [{ width: '27%' }, { width: '48%' }, { width: '25%' }] as const;
+const TWO_COLUMN_WIDTH = 300;
+/** A larger cost is too long for the first of three columns. */
+const MAX_THREE_COLUMN_COST_LENGTH = 8;
+
+const THREE_COLUMN_STYLES = [
+  { width: '27%' },
+  { width: '51%', paddingRight: 8 },
+  { width: '22%' },
+] as const;
 const TWO_COLUMN_STYLES = [{ width: '40%' }, { width: '60%' }] as const;
+const FLOWING_STYLES = [
+  { maxWidth: '100%', paddingRight: 24 },
+  { maxWidth: '100%', paddingRight: 24 },
+] as const;
 
 interface Figure {
   label: string;
@@ -26,13 +38,24 @@ interface SummaryFiguresProps {
   format: DisplayFormat;
 }
 
+function formatCost({ stockCostMinor }: MaterialReport, format: DisplayFormat): string {
+  return stockCostMinor === null ? 'No price' : formatMoney(stockCostMinor, format);
+}
+
+function getColumnStyles(windowWidth: number, cost: string): readonly ViewStyle[] {
+  if (windowWidth < TWO_COLUMN_WIDTH) return FLOWING_STYLES;
+  return windowWidth >= THREE_COLUMN_WIDTH && cost.length <= MAX_THREE_COLUMN_COST_LENGTH
+    ? THREE_COLUMN_STYLES
+    : TWO_COLUMN_STYLES;
+}
+
 /** In reading order, with the long values (offcuts and banding) in the wide second column. */
 function listFigures(
   materialReport: MaterialReport,
   format: DisplayFormat,
   columnCount: number,
 ): Figure[] {
-  const { job, offcuts, offcutArea, wasteArea, banding, stockCostMinor } = materialReport;
+  const { job, offcuts, offcutArea, wasteArea, banding } = materialReport;
   const offcutAmount = formatMaterialAmount(offcutArea, job.kind, format);
   const edgeCount = sumBy(banding, total => total.edgeCount);
   const bandingLength = formatLongLength(
@@ -57,7 +80,7 @@ function listFigures(
     },
     {
       label: 'Cost',
-      value: stockCostMinor === null ? 'No price' : formatMoney(stockCostMinor, format),
+      value: formatCost(materialReport, format),
     },
     { label: 'Cuts', value: formatInteger(materialReport.cutCount) },
   ];
@@ -71,8 +94,7 @@ function listFigures(
 export function SummaryFigures({ materialReport, format }: SummaryFiguresProps) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const columnStyles =
-    width / fontScale >= THREE_COLUMN_WIDTH ? THREE_COLUMN_STYLES : TWO_COLUMN_STYLES;
+  const columnStyles = getColumnStyles(width / fontScale, formatCost(materialReport, format));
   return (
     <View style={styles.grid}>
       {listFigures(materialReport, format, columnStyles.length).map(
