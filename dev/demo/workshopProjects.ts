@@ -15,8 +15,10 @@ const KITCHEN: DemoProject = {
         { name: 'Side', size: [720, 560], quantity: 10, edges: ['L1'] },
         { name: 'Shelf', size: [562, 500], quantity: 9, edges: ['L1'] },
         { name: 'Rail', size: [564, 100], quantity: 12, grain: 'free' },
-        { name: 'Bottom', size: [564, 560], quantity: 5, edges: ['L1'] },
+        { name: 'Bottom', size: [564, 560], quantity: 6, edges: ['L1'] },
         { name: 'Door', size: [716, 296], quantity: 10, edges: BAND_EDGES },
+        { name: 'Drawer front', size: [596, 176], quantity: 4, edges: BAND_EDGES },
+        { name: 'Divider', size: [480, 140], quantity: 8, grain: 'free' },
       ],
       stock: [{ size: [2440, 1220], priceMinor: 6800 }],
       offcuts: [
@@ -139,6 +141,13 @@ const GARAGE: DemoProject = {
       stock: [],
     },
   ],
+};
+
+/** In one material, so that Results shows a layout on its first screen. */
+export const CABINETS_PROJECT: DemoProject = {
+  ...KITCHEN,
+  stage: 'optimized',
+  materials: [{ ...KITCHEN.materials[0], bandType: undefined }],
 };
 
 export const WORKSHOP_PROJECTS = [KITCHEN, BOOKCASE, BENCH, WARDROBE, TOOL_CHEST, GARAGE];

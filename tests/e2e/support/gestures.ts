@@ -22,3 +22,10 @@ export async function pinchElement(target: Locator, scale: number): Promise<void
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
+
+/** Taps one point twice, so that the second tap lands on whatever the first has put there. */
+export async function doubleTapElement(target: Locator): Promise<void> {
+  await target.tap({ trial: true });
+  const box = (await target.boundingBox())!;
+  await target.page().mouse.dblclick(box.x + box.width / 2, box.y + box.height / 2);
+}

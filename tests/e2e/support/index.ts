@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
 export { captureSharedFile, pickFile, setClipboard } from './files';
-export { pinchElement } from './gestures';
+export { doubleTapElement, pinchElement } from './gestures';
 export { test } from './test';
+export { measureTextContrasts } from './contrast';
