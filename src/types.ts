@@ -84,6 +84,7 @@ export interface BandType {
   name: string;
   widthMm: number | null;
   thicknessMm: number;
+  /** Fractional when it was entered per foot. */
   pricePerMeterMinor: number | null;
   /** A project in another currency treats this band type as unpriced. */
   currency: string;

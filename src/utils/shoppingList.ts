@@ -1,4 +1,5 @@
 import type { DisplayFormat, JobStock } from '../types';
+import { getBandPriceUnit, toUnitPriceMinor } from './bandPrice';
 import { sumBy } from './collections';
 import { formatBandTypeName, formatLongLength, formatMaterialName, formatSize } from './length';
 import { STOCK_GRAIN_LABELS } from './materials';
@@ -96,7 +97,10 @@ function buildBandingLine(total: BandingTotal, format: DisplayFormat): ShoppingL
     name: formatBandTypeName(bandType, format),
     detail: formatCount(total.edgeCount, 'edge'),
     quantity: formatLongLength(total.lengthMm, format),
-    unitPrice: priceMinor === null ? null : `${formatMoney(priceMinor, format)} per m`,
+    unitPrice:
+      priceMinor === null
+        ? null
+        : `${formatMoney(toUnitPriceMinor(priceMinor, format), format)} per ${getBandPriceUnit(format).symbol}`,
     costMinor,
   };
 }

@@ -89,7 +89,7 @@ export const bandTypeSchema = z.object({
   name: nameSchema,
   widthMm: lengthSchema.nullable(),
   thicknessMm: lengthSchema,
-  pricePerMeterMinor: priceSchema,
+  pricePerMeterMinor: z.number().nonnegative().nullable(),
   currency: currencySchema,
 }) satisfies z.ZodType<BandType>;
 

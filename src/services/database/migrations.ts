@@ -40,7 +40,7 @@ const MIGRATIONS: string[][] = [
       name TEXT NOT NULL,
       width_mm REAL,
       thickness_mm REAL NOT NULL,
-      price_per_meter_minor INTEGER,
+      price_per_meter_minor REAL,
       currency TEXT NOT NULL
     )`,
     `CREATE TABLE offcuts (

@@ -8,6 +8,7 @@ import {
   updateBandType,
 } from '../../store/materials/materialThunks';
 import type { BandType, DisplayFormat } from '../../types';
+import { getBandPriceUnit } from '../../utils/bandPrice';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
 import {
   Button,
@@ -96,7 +97,7 @@ export function BandTypeFormScreen({
       </LengthFieldGroup>
       <FormTextField
         name="pricePerMeterMinor"
-        label="Price per metre"
+        label={`Price per ${getBandPriceUnit(format).name}`}
         placeholder="Optional"
         suffix={currency}
         hint={

@@ -1,5 +1,7 @@
-import type { BandType, DisplayFormat } from '../../types';
+import type { BandType, DisplayFormat, Parsed } from '../../types';
+import { toPricePerMeterMinor, toUnitPriceMinor } from '../../utils/bandPrice';
 import { formatMoneyInput, parseMoney } from '../../utils/money';
+import { acceptValue } from '../../utils/parsed';
 import { parseDimension, parseKerf } from '../../utils/validation';
 import { formatLengthDraft, parseOptionalLengthDraft, type ParsedFields } from '../components';
 import { parseRequiredName } from './materialDraft';
@@ -16,6 +18,28 @@ type BandTypeFields = Pick<BandType, 'name' | 'widthMm' | 'pricePerMeterMinor'> 
   thicknessMm: number | null;
 };
 
+function formatPriceDraft(pricePerMeterMinor: number | null, format: DisplayFormat): string {
+  return formatMoneyInput(
+    pricePerMeterMinor && toUnitPriceMinor(pricePerMeterMinor, format),
+    format,
+  );
+}
+
+/** Keeps `storedMinor` while `text` is unedited, because the text may be a rounding of it. */
+function parsePriceDraft(
+  text: string,
+  storedMinor: number | null,
+  format: DisplayFormat,
+): Parsed<number | null> {
+  if (text === formatPriceDraft(storedMinor, format)) {
+    return acceptValue(storedMinor);
+  }
+  const price = parseMoney(text, format);
+  return price.isValid && price.value !== null
+    ? acceptValue(toPricePerMeterMinor(price.value, format))
+    : price;
+}
+
 export function createBandTypeDraft(
   stored: BandType | undefined,
   format: DisplayFormat,
@@ -24,7 +48,7 @@ export function createBandTypeDraft(
     name: stored?.name ?? '',
     thicknessMm: formatLengthDraft(stored?.thicknessMm || null, format),
     widthMm: formatLengthDraft(stored?.widthMm, format),
-    pricePerMeterMinor: formatMoneyInput(stored?.pricePerMeterMinor ?? null, format),
+    pricePerMeterMinor: formatPriceDraft(stored?.pricePerMeterMinor ?? null, format),
   };
 }
 
@@ -43,6 +67,10 @@ export function parseBandTypeDraft(
       parseKerf,
     ),
     widthMm: parseOptionalLengthDraft(draft.widthMm, stored?.widthMm, format, parseDimension),
-    pricePerMeterMinor: parseMoney(draft.pricePerMeterMinor, format),
+    pricePerMeterMinor: parsePriceDraft(
+      draft.pricePerMeterMinor,
+      stored?.pricePerMeterMinor ?? null,
+      format,
+    ),
   };
 }

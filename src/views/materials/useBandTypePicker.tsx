@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { selectBandTypes } from '../../store/materials/bandTypesSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { BandType, DisplayFormat } from '../../types';
+import { getBandPriceUnit, toUnitPriceMinor } from '../../utils/bandPrice';
 import { formatBandTypeName } from '../../utils/length';
 import { formatMoney } from '../../utils/money';
 import { useOverlay } from '../components';
@@ -13,7 +14,8 @@ export const NO_BAND_TYPE_LABEL = 'No band type';
 function describePrice(bandType: BandType, format: DisplayFormat): string | undefined {
   const { pricePerMeterMinor, currency } = bandType;
   if (pricePerMeterMinor === null) return undefined;
-  return `${formatMoney(pricePerMeterMinor, { ...format, currency })} per metre`;
+  const price = formatMoney(toUnitPriceMinor(pricePerMeterMinor, format), { ...format, currency });
+  return `${price} per ${getBandPriceUnit(format).name}`;
 }
 
 type OpenBandTypePicker = (
