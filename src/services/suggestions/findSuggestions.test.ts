@@ -6,17 +6,15 @@ import { countSavedStock } from './savings';
 
 const TRIM = { edgeTrimMm: 10 };
 
-/** Counts the solver runs that a search starts when none of them finds a plan. */
-async function countTrials(overrides: InputOverrides, status: Plan['status']): Promise<number> {
+/** Counts the solver runs that a search starts when each gives the solved plan. */
+async function countTrials(
+  overrides: InputOverrides,
+  changePlan = (plan: Plan) => plan,
+): Promise<number> {
   const input = buildProjectInput(overrides);
-  const [baseline] = buildSolvedResult(input).materialPlans;
-  const solveJob = jest.fn(async () => null);
-  await findSuggestions(
-    input,
-    [{ ...baseline, plan: { ...baseline.plan, status } }],
-    solveJob,
-    () => {},
-  );
+  const [solved] = buildSolvedResult(input).materialPlans;
+  const solveJob = jest.fn(async () => solved.plan);
+  await findSuggestions(input, [{ ...solved, plan: changePlan(solved.plan) }], solveJob, () => {});
   return solveJob.mock.calls.length;
 }
 
@@ -24,16 +22,25 @@ describe('findSuggestions', () => {
   const twoSheets = { project: TRIM, parts: [{ lengthMm: 1210, widthMm: 600, quantity: 2 }] };
 
   it('tries each kind of relaxation once while none saves stock', async () => {
-    expect(await countTrials(twoSheets, 'ok')).toBe(3);
+    expect(await countTrials(twoSheets)).toBe(3);
   });
 
-  it('tries nothing against a plan whose search was cut short', async () => {
-    expect(await countTrials(twoSheets, 'partial')).toBe(0);
+  it('first tries the unchanged job against a plan whose search was cut short', async () => {
+    expect(await countTrials(twoSheets, plan => ({ ...plan, status: 'partial' }))).toBe(4);
+  });
+
+  it('tries no relaxation when more search time alone saves stock', async () => {
+    const addSheet = (plan: Plan): Plan => ({
+      ...plan,
+      status: 'partial',
+      layouts: [...plan.layouts, { ...plan.layouts[0], repeatCount: 1 }],
+    });
+    expect(await countTrials(twoSheets, addSheet)).toBe(1);
   });
 
   it('tries nothing when the area of the parts rules out a saving', async () => {
     const parts = [{ lengthMm: 2000, widthMm: 1000, quantity: 2 }];
-    expect(await countTrials({ project: TRIM, parts }, 'ok')).toBe(0);
+    expect(await countTrials({ project: TRIM, parts })).toBe(0);
   });
 });
 

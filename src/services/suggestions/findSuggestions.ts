@@ -104,6 +104,15 @@ async function completeSuggestion(saving: Saving, search: Search): Promise<Sugge
   };
 }
 
+/** Whether the unchanged job beats a partial plan in a trial's time, as any relaxation then would. */
+async function canSearchAloneSave(
+  baseline: MaterialPlan,
+  solveJob: SolveFunction,
+): Promise<boolean> {
+  const plan = await solveJob(baseline.job, TRIAL_TIME_LIMIT_MS);
+  return plan === null || countSavedStock(plan, baseline) > 0;
+}
+
 /**
  * Solves small relaxations of `input` one at a time, and calls `onSuggestion` for each whose
  * checked plan needs less new stock than its entry in `baselines`, the current plans of `input`.
@@ -115,8 +124,8 @@ export async function findSuggestions(
   onSuggestion: (suggestion: Suggestion) => void,
 ): Promise<void> {
   for (const [targetIndex, baseline] of baselines.entries()) {
-    // Against a partial plan, a saving could come from more search time alone.
-    if (baseline.plan.status === 'partial' || !canSaveStock(baseline)) {
+    const isPartial = baseline.plan.status === 'partial';
+    if (!canSaveStock(baseline) || (isPartial && (await canSearchAloneSave(baseline, solveJob)))) {
       continue;
     }
     const { job } = baseline;

@@ -15,7 +15,7 @@ import { optimizeProject } from '../optimization/optimizationThunks';
 import { updatePart } from '../parts/partThunks';
 import { selectDisplayFormat } from '../projects/projectSelectors';
 import { selectSuggestions } from './suggestionsSelectors';
-import { applySuggestion, searchSuggestions } from './suggestionsThunks';
+import { applySuggestion, searchSuggestions, undoSuggestion } from './suggestionsThunks';
 
 /** Needs two sheets, but only because of the trim. */
 const TRIMMED_PAIR: InputOverrides = {
@@ -166,5 +166,31 @@ describe('applySuggestion', () => {
     const { dispatch, getSuggestions, projectId } = await createSearchedStore(TRIMMED_PAIR);
     const action = applySuggestion(projectId, getSuggestions()[0]);
     expect([dispatch(action), dispatch(action)]).toEqual([true, false]);
+  });
+});
+
+describe('undoSuggestion', () => {
+  async function applyFirstSuggestion() {
+    const project = await createSearchedStore(TRIMMED_PAIR);
+    const [suggestion] = project.getSuggestions();
+    const undoAction = undoSuggestion(project.getResult()!, suggestion);
+    project.dispatch(applySuggestion(project.projectId, suggestion));
+    return { ...project, undoAction };
+  }
+
+  it('brings back the setting and the plan', async () => {
+    const { dispatch, undoAction, getReport } = await applyFirstSuggestion();
+    dispatch(undoAction);
+    expect(getReport()).toMatchObject({
+      isCurrent: true,
+      project: { edgeTrimMm: 10 },
+      materials: [{ newStockCount: 2 }],
+    });
+  });
+
+  it('is refused after an edit', async () => {
+    const { dispatch, undoAction, projectId, partIds } = await applyFirstSuggestion();
+    dispatch(updatePart(projectId, partIds[0], { quantity: 3 }));
+    expect(dispatch(undoAction).isValid).toBe(false);
   });
 });

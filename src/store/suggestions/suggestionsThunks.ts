@@ -4,12 +4,14 @@ import {
   type SolveFunction,
   type Suggestion,
 } from '../../services/suggestions';
+import type { Parsed, Result } from '../../types';
 import { computeInputHash } from '../../utils/jobs';
+import { acceptValue, rejectValue } from '../../utils/parsed';
 import { updatePart } from '../parts/partThunks';
 import { selectOptimizationInput } from '../projects/projectSelectors';
 import { updateProject } from '../projects/projectThunks';
 import { selectResult } from '../results/resultsSlice';
-import { createResult } from '../results/resultThunks';
+import { createResult, setResult } from '../results/resultThunks';
 import { skipDeepFreeze } from '../skipDeepFreeze';
 import { solveUntil } from '../optimization/solverThunks';
 import { selectCanSuggest, selectSuggestions } from './suggestionsSelectors';
@@ -71,5 +73,30 @@ export function applySuggestion(projectId: string, suggestion: Suggestion): AppT
     }
     dispatch(createResult(relaxedInput, materialPlans));
     return true;
+  };
+}
+
+/** Reverses `applySuggestion`, which replaced `previousResult`, unless its plan is edited or in use. */
+export function undoSuggestion(
+  previousResult: Result,
+  suggestion: Suggestion,
+): AppThunk<Parsed<null>> {
+  return (dispatch, getState) => {
+    const { projectId, snapshot } = previousResult;
+    const { relaxation, inputHash } = suggestion;
+    const isApplied = selectResult(getState(), projectId)?.inputHash === inputHash;
+    if (!isApplied || !selectCanSuggest(getState(), projectId)) {
+      return rejectValue('The plan has changed or is being cut, so this cannot be undone');
+    }
+    if (relaxation.kind === 'grain') {
+      dispatch(updatePart(projectId, relaxation.partId, { grain: 'fixed' }));
+    } else {
+      const oldSettings = Object.entries(snapshot.project).filter(
+        ([key]) => key in relaxation.changes,
+      );
+      dispatch(updateProject(projectId, Object.fromEntries(oldSettings)));
+    }
+    dispatch(setResult(previousResult));
+    return acceptValue(null);
   };
 }
