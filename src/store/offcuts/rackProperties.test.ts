@@ -6,7 +6,10 @@ import {
   restartStore,
   restoreFile,
 } from '../../../tests/support/store';
-import { createRackLedger, listContestedIds } from '../../../tests/support/store/rackLedger';
+import {
+  createAncestryTracker,
+  listConflictingIds,
+} from '../../../tests/support/store/offcutAncestry';
 import { RANDOM_EDITS } from '../../../tests/support/store/randomEdits';
 import { getSavedOffcutId } from '../../utils/report';
 import { optimizeProject } from '../optimization/optimizationThunks';
@@ -79,15 +82,15 @@ afterEach(() => jest.useRealTimers());
 describe('through random runs, saves, recuts, reversals, restores and restarts', () => {
   it('the rack never holds both a piece and an offcut of it', () =>
     checkRandomSteps(() => {
-      const ledger = createRackLedger();
+      const tracker = createAncestryTracker();
       return state => {
-        ledger.recordResults(state);
-        expect(ledger.listDoubledIds(state)).toEqual([]);
+        tracker.recordResults(state);
+        expect(tracker.listDoubledIds(state)).toEqual([]);
       };
     }));
 
   it('no project uses an offcut that another one holds', () =>
-    checkRandomSteps(() => state => expect(listContestedIds(state)).toEqual([])));
+    checkRandomSteps(() => state => expect(listConflictingIds(state)).toEqual([])));
 
   it('an offcut that a plan shows as saved has reached the rack', () =>
     checkRandomSteps(() => {

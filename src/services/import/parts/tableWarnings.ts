@@ -33,14 +33,14 @@ function findUnitWarning(parts: ImportedPart[]): string | null {
 /** Cells alone cannot tell a thickness from a quantity, or which side follows the grain. */
 function findGuessWarning(header: Row | undefined, parts: ImportedPart[]): string | null {
   const wideParts = parts.filter(part => (part.widthMm ?? 0) > part.lengthMm);
-  const isDoubtful = parts[0].thicknessMm !== null || 2 * wideParts.length > parts.length;
-  return isDoubtful && !(header && isKnownHeader(header))
+  const isAmbiguous = parts[0].thicknessMm !== null || 2 * wideParts.length > parts.length;
+  return isAmbiguous && !(header && isKnownHeader(header))
     ? 'The columns are guessed from their numbers. Check the name above each one.'
     : null;
 }
 
 /** Whether a skipped column states a length or quantity that differs from the mapped one. */
-function isRivalColumn(index: number, header: Row, mapping: Mapping, rows: Row[]): boolean {
+function isConflictingColumn(index: number, header: Row, mapping: Mapping, rows: Row[]): boolean {
   const match = matchHeader(header.cells[index]);
   if (match?.meaning !== 'length' && match?.meaning !== 'quantity') {
     return false;
@@ -70,7 +70,7 @@ function findSkippedColumnWarning(
       BAND_HEADER.test(cell) && (hasBands ? THICKNESS_HEADER.test(cell) : !TOTAL_HEADER.test(cell));
     return isBandColumn
       ? rows.some(({ cells }) => !isUnbanded(cells[index] ?? ''))
-      : isRivalColumn(index, header, mapping, rows);
+      : isConflictingColumn(index, header, mapping, rows);
   });
   return skippedCells.length > 0
     ? `Skipped, but may matter: ${skippedCells.map(quoteCell).join(', ')}.`

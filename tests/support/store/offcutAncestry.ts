@@ -19,7 +19,7 @@ function findSourceId({ recut, stock }: ReportLayout, result: Result): string | 
 }
 
 /** Remembers which piece each remainder was cut from, also after its result is gone. */
-export function createRackLedger() {
+export function createAncestryTracker() {
   const parentIds = new Map<string, string | null>();
 
   function recordResults(state: RootState): void {
@@ -51,7 +51,7 @@ export function createRackLedger() {
 }
 
 /** The rack offcuts that a project lists as stock or cuts up, although another project holds them. */
-export function listContestedIds(state: RootState): string[] {
+export function listConflictingIds(state: RootState): string[] {
   return Object.entries(state.stock).flatMap(([projectId, stock]) => {
     const report = selectReport(state, projectId);
     const layouts = report?.isCurrent ? report.layouts : [];
