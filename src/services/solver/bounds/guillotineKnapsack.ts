@@ -1,5 +1,5 @@
 import { joinBlocks, listOrientations } from '../model/blocks';
-import type { Block, ItemBlock, Problem, SearchControl, Stock } from '../model/types';
+import type { Axis, Block, ItemBlock, Problem, SearchControl, Stock } from '../model/types';
 import { getTotalValue } from './capacityConstraint';
 import { createRasterAxis, fillTable, splitCell, type Cell } from './guillotineTable';
 import { createRasters, type Resolution } from './raster';
@@ -57,13 +57,26 @@ export function createGuillotineKnapsack(
     if (control.shouldStop())
       return { upperBound: getTotalValue(problem, itemValues), patterns: [] };
 
-    /** Returns no block for a cell without value, and one otherwise. */
-    function buildBlocks(cell: Cell): Block[] {
-      const [xIndex, yIndex] = cell;
-      if (table[xIndex][yIndex] === 0) return [];
-      const cells = splitCell(table, x, y, cell);
-      if (cells === null) return [blocksByCell[xIndex][yIndex]];
-      return [joinBlocks(cells[0][0] < xIndex ? 'x' : 'y', cells.flatMap(buildBlocks))];
+    /**
+     * Returns the blocks that lie side by side along `axis` in `cell`. It recurses only where the
+     * axis changes, since one call per cut overflows the stack of Hermes.
+     */
+    function buildBlocks(cell: Cell, axis: Axis): Block[] {
+      const blocks: Block[] = [];
+      const pendingCells = [cell];
+      for (let next = pendingCells.pop(); next !== undefined; next = pendingCells.pop()) {
+        const [xIndex, yIndex] = next;
+        if (table[xIndex][yIndex] === 0) continue;
+        const cells = splitCell(table, x, y, next);
+        if (cells === null) {
+          blocks.push(blocksByCell[xIndex][yIndex]);
+          continue;
+        }
+        const splitAxis = cells[0][0] < xIndex ? 'x' : 'y';
+        if (splitAxis === axis) pendingCells.push(...cells);
+        else blocks.push(joinBlocks(splitAxis, buildBlocks(next, splitAxis)));
+      }
+      return blocks;
     }
 
     /** The best pattern with one item in the corner, which a cut along either axis can free first. */
@@ -72,14 +85,16 @@ export function createGuillotineKnapsack(
       const isRowBetter =
         table[restX][yIndex] + table[lastX][restY] > table[xIndex][restY] + table[restX][lastY];
       if (isRowBetter) {
-        const row = joinBlocks('x', [block, ...buildBlocks([restX, yIndex])]);
-        return joinBlocks('y', [row, ...buildBlocks([lastX, restY])]);
+        const row = joinBlocks('x', [block, ...buildBlocks([restX, yIndex], 'x')]);
+        return joinBlocks('y', [row, ...buildBlocks([lastX, restY], 'y')]);
       }
-      const column = joinBlocks('y', [block, ...buildBlocks([xIndex, restY])]);
-      return joinBlocks('x', [column, ...buildBlocks([restX, lastY])]);
+      const column = joinBlocks('y', [block, ...buildBlocks([xIndex, restY], 'y')]);
+      return joinBlocks('x', [column, ...buildBlocks([restX, lastY], 'x')]);
     }
 
-    const roots = [...buildBlocks([lastX, lastY]), ...valuedEntries.map(buildCornerBlock)];
+    const strips = buildBlocks([lastX, lastY], 'y');
+    const bestRoots = strips.length === 0 ? [] : [joinBlocks('y', strips)];
+    const roots = [...bestRoots, ...valuedEntries.map(buildCornerBlock)];
     const patterns = roots.map(root => ({ stock, root }));
     return { upperBound: table[lastX][lastY], patterns };
   }
