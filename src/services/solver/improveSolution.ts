@@ -12,6 +12,7 @@ const MAX_SMALL_INSTANCE_COUNTS = { sheet: 12, linear: 20 };
 /** Column generation needs few items, and saves most when they repeat. */
 const MAX_COLUMN_ITEM_COUNT = 150;
 const MIN_COLUMN_MEAN_QUANTITY = 5;
+const MAX_QUICK_BOUND_ITEM_COUNT = 15;
 /** Searches allow more stages one after another, so that extra stages always save material. */
 const EASY_STAGE_COUNT = 3;
 const MODERATE_STAGE_COUNT = 4;
@@ -35,14 +36,14 @@ function improveSheetSolution(packer: Packer, incumbent: Incumbent): void {
 
   const moderatePacker = limitStages(packer, MODERATE_STAGE_COUNT);
   repackBriefly(moderatePacker, incumbent);
-  if (isSuitedToColumnGeneration(problem)) {
-    repackThoroughly(packer, incumbent, searchColumns(moderatePacker, incumbent));
-    if (!incumbent.isCostProven()) tightenBounds(problem, incumbent, control);
-  } else {
-    // With no estimate of the lowest cost, only a stronger bound can spare the long search.
-    if (!incumbent.isCostProven()) tightenBounds(problem, incumbent, control);
-    repackThoroughly(packer, incumbent);
-  }
+  const estimatedMinCost = isSuitedToColumnGeneration(problem)
+    ? searchColumns(moderatePacker, incumbent)
+    : 0;
+  // A quick bound can spare the long search. A slow one must not take that search's time.
+  const isBoundQuick = problem.items.length <= MAX_QUICK_BOUND_ITEM_COUNT;
+  if (isBoundQuick && !incumbent.isCostProven()) tightenBounds(problem, incumbent, control);
+  repackThoroughly(packer, incumbent, estimatedMinCost);
+  if (!isBoundQuick && !incumbent.isCostProven()) tightenBounds(problem, incumbent, control);
 }
 
 function improveLinearSolution(packer: Packer, incumbent: Incumbent): void {

@@ -1,5 +1,5 @@
 import { createGuillotineKnapsack } from '../bounds/guillotineKnapsack';
-import { isPatternAllowed } from '../model/blocks';
+import { getDepth, isPatternAllowed } from '../model/blocks';
 import { getFullDemand, getMeanQuantity } from '../model/solution';
 import type { Pattern, Problem, SearchControl } from '../model/types';
 import { solveRelaxation } from './relaxation';
@@ -10,6 +10,7 @@ const MAX_ITEM_COUNT = 12;
 const MIN_MEAN_QUANTITY = 20;
 const MAX_CELL_COUNT = 40_000;
 const MAX_ROUND_COUNT = 20;
+const MAX_STAGE_COUNT = 5;
 
 /** Returns the patterns of a relaxation that is priced by dynamic programming, or none. */
 export function findSeedPatterns(
@@ -26,7 +27,9 @@ export function findSeedPatterns(
   const pricePatterns: PricingFunction = ({ stock, itemValues }) =>
     knapsacks[stock.index]
       .solve(itemValues)
-      .patterns.filter(pattern => isPatternAllowed(problem, pattern));
+      .patterns.filter(
+        pattern => getDepth(pattern.root) <= MAX_STAGE_COUNT && isPatternAllowed(problem, pattern),
+      );
   const search = { problem, control, pricePatterns, maxRoundCount: MAX_ROUND_COUNT };
   return solveRelaxation(search, getFullDemand(problem), startPatterns).patterns;
 }
