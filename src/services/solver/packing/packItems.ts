@@ -19,8 +19,11 @@ export interface Attempt {
 }
 
 const MAX_RUINED_BIN_COUNT = 5;
+/** The temperature falls over each cycle and then starts again, which frees a search that is stuck. */
+const CYCLE_WORK = 20_000;
+const COOLING_FACTOR = 1 / 9;
 /** These three are in units of the mean item area. */
-const TEMPERATURE = 0.02;
+const START_TEMPERATURE = 0.06;
 const SMALL_GAP_AREA = 3;
 const MAX_BONUS_GAIN = 0.1;
 const BONUS_WEIGHT = 0.5;
@@ -43,6 +46,12 @@ function getFreeAreaBonus({ meanItemArea }: Packer, bins: Bin[]): number {
     bonus += (freeArea * freeArea) / (freeArea + smallArea);
   }
   return BONUS_WEIGHT * bonus;
+}
+
+function getTemperature({ work, meanItemArea }: Packer): number {
+  return (
+    START_TEMPERATURE * meanItemArea * COOLING_FACTOR ** ((work.count % CYCLE_WORK) / CYCLE_WORK)
+  );
 }
 
 /** Returns a neighbour of `packing`, or null once it excludes more than `maxExcludedArea`. */
@@ -73,7 +82,7 @@ export function continueAttempt(packer: Packer, attempt: Attempt, maxWork: numbe
   const hasBudget = createBudget(packer, maxWork);
   let bonus = getFreeAreaBonus(packer, attempt.current.bins);
   while (!hasPackedAll(attempt) && hasBudget()) {
-    const maxArea = attempt.current.excludedArea - TEMPERATURE * meanItemArea * Math.log(random());
+    const maxArea = attempt.current.excludedArea - getTemperature(packer) * Math.log(random());
     const candidate = ruinAndRecreate(
       packer,
       attempt.current,
