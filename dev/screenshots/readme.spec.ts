@@ -24,10 +24,10 @@ test('README image', async ({ page, browser }) => {
   const screens = [await captureScreen(page)];
   await showTab(page, 'Results');
   screens.push(await captureScreen(page));
-  await openSheetView(page);
+  await openSheetView(page, 2);
   screens.push(await captureScreen(page));
   await tapButton(page, 'Cuts');
-  await completeSteps(page, 5);
+  await completeSteps(page, 3);
   await page.waitForTimeout(SETTLE_DELAY_MS);
   screens.push(await captureScreen(page));
 

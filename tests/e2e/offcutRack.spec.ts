@@ -28,7 +28,7 @@ test('offcuts are grouped by material, with their totals', async ({ page }) => {
   await addOffcut(page, { length: 1000, width: 600 });
   await addOffcut(page, { length: 800, width: 500 });
   await addOffcut(page, { length: 920, material: 'Timber' });
-  await expect(getVisibleText(page, /^2 offcuts · 1(\.00)? m²$/)).toBeVisible();
+  await expect(getVisibleText(page, /^2 offcuts · 1(\.00)?\sm²$/)).toBeVisible();
   await expect(getVisibleText(page, '1 offcut · 0.92 m')).toBeVisible();
 });
 

@@ -17,8 +17,8 @@ const MAX_THREE_COLUMN_COST_LENGTH = 8;
 
 const THREE_COLUMN_STYLES = [
   { width: '27%' },
-  { width: '51%', paddingRight: 8 },
-  { width: '22%' },
+  { width: '48%', paddingRight: 8 },
+  { width: '25%' },
 ] as const;
 const TWO_COLUMN_STYLES = [{ width: '40%' }, { width: '60%' }] as const;
 const FLOWING_STYLES = [
