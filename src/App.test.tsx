@@ -1,7 +1,7 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { App } from './App';
 import { createTestConnection, createTestServices } from '../tests/support';
+import { App } from './App';
 
 async function createProject(name) {
   await userEvent.press(await screen.findByRole('button', { name: 'Create project' }));

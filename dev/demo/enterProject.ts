@@ -7,12 +7,12 @@ import { createProject } from '../../src/store/projects/projectThunks';
 import { addStockItem } from '../../src/store/stock/stockThunks';
 import type { AppThunk } from '../../src/store/types';
 import type { PartValues, Project } from '../../src/types';
+import { convertToMm } from '../../src/utils/length';
 import {
   getDefaultPartGrain,
   getDefaultStockGrain,
   isSameMaterial,
 } from '../../src/utils/materials';
-import { convertToMm } from '../../src/utils/length';
 import type { StockSize } from '../../src/utils/stockSizes';
 import type { DemoMaterial, DemoProject, DemoSize } from './types';
 

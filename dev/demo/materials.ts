@@ -1,6 +1,6 @@
 import type { BandType } from '../../src/types';
-import type { MaterialValues } from '../../src/utils/materials';
 import { convertInchesToMm } from '../../src/utils/length';
+import type { MaterialValues } from '../../src/utils/materials';
 
 function defineSheet(name: string, thicknessMm: number, hasGrain: boolean): MaterialValues {
   return { name, kind: 'sheet', thicknessMm, hasGrain, kerfMm: null, trimMm: null };

@@ -1,13 +1,13 @@
 import type { Services } from '../../src/services/types';
-import { flushChanges } from '../../src/store/persistence/autosave';
 import { createStore } from '../../src/store/createStore';
-import { setStepChecked } from '../../src/store/results/cutProgressSlice';
+import { saveOffcuts } from '../../src/store/offcuts/saveOffcutsThunks';
 import { optimizeProject } from '../../src/store/optimization/optimizationThunks';
+import { flushChanges } from '../../src/store/persistence/autosave';
+import { startApp } from '../../src/store/persistence/startupThunks';
 import { selectProjectList } from '../../src/store/projects/projectSelectors';
 import { updateProject } from '../../src/store/projects/projectThunks';
+import { setStepChecked } from '../../src/store/results/cutProgressSlice';
 import { selectReport } from '../../src/store/results/reportSelectors';
-import { saveOffcuts } from '../../src/store/offcuts/saveOffcutsThunks';
-import { startApp } from '../../src/store/persistence/startupThunks';
 import type { AppStore, AppThunk } from '../../src/store/types';
 import type { Project } from '../../src/types';
 import { enterProject } from './enterProject';

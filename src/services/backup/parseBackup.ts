@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Parsed } from '../../types';
-import { acceptValue, rejectValue } from '../../utils/parsed';
 import { decodeUtf8 } from '../../utils/decodeUtf8';
+import { acceptValue, rejectValue } from '../../utils/parsed';
 import { BACKUP_VERSION, backupHeaderSchema, backupSchema, type Backup } from './backupSchema';
 import { findCatalogProblem, findInputProblem, type BackupProblem } from './checkRecords';
 import { findResultProblem } from './checkResult';

@@ -1,7 +1,7 @@
 /** Wording that the PDF, the labels and the text export share. */
 import type { DisplayFormat, Job } from '../../types';
-import { SHEET_EDGES, sortBands } from '../../utils/edges';
 import { groupBy } from '../../utils/collections';
+import { SHEET_EDGES, sortBands } from '../../utils/edges';
 import { describeUnplacedPart } from '../../utils/jobs';
 import {
   formatBandTypeName,

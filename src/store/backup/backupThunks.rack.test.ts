@@ -7,8 +7,8 @@ import {
 } from '../../../tests/support/store';
 import { selectFreeOffcuts, selectRackOffcuts } from '../offcuts/offcutsSlice';
 import { deleteOffcut } from '../offcuts/offcutThunks';
-import { deleteProject, renameProject } from '../projects/projectThunks';
 import { saveOffcuts, undoSaveOffcuts } from '../offcuts/saveOffcutsThunks';
+import { deleteProject, renameProject } from '../projects/projectThunks';
 import type { AppStore } from '../types';
 
 const listRackIds = (store: AppStore) => selectRackOffcuts(store.getState()).map(({ id }) => id);

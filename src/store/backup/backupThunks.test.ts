@@ -1,5 +1,4 @@
 import { createTestServices, unwrapValue } from '../../../tests/support';
-import { createOptimizedStore } from '../../../tests/support/store/projectStore';
 import {
   createBackupText,
   loadAllRecords,
@@ -8,7 +7,7 @@ import {
   startPhone,
   startStore,
 } from '../../../tests/support/store';
-import { createBackup, restoreBackup } from './backupThunks';
+import { createOptimizedStore } from '../../../tests/support/store/projectStore';
 import { updateMaterial } from '../materials/materialThunks';
 import { updatePart } from '../parts/partThunks';
 import { selectProjectList } from '../projects/projectSelectors';
@@ -17,6 +16,7 @@ import { createSampleProject } from '../projects/sampleProjectThunks';
 import { selectSuggestions } from '../suggestions/suggestionsSelectors';
 import { applySuggestion, searchSuggestions } from '../suggestions/suggestionsThunks';
 import type { AppStore } from '../types';
+import { createBackup, restoreBackup } from './backupThunks';
 
 const listNames = (store: AppStore) =>
   selectProjectList(store.getState()).map(({ project }) => project.name);

@@ -12,10 +12,10 @@ import type { SharedFile } from '../../services/types';
 import type { Parsed } from '../../types';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import { flushChanges } from '../persistence/autosave';
+import { selectRecords } from '../persistence/recordSelectors';
 import { buildStoredOverview } from '../projects/buildOverview';
 import { selectIsProjectLoaded } from '../projects/projectLoadsSlice';
 import { catalogLoaded } from '../recordActions';
-import { selectRecords } from '../persistence/recordSelectors';
 import type { AppThunk } from '../types';
 
 /** Returns the present records, unsaved edits included, with the content of `projectIds`. */

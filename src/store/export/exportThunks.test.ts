@@ -4,13 +4,13 @@ import { readPdfPages } from '../../../tests/support/readPdfPages';
 import { startStore } from '../../../tests/support/store';
 import { LABEL_SHEETS } from '../../services/export/labels/labelSheets';
 import type { Services } from '../../services/types';
-import { endExport, selectActiveExport } from './exportSlice';
-import { exportPlan } from './exportThunks';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { updateProject } from '../projects/projectThunks';
+import { createSampleProject } from '../projects/sampleProjectThunks';
 import { recutPiece } from '../recuts/recutThunks';
 import { selectReport } from '../results/reportSelectors';
-import { createSampleProject } from '../projects/sampleProjectThunks';
+import { endExport, selectActiveExport } from './exportSlice';
+import { exportPlan } from './exportThunks';
 
 const PDF = { kind: 'pdf' } as const;
 const TEXT = { kind: 'text' } as const;

@@ -2,10 +2,10 @@ import { createExportFile, type ExportRequest } from '../../services/export/crea
 import { findExportProblem } from '../../services/export/exportLimits';
 import { ExportCancelledError } from '../../services/export/exportTask';
 import type { SharedFile, ShareOutcome } from '../../services/types';
-import { endExport, selectActiveExport, setExportProgress, startExport } from './exportSlice';
 import { selectDisplayFormat } from '../projects/projectSelectors';
 import { selectReport } from '../results/reportSelectors';
 import type { AppThunk } from '../types';
+import { endExport, selectActiveExport, setExportProgress, startExport } from './exportSlice';
 
 const OUT_OF_DATE_PROBLEM = 'This plan is out of date. Optimize again before you export it.';
 

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { unwrapValue } from '../../../tests/support';
-import { createProjectStore } from '../../../tests/support/store/projectStore';
 import {
   buildBands,
   buildBandType,
@@ -10,6 +9,7 @@ import {
   TIMBER,
 } from '../../../tests/support/builders/records';
 import { exportPages } from '../../../tests/support/exportReport';
+import { createProjectStore } from '../../../tests/support/store/projectStore';
 import { listLabels } from '../../services/export/labels/listLabels';
 import { sumBy } from '../../utils/collections';
 import { BAND_EDGES } from '../../utils/edges';

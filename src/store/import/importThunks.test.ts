@@ -3,14 +3,14 @@ import { readList } from '../../../tests/support/importLists';
 import { startStore } from '../../../tests/support/store';
 import { planImport } from '../../services/import';
 import { selectBandTypes } from '../materials/bandTypesSlice';
-import { selectImportTarget } from './importSelectors';
-import { importParts, pickListFile, readClipboardList, undoImport } from './importThunks';
 import { selectMaterials } from '../materials/materialsSlice';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { selectParts } from '../parts/partsSlice';
 import { createProject, deleteProject } from '../projects/projectThunks';
 import { selectReport } from '../results/reportSelectors';
 import { addStockItem } from '../stock/stockThunks';
+import { selectImportTarget } from './importSelectors';
+import { importParts, pickListFile, readClipboardList, undoImport } from './importThunks';
 
 const LIST = 'Name,L,W,Qty,Material,L1\nSide,720,560,2,Birch,ABS (1 x 23)\nBack,700,500,1,MDF,';
 const NO_RECORDS = { parts: [], materials: [], bandTypes: [] };

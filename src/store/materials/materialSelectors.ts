@@ -1,8 +1,8 @@
-import { selectMaterialsById } from './materialsSlice';
+import type { Material } from '../../types';
 import { selectParts } from '../parts/partsSlice';
 import { selectStock } from '../stock/stockSlice';
 import type { RootState } from '../types';
-import type { Material } from '../../types';
+import { selectMaterialsById } from './materialsSlice';
 
 /** The material that a new part or stock item starts with: the one that the project used last. */
 export function selectLatestMaterial(state: RootState, projectId: string): Material | undefined {

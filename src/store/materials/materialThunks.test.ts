@@ -6,10 +6,10 @@ import {
   restartStore,
   startStore,
 } from '../../../tests/support/store';
-import { selectMaterials } from './materialsSlice';
-import { createBandType, deleteBandType, deleteMaterial } from './materialThunks';
 import { updatePart } from '../parts/partThunks';
 import { deleteProject, duplicateProject } from '../projects/projectThunks';
+import { selectMaterials } from './materialsSlice';
+import { createBandType, deleteBandType, deleteMaterial } from './materialThunks';
 
 it('refuses to delete a material in use, naming the projects', async () => {
   const store = await startStore();

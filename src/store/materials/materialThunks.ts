@@ -2,12 +2,12 @@ import type { BandType, Material, Parsed, Project } from '../../types';
 import type { MaterialValues } from '../../utils/materials';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import { formatList } from '../../utils/text';
-import { bandTypeDeleted, bandTypeSaved } from './bandTypesSlice';
-import { materialDeleted, materialSaved } from './materialsSlice';
 import { changeOffcuts } from '../offcuts/offcutThunks';
 import { overviewsInvalidated } from '../projects/overviewsSlice';
 import { selectLoadedOverview, selectProjectList } from '../projects/projectSelectors';
 import type { AppThunk, RootState } from '../types';
+import { bandTypeDeleted, bandTypeSaved } from './bandTypesSlice';
+import { materialDeleted, materialSaved } from './materialsSlice';
 
 type UsageField = 'materialIds' | 'bandTypeIds';
 

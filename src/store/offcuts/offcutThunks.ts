@@ -1,9 +1,9 @@
 import type { Offcut, Parsed } from '../../types';
 import { acceptValue, rejectValue } from '../../utils/parsed';
-import { selectRackOffcuts } from './offcutsSlice';
 import { overviewsInvalidated } from '../projects/overviewsSlice';
 import { offcutsChanged, type OffcutChanges } from '../recordActions';
 import type { AppThunk } from '../types';
+import { selectRackOffcuts } from './offcutsSlice';
 
 export type OffcutValues = Pick<Offcut, 'materialId' | 'lengthMm' | 'widthMm' | 'grain'>;
 

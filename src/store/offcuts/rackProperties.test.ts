@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { createProjectStore } from '../../../tests/support/store/projectStore';
 import {
   createBackupText,
   loadAllRecords,
@@ -10,6 +9,7 @@ import {
   createAncestryTracker,
   listConflictingIds,
 } from '../../../tests/support/store/offcutAncestry';
+import { createProjectStore } from '../../../tests/support/store/projectStore';
 import { RANDOM_EDITS } from '../../../tests/support/store/randomEdits';
 import { getSavedOffcutId } from '../../utils/report';
 import { optimizeProject } from '../optimization/optimizationThunks';

@@ -1,15 +1,15 @@
 import { unwrapValue } from '../../../tests/support';
 import { restartStore } from '../../../tests/support/store';
 import { createProjectStore, type ProjectStore } from '../../../tests/support/store/projectStore';
-import { selectRackOffcuts } from './offcutsSlice';
 import { endRun } from '../optimization/optimizationSlice';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { updatePart } from '../parts/partThunks';
-import { updateSettings } from '../settings/settingsSlice';
 import { createProject, duplicateProject } from '../projects/projectThunks';
-import { saveOffcuts, undoSaveOffcuts } from './saveOffcutsThunks';
+import { updateSettings } from '../settings/settingsSlice';
 import { selectStock } from '../stock/stockSlice';
 import { reserveOffcut } from '../stock/stockThunks';
+import { selectRackOffcuts } from './offcutsSlice';
+import { saveOffcuts, undoSaveOffcuts } from './saveOffcutsThunks';
 
 /** A 900 × 300 part, planned on a 900 × 600 rack offcut, which leaves 900 × 297. */
 async function createPlanOnRackOffcut() {

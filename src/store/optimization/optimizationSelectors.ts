@@ -1,7 +1,7 @@
 import { sumBy } from '../../utils/collections';
 import { selectOffcutsById } from '../offcuts/offcutsSlice';
-import { selectCutProgress } from '../results/cutProgressSlice';
 import { selectIsResultCurrent } from '../projects/projectSelectors';
+import { selectCutProgress } from '../results/cutProgressSlice';
 import { selectResult } from '../results/resultsSlice';
 import type { RootState } from '../types';
 

@@ -1,14 +1,14 @@
 import { createManualSolver } from '../../../tests/support/createManualSolver';
-import { createProjectStore } from '../../../tests/support/store/projectStore';
 import { startInProcessSolver } from '../../../tests/support/startInProcessSolver';
+import { createProjectStore } from '../../../tests/support/store/projectStore';
 import type { SolverOutcome, SolverRequest } from '../../services/types';
 import type { Plan } from '../../types';
+import { updatePart } from '../parts/partThunks';
+import { deleteProject } from '../projects/projectThunks';
 import { selectCutProgress, setStepChecked } from '../results/cutProgressSlice';
 import { selectIsResultFinal } from './optimizationSelectors';
 import { acceptBestPlan, endRun, selectRun, selectRunFailure } from './optimizationSlice';
 import { optimizeProject } from './optimizationThunks';
-import { updatePart } from '../parts/partThunks';
-import { deleteProject } from '../projects/projectThunks';
 
 const PROGRESS = { fraction: 0.5, activeJobIndex: 0, jobs: [null] };
 const FIRST_STEP = { layoutId: '0-0', copyIndex: 0, stepNumber: 1, isChecked: true };

@@ -4,15 +4,6 @@ import type { MaterialPlan, Plan, ProjectInput } from '../../types';
 import { buildJobs, computeInputHash, isSameJob } from '../../utils/jobs';
 import { getReversalChanges } from '../../utils/report';
 import { selectOffcutsById } from '../offcuts/offcutsSlice';
-import { selectSavedOffcutUse } from './optimizationSelectors';
-import {
-  endRun,
-  failRun,
-  selectRun,
-  setRunProgress,
-  startRun,
-  type RunRequest,
-} from './optimizationSlice';
 import {
   selectIsResultCurrent,
   selectOptimizationInput,
@@ -22,8 +13,17 @@ import { selectProject } from '../projects/projectsSlice';
 import { selectResult } from '../results/resultsSlice';
 import { createResult, updateResult } from '../results/resultThunks';
 import { skipDeepFreeze } from '../skipDeepFreeze';
-import { solveUntil } from './solverThunks';
 import type { AppThunk, RootState } from '../types';
+import { selectSavedOffcutUse } from './optimizationSelectors';
+import {
+  endRun,
+  failRun,
+  selectRun,
+  setRunProgress,
+  startRun,
+  type RunRequest,
+} from './optimizationSlice';
+import { solveUntil } from './solverThunks';
 
 export interface OptimizeOptions {
   /** Set when the result being replaced had its offcuts saved but was never cut. */

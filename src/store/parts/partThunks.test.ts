@@ -1,7 +1,7 @@
 import { unwrapValue } from '../../../tests/support';
+import { buildBandType, buildBands } from '../../../tests/support/builders/records';
 import { buildPartValues, createCabinet, startStore } from '../../../tests/support/store';
 import { createBandType, deleteBandType } from '../materials/materialThunks';
-import { buildBandType, buildBands } from '../../../tests/support/builders/records';
 import { selectParts } from './partsSlice';
 import {
   addPart,

@@ -1,13 +1,13 @@
 import type { Parsed, Part, PartValues } from '../../types';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import { findPartLimitProblem } from '../../utils/validation';
-import { assignSortIndexes, insertPart } from './partOrder';
-import { selectPart, selectParts } from './partsSlice';
 import { beginProjectEdit } from '../projects/projectEdit';
 import { selectIsProjectLoaded } from '../projects/projectLoadsSlice';
 import { selectProject } from '../projects/projectsSlice';
 import { partsChanged } from '../recordActions';
 import type { AppThunk, RootState } from '../types';
+import { assignSortIndexes, insertPart } from './partOrder';
+import { selectPart, selectParts } from './partsSlice';
 
 interface DeletedPart {
   part: Part;

@@ -5,13 +5,13 @@ import {
   loadAllRecords,
   startStore,
 } from '../../../tests/support/store';
-import { flushChanges } from './autosave';
-import { selectHasSaveFailed } from './autosaveSlice';
+import { saveOffcuts } from '../offcuts/saveOffcutsThunks';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { copyPart, movePart, updatePart } from '../parts/partThunks';
 import { deleteProject, renameProject } from '../projects/projectThunks';
-import { saveOffcuts } from '../offcuts/saveOffcutsThunks';
 import { selectSettings, updateSettings } from '../settings/settingsSlice';
+import { flushChanges } from './autosave';
+import { selectHasSaveFailed } from './autosaveSlice';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());

@@ -1,11 +1,11 @@
 import type { AnyListenerPredicate } from '@reduxjs/toolkit';
 import { writeSettings } from '../../services/settings';
-import { saveFailed, saveSucceeded } from './autosaveSlice';
 import { updateLoadedOverviews } from '../projects/overviewThunks';
-import { haveRecordsChanged, selectRecords } from './recordSelectors';
 import { settingsSaved, updateSettings } from '../settings/settingsSlice';
-import { selectIsReady } from './startupSlice';
 import type { AppStartListening, AppThunk, RootState } from '../types';
+import { saveFailed, saveSucceeded } from './autosaveSlice';
+import { haveRecordsChanged, selectRecords } from './recordSelectors';
+import { selectIsReady } from './startupSlice';
 
 const DEBOUNCE_DELAY_MS = 500;
 const RETRY_DELAY_MS = 3000;

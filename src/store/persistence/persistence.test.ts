@@ -10,8 +10,8 @@ import {
   startStore,
 } from '../../../tests/support/store';
 import { RANDOM_EDITS, type EditContext } from '../../../tests/support/store/randomEdits';
-import { flushChanges } from './autosave';
 import { selectLoadedOverview } from '../projects/projectSelectors';
+import { flushChanges } from './autosave';
 
 const STORAGE_EVENTS = ['flush', 'failWrite', 'restart', 'backUp', 'restore'];
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 25 };

@@ -1,7 +1,7 @@
 import type { ProjectContent, Records } from '../../services/database/types';
-import { selectCutProgress } from '../results/cutProgressSlice';
 import { selectParts } from '../parts/partsSlice';
 import { selectLoadedProjectIds } from '../projects/projectLoadsSlice';
+import { selectCutProgress } from '../results/cutProgressSlice';
 import { selectResult } from '../results/resultsSlice';
 import { selectStock } from '../stock/stockSlice';
 import type { RootState } from '../types';

@@ -5,13 +5,13 @@ import {
   restartStore,
   startStore,
 } from '../../../tests/support/store';
-import { flushChanges } from './autosave';
-import { selectCutProgress, setStepChecked } from '../results/cutProgressSlice';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { selectParts } from '../parts/partsSlice';
 import { selectIsResultDamaged } from '../projects/projectLoadsSlice';
 import { loadProject } from '../projects/projectThunks';
+import { selectCutProgress, setStepChecked } from '../results/cutProgressSlice';
 import { selectResult } from '../results/resultsSlice';
+import { flushChanges } from './autosave';
 import { selectStartup } from './startupSlice';
 import { startApp } from './startupThunks';
 

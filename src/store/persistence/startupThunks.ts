@@ -2,8 +2,8 @@ import { NewerDatabaseError } from '../../services/database/migrations';
 import { readSettings } from '../../services/settings';
 import { catalogLoaded } from '../recordActions';
 import { settingsLoaded } from '../settings/settingsSlice';
-import { selectIsReady, startupChanged } from './startupSlice';
 import type { AppThunk } from '../types';
+import { selectIsReady, startupChanged } from './startupSlice';
 
 /** Reads the settings and the catalog. Dispatch it again to retry after a failure. */
 export function startApp(): AppThunk<Promise<void>> {

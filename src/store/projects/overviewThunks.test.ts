@@ -10,8 +10,8 @@ import { createBandType, updateBandType, updateMaterial } from '../materials/mat
 import { deleteOffcut } from '../offcuts/offcutThunks';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { updatePart } from '../parts/partThunks';
-import { selectProjectList } from './projectSelectors';
 import type { AppStore } from '../types';
+import { selectProjectList } from './projectSelectors';
 
 /** Returns a restarted store with an optimized project that is not loaded. */
 async function restartWithResult() {

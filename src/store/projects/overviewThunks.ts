@@ -1,11 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { removeOrphans } from '../../services/database/removeOrphans';
 import { catalogLoaded } from '../recordActions';
+import type { AppStartListening, AppThunk, RootState } from '../types';
 import { buildStoredOverview } from './buildOverview';
 import { overviewsInvalidated, overviewUpdated } from './overviewsSlice';
 import { selectIsProjectLoaded, selectLoadedProjectIds } from './projectLoadsSlice';
 import { selectLoadedOverview } from './projectSelectors';
-import type { AppStartListening, AppThunk, RootState } from '../types';
 
 export function updateLoadedOverviews(): AppThunk {
   return (dispatch, getState) => {

@@ -1,6 +1,6 @@
-import { selectIsProjectLoaded } from './projectLoadsSlice';
 import type { ProjectEdit } from '../recordActions';
 import type { AppThunk } from '../types';
+import { selectIsProjectLoaded } from './projectLoadsSlice';
 
 /** Dates an edit of a project's content. Throws unless the project is loaded. */
 export function beginProjectEdit(projectId: string): AppThunk<ProjectEdit> {

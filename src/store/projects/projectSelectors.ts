@@ -6,14 +6,14 @@ import { selectBandTypesById } from '../materials/bandTypesSlice';
 import { selectMaterialsById } from '../materials/materialsSlice';
 import { selectOffcutsById } from '../offcuts/offcutsSlice';
 import { selectParts } from '../parts/partsSlice';
-import { buildOverview } from './buildOverview';
-import { buildProjectInput, isResultCurrent } from './projectInput';
-import { selectIsProjectLoaded } from './projectLoadsSlice';
-import { selectProject } from './projectsSlice';
 import { selectResult } from '../results/resultsSlice';
 import { selectLocale, selectSettings } from '../settings/settingsSlice';
 import { selectStock } from '../stock/stockSlice';
 import type { RootState } from '../types';
+import { buildOverview } from './buildOverview';
+import { buildProjectInput, isResultCurrent } from './projectInput';
+import { selectIsProjectLoaded } from './projectLoadsSlice';
+import { selectProject } from './projectsSlice';
 
 interface ProjectListItem {
   project: Project;

@@ -10,6 +10,7 @@ import {
 import { selectFreeOffcuts } from '../offcuts/offcutsSlice';
 import { selectParts } from '../parts/partsSlice';
 import { deletePart } from '../parts/partThunks';
+import { selectStock } from '../stock/stockSlice';
 import { selectProjectLoadStatus } from './projectLoadsSlice';
 import { selectProjectList } from './projectSelectors';
 import {
@@ -20,7 +21,6 @@ import {
   renameProject,
   updateProject,
 } from './projectThunks';
-import { selectStock } from '../stock/stockSlice';
 
 describe('createProject', () => {
   it('gives a metric project a 3 mm kerf', async () => {

@@ -6,15 +6,15 @@ import { getMinorDigitCount } from '../../utils/money';
 import { createCopyName } from '../../utils/names';
 import { acceptValue, rejectValue } from '../../utils/parsed';
 import { releaseOffcuts } from '../offcuts/offcutThunks';
-import { updateLoadedOverviews } from './overviewThunks';
 import { selectParts } from '../parts/partsSlice';
-import { projectLoadFailed, projectLoadStarted, selectIsProjectLoaded } from './projectLoadsSlice';
-import { projectUpdated, selectProject } from './projectsSlice';
 import { projectAdded, projectDeleted, projectLoaded } from '../recordActions';
 import { selectSettings } from '../settings/settingsSlice';
 import { selectStock } from '../stock/stockSlice';
 import { replaceStock } from '../stock/stockThunks';
 import type { AppThunk } from '../types';
+import { updateLoadedOverviews } from './overviewThunks';
+import { projectLoadFailed, projectLoadStarted, selectIsProjectLoaded } from './projectLoadsSlice';
+import { projectUpdated, selectProject } from './projectsSlice';
 
 export type ProjectChanges = Partial<
   Omit<Project, 'id' | 'nextPartNumber' | 'createdAt' | 'updatedAt'>

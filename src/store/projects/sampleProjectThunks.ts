@@ -1,19 +1,19 @@
 import type { BandEdge, PartGrain, Project } from '../../types';
 import { BAND_EDGES } from '../../utils/edges';
+import { convertInchesToMm } from '../../utils/length';
 import {
   getDefaultPartGrain,
   getDefaultStockGrain,
   isSameMaterial,
   type MaterialValues,
 } from '../../utils/materials';
-import { convertInchesToMm } from '../../utils/length';
 import { listCommonStockSizes } from '../../utils/stockSizes';
-import { createMaterial } from '../materials/materialThunks';
 import { selectMaterials } from '../materials/materialsSlice';
+import { createMaterial } from '../materials/materialThunks';
 import { addParts } from '../parts/partThunks';
-import { createProject } from './projectThunks';
 import { addStockItem } from '../stock/stockThunks';
 import type { AppThunk } from '../types';
+import { createProject } from './projectThunks';
 
 /** The same dimension as a metric shop and an inch shop would choose it. */
 type Dimension = [mm: number, inches: number];

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { createOptimizedStore, type ProjectStore } from '../../../tests/support/store/projectStore';
 import { sumBy } from '../../utils/collections';
 import { getStockArea } from '../../utils/report';
-import { recutPiece, undoRecut } from './recutThunks';
 import { saveOffcuts, undoSaveOffcuts } from '../offcuts/saveOffcutsThunks';
+import { recutPiece, undoRecut } from './recutThunks';
 
 const commandArbitrary = fc.record({
   kind: fc.constantFrom('recut', 'recut', 'undo-recut', 'save', 'undo-save'),

@@ -1,5 +1,5 @@
-import { createProjectStore } from '../../../tests/support/store/projectStore';
 import { createManualSolver } from '../../../tests/support/createManualSolver';
+import { createProjectStore } from '../../../tests/support/store/projectStore';
 import {
   createRecutStore,
   LARGE_OFFCUT,
@@ -8,10 +8,10 @@ import {
   WIDE_PANEL,
 } from '../../../tests/support/store/recuts';
 import { checkPlan } from '../../services/checker';
-import { selectCutProgress, setStepChecked } from '../results/cutProgressSlice';
 import { deleteOffcut } from '../offcuts/offcutThunks';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { updatePart } from '../parts/partThunks';
+import { selectCutProgress, setStepChecked } from '../results/cutProgressSlice';
 import { recutPiece } from './recutThunks';
 
 describe('a recut', () => {

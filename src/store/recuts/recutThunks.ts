@@ -9,14 +9,14 @@ import {
   type RackChanges,
 } from '../../utils/report';
 import { selectIsAnyOffcutTaken, selectOffcutsById } from '../offcuts/offcutsSlice';
+import { solveUntil } from '../optimization/solverThunks';
 import { isResultCurrent } from '../projects/projectInput';
 import { selectProjectInput } from '../projects/projectSelectors';
-import { selectRecutChoice } from './recutSelectors';
 import { selectResult } from '../results/resultsSlice';
 import { updateResult } from '../results/resultThunks';
-import { solveUntil } from '../optimization/solverThunks';
 import { stopSuggestionSearch } from '../suggestions/suggestionsSlice';
 import type { AppThunk } from '../types';
+import { selectRecutChoice } from './recutSelectors';
 
 /** Returns what the rack must do to follow the recuts of a material whose offcuts are saved. */
 function getRackChangesForRecuts(

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { buildReport, type Report } from '../../utils/report';
 import { selectIsResultCurrent, selectProjectInput } from '../projects/projectSelectors';
-import { selectResult } from './resultsSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import type { RootState } from '../types';
+import { selectResult } from './resultsSlice';
 
 /** Null until the project is loaded and has a result. */
 export const selectReport = createSelector(

@@ -1,14 +1,14 @@
 import { unwrapValue } from '../../../tests/support';
 import { createCabinet, createOffcut, startStore } from '../../../tests/support/store';
-import { selectCheckedStepNumbers, selectCutProgress, setStepChecked } from './cutProgressSlice';
 import { selectFreeOffcuts } from '../offcuts/offcutsSlice';
+import { saveOffcuts } from '../offcuts/saveOffcutsThunks';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { selectIsResultCurrent, selectOptimizationInput } from '../projects/projectSelectors';
 import { recutPiece } from '../recuts/recutThunks';
+import { selectStock } from '../stock/stockSlice';
+import { selectCheckedStepNumbers, selectCutProgress, setStepChecked } from './cutProgressSlice';
 import { selectResult } from './resultsSlice';
 import { setResult, updateResult } from './resultThunks';
-import { saveOffcuts } from '../offcuts/saveOffcutsThunks';
-import { selectStock } from '../stock/stockSlice';
 
 async function createOptimizedCabinet({ hasReservedOffcut = false } = {}) {
   const store = await startStore();

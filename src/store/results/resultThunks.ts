@@ -5,9 +5,9 @@ import { beginProjectEdit } from '../projects/projectEdit';
 import { selectAvailableStock } from '../projects/projectSelectors';
 import { selectProject } from '../projects/projectsSlice';
 import { resultReplaced, resultUpdated, type OffcutChanges } from '../recordActions';
-import { selectResult } from './resultsSlice';
 import { replaceStock } from '../stock/stockThunks';
 import type { AppThunk } from '../types';
+import { selectResult } from './resultsSlice';
 
 /**
  * Replaces the project's result. The old result takes with it its cut progress, the stock items

@@ -1,12 +1,12 @@
 import type { Parsed, StockItem } from '../../types';
 import { acceptValue, rejectValue } from '../../utils/parsed';
-import { releaseOffcuts } from '../offcuts/offcutThunks';
 import { selectFreeOffcuts } from '../offcuts/offcutsSlice';
+import { releaseOffcuts } from '../offcuts/offcutThunks';
 import { beginProjectEdit } from '../projects/projectEdit';
 import { selectIsProjectLoaded } from '../projects/projectLoadsSlice';
 import { offcutsChanged, stockChanged } from '../recordActions';
-import { selectStock, selectStockItem, type StockValues } from './stockSlice';
 import type { AppThunk } from '../types';
+import { selectStock, selectStockItem, type StockValues } from './stockSlice';
 
 interface DeletedStockItem {
   stockItem: StockItem;

@@ -1,19 +1,19 @@
-import { createManualSolver } from '../../../tests/support/createManualSolver';
-import {
-  createOptimizedStore,
-  createProjectStore,
-} from '../../../tests/support/store/projectStore';
 import {
   buildMaterial,
   PLYWOOD,
   type InputOverrides,
 } from '../../../tests/support/builders/records';
+import { createManualSolver } from '../../../tests/support/createManualSolver';
+import {
+  createOptimizedStore,
+  createProjectStore,
+} from '../../../tests/support/store/projectStore';
 import { checkPlan } from '../../services/checker';
 import { describeSuggestion } from '../../services/suggestions';
-import { setStepChecked } from '../results/cutProgressSlice';
 import { optimizeProject } from '../optimization/optimizationThunks';
 import { updatePart } from '../parts/partThunks';
 import { selectDisplayFormat } from '../projects/projectSelectors';
+import { setStepChecked } from '../results/cutProgressSlice';
 import { selectSuggestions } from './suggestionsSelectors';
 import { applySuggestion, searchSuggestions, undoSuggestion } from './suggestionsThunks';
 

@@ -7,16 +7,16 @@ import {
 import type { Parsed, Result } from '../../types';
 import { computeInputHash } from '../../utils/jobs';
 import { acceptValue, rejectValue } from '../../utils/parsed';
+import { solveUntil } from '../optimization/solverThunks';
 import { updatePart } from '../parts/partThunks';
 import { selectOptimizationInput } from '../projects/projectSelectors';
 import { updateProject } from '../projects/projectThunks';
 import { selectResult } from '../results/resultsSlice';
 import { createResult, setResult } from '../results/resultThunks';
 import { skipDeepFreeze } from '../skipDeepFreeze';
-import { solveUntil } from '../optimization/solverThunks';
+import type { AppThunk, RootState } from '../types';
 import { selectCanSuggest, selectSuggestions } from './suggestionsSelectors';
 import { addSuggestion, finishSuggestionSearch, startSuggestionSearch } from './suggestionsSlice';
-import type { AppThunk, RootState } from '../types';
 
 /** Looks for ways to save stock, once per result. `stopSuggestionSearch` or a run ends it at once. */
 export function searchSuggestions(projectId: string): AppThunk<Promise<void>> {

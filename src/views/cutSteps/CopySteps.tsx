@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { selectCutProgress } from '../../store/results/cutProgressSlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectCutProgress } from '../../store/results/cutProgressSlice';
 import type { LayoutCopy } from '../../types';
 import { buildCutSteps, describeCutStep, findNextOpenCopy } from '../../utils/cutSteps';
 import { PinnedContent, useAnnouncement, useIsShortWindow } from '../components';

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { selectCutProgress } from '../../store/results/cutProgressSlice';
 import { useAppStore } from '../../store/hooks';
+import { selectCutProgress } from '../../store/results/cutProgressSlice';
 import type { LayoutCopy } from '../../types';
 import { countCheckedSteps, findOpenCopyIndex } from '../../utils/cutSteps';
 import { formatCount, formatInteger } from '../../utils/text';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { selectCheckedStepNumbers, setStepChecked } from '../../store/results/cutProgressSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCheckedStepNumbers, setStepChecked } from '../../store/results/cutProgressSlice';
 import type { LayoutCopy } from '../../types';
 import { findOpenStepNumber } from '../../utils/cutSteps';
 import { useServices } from '../ServicesContext';

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
 import {
   createBandType,
   deleteBandType,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { selectBandTypes } from '../../store/materials/bandTypesSlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectBandTypes } from '../../store/materials/bandTypesSlice';
 import type { BandType, DisplayFormat } from '../../types';
 import { getBandPriceUnit, toUnitPriceMinor } from '../../utils/bandPrice';
 import { formatBandTypeName } from '../../utils/length';

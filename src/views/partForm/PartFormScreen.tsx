@@ -2,8 +2,9 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
 import { useAppSelector, useAppStore } from '../../store/hooks';
+import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
+import { selectLatestMaterial } from '../../store/materials/materialSelectors';
 import { selectMaterialsById } from '../../store/materials/materialsSlice';
 import { selectPart, selectParts } from '../../store/parts/partsSlice';
 import { addPart, updatePart } from '../../store/parts/partThunks';
@@ -29,7 +30,6 @@ import {
   useFormExit,
 } from '../components';
 import { FormMaterialField } from '../materials/FormMaterialField';
-import { selectLatestMaterial } from '../../store/materials/materialSelectors';
 import { usePartActions } from '../parts/usePartActions';
 import { BandingField } from './BandingField';
 import { createPartDraft, parsePartDraft } from './partDraft';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
 import { selectPartProblem } from '../../store/parts/partSelectors';
 import { selectProject } from '../../store/projects/projectsSlice';
 import type { LengthFormat, Part } from '../../types';

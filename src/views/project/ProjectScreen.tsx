@@ -1,9 +1,9 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { flushChanges } from '../../store/persistence/autosave';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectParts } from '../../store/parts/partsSlice';
+import { flushChanges } from '../../store/persistence/autosave';
 import { selectProjectLoadStatus } from '../../store/projects/projectLoadsSlice';
 import { selectProject } from '../../store/projects/projectsSlice';
 import { loadProject } from '../../store/projects/projectThunks';

@@ -1,6 +1,6 @@
-import type { Project } from '../../types';
 import { useAppDispatch } from '../../store/hooks';
 import { deleteProject, duplicateProject, renameProject } from '../../store/projects/projectThunks';
+import type { Project } from '../../types';
 import { showToast, useOverlay, type MenuOption } from '../components';
 
 /** Returns the menu options that act on a project. Each option's value performs its action. */

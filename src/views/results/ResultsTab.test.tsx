@@ -1,9 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
+import type { InputOverrides } from '../../../tests/support/builders/records';
 import { createManualSolver } from '../../../tests/support/createManualSolver';
 import { createProjectStore } from '../../../tests/support/store/projectStore';
-import type { InputOverrides } from '../../../tests/support/builders/records';
 import { OverlayProvider } from '../components';
 import { ResultsTab } from './ResultsTab';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { flushChanges } from '../../store/persistence/autosave';
 import { selectHasSaveFailed } from '../../store/persistence/autosaveSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Button, Icon, PinnedContent, Text, useAnnouncement } from '../components';
 import { COLUMN_STYLE, createThemedStyles, SCREEN_MARGIN } from '../theme';
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector, useAppStore } from '../../store/hooks';
+import { selectLatestMaterial } from '../../store/materials/materialSelectors';
 import { selectMaterialsById } from '../../store/materials/materialsSlice';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import { selectStockItem, type StockValues } from '../../store/stock/stockSlice';
@@ -28,7 +29,6 @@ import {
   type ParsedFields,
 } from '../components';
 import { FormMaterialField } from '../materials/FormMaterialField';
-import { selectLatestMaterial } from '../../store/materials/materialSelectors';
 import { CommonSizeButtons } from '../stock/CommonSizeButtons';
 import { STOCK_GRAIN_SEGMENTS } from '../stock/stockLabels';
 import { useStockActions } from '../stock/useStockActions';

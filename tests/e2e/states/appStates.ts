@@ -1,5 +1,5 @@
-import { pickFile } from '../support';
 import { tapButton, tapDialogButton } from '../flows/project';
+import { pickFile } from '../support';
 import { KITCHEN, LONG_NAMED_PROJECT, type ScreenStates } from './screenState';
 
 const longNamedMenu = `Actions for ${LONG_NAMED_PROJECT}`;

@@ -1,9 +1,9 @@
 import { createBackup, restoreBackup } from '../../../src/store/backup/backupThunks';
-import { setStepChecked } from '../../../src/store/results/cutProgressSlice';
 import { createBandType } from '../../../src/store/materials/materialThunks';
 import { optimizeProject } from '../../../src/store/optimization/optimizationThunks';
 import { updatePart } from '../../../src/store/parts/partThunks';
 import { recutPiece } from '../../../src/store/recuts/recutThunks';
+import { setStepChecked } from '../../../src/store/results/cutProgressSlice';
 import type { AppStore } from '../../../src/store/types';
 import { buildBands, buildBandType } from '../builders/records';
 import type { TestServices } from '../createTestServices';

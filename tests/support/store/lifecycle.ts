@@ -1,9 +1,9 @@
 import type { Services } from '../../../src/services/types';
-import { flushChanges } from '../../../src/store/persistence/autosave';
 import { createStore } from '../../../src/store/createStore';
-import { loadProject } from '../../../src/store/projects/projectThunks';
+import { flushChanges } from '../../../src/store/persistence/autosave';
 import { selectRecords } from '../../../src/store/persistence/recordSelectors';
 import { startApp } from '../../../src/store/persistence/startupThunks';
+import { loadProject } from '../../../src/store/projects/projectThunks';
 import type { AppStore } from '../../../src/store/types';
 import { getCopyKey } from '../../../src/utils/report';
 import { createTestServices } from '../createTestServices';

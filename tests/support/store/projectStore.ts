@@ -1,15 +1,15 @@
 import type { Services } from '../../../src/services/types';
 import { createBandType, createMaterial } from '../../../src/store/materials/materialThunks';
-import { addOffcut, type OffcutValues } from '../../../src/store/offcuts/offcutThunks';
 import { selectRackOffcuts } from '../../../src/store/offcuts/offcutsSlice';
+import { addOffcut, type OffcutValues } from '../../../src/store/offcuts/offcutThunks';
 import { optimizeProject } from '../../../src/store/optimization/optimizationThunks';
 import { addParts } from '../../../src/store/parts/partThunks';
 import { createProject } from '../../../src/store/projects/projectThunks';
 import { selectReport } from '../../../src/store/results/reportSelectors';
 import { selectResult } from '../../../src/store/results/resultsSlice';
 import { addStockItem } from '../../../src/store/stock/stockThunks';
-import { createTestServices } from '../createTestServices';
 import { buildProjectInput, type InputOverrides } from '../builders/records';
+import { createTestServices } from '../createTestServices';
 import { startStore } from './lifecycle';
 
 function omitKeys<Value extends object, Key extends keyof Value>(value: Value, keys: Key[]) {

@@ -1,4 +1,3 @@
-import { setStepChecked } from '../../../src/store/results/cutProgressSlice';
 import {
   createBandType,
   deleteBandType,
@@ -7,6 +6,7 @@ import {
   updateMaterial,
 } from '../../../src/store/materials/materialThunks';
 import { deleteOffcut, restoreOffcut } from '../../../src/store/offcuts/offcutThunks';
+import { saveOffcuts, undoSaveOffcuts } from '../../../src/store/offcuts/saveOffcutsThunks';
 import { optimizeProject } from '../../../src/store/optimization/optimizationThunks';
 import {
   addPart,
@@ -24,8 +24,8 @@ import {
   updateProject,
 } from '../../../src/store/projects/projectThunks';
 import { recutPiece, undoRecut } from '../../../src/store/recuts/recutThunks';
+import { setStepChecked } from '../../../src/store/results/cutProgressSlice';
 import { selectReport } from '../../../src/store/results/reportSelectors';
-import { saveOffcuts, undoSaveOffcuts } from '../../../src/store/offcuts/saveOffcutsThunks';
 import {
   deleteStockItem,
   reserveOffcut,

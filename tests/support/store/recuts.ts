@@ -1,9 +1,9 @@
-import { createOptimizedStore } from './projectStore';
-import type { InputOverrides } from '../builders/records';
+import { saveOffcuts } from '../../../src/store/offcuts/saveOffcutsThunks';
 import { createProject } from '../../../src/store/projects/projectThunks';
 import { recutPiece, undoRecut } from '../../../src/store/recuts/recutThunks';
-import { saveOffcuts } from '../../../src/store/offcuts/saveOffcutsThunks';
 import { reserveOffcut } from '../../../src/store/stock/stockThunks';
+import type { InputOverrides } from '../builders/records';
+import { createOptimizedStore } from './projectStore';
 
 export const PIECE = { layoutId: '0-0', copyIndex: 0, placementIndex: 0 };
 /** Leaves a 2440 × 817 offcut, which holds the replacement and leaves 2440 × 414. */

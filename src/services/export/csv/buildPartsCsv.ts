@@ -1,6 +1,6 @@
 import type { BandType, EdgeBand, LengthFormat, ProjectInput } from '../../../types';
-import { BAND_EDGES } from '../../../utils/edges';
 import { indexById } from '../../../utils/collections';
+import { BAND_EDGES } from '../../../utils/edges';
 import { getSawSize, hasDistinctSawSize, hasSawSize } from '../../../utils/jobs';
 import { THICKNESS_SUFFIX } from '../../import/cells/bandCells';
 import { LINEAR_WIDTH } from '../../import/cells/sizeCells';

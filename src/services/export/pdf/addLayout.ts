@@ -10,12 +10,12 @@ import {
   type ExportSource,
 } from '../wording';
 import { addDetails } from './addDetails';
+import { addMeasuredTable, getTableHeight } from './addTable';
 import { drawDiagram } from './drawDiagram';
 import { createCutTable, createKeyTable } from './layoutTables';
 import { LINE_HEIGHT, measureTable, type MeasuredTable } from './measureTable';
 import type { PageFlow } from './PageFlow';
 import { COLORS, TEXT } from './styles';
-import { addMeasuredTable, getTableHeight } from './addTable';
 
 const FONT_SIZES = [9, 7.5, 6];
 const MAX_SHEET_FRAME_HEIGHT = 420;

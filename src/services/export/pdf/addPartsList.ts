@@ -4,11 +4,11 @@ import { formatMaterialName, formatSizeValue } from '../../../utils/length';
 import type { MaterialReport, ReportPart } from '../../../utils/report';
 import { formatInteger } from '../../../utils/text';
 import { describeBands, type ExportSource } from '../wording';
+import { addTable } from './addTable';
 import type { Cell, Column } from './measureTable';
 import type { PageFlow } from './PageFlow';
 import { createPartNumberTag, PART_NUMBER_TAG_WIDTH } from './partNumberTag';
 import { TEXT } from './styles';
-import { addTable } from './addTable';
 
 const MAX_LISTED_LAYOUT_COUNT = 6;
 

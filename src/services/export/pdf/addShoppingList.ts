@@ -1,9 +1,9 @@
 import { buildShoppingList, formatLineCost, type ShoppingLine } from '../../../utils/shoppingList';
 import type { ExportSource } from '../wording';
+import { addTable } from './addTable';
 import type { Cell, Column } from './measureTable';
 import type { PageFlow } from './PageFlow';
 import { TEXT } from './styles';
-import { addTable } from './addTable';
 import { createTickBoxes, getTickBoxesWidth } from './tickBoxes';
 
 const COLUMNS: Column[] = [

@@ -13,9 +13,9 @@ import {
   type ExportSource,
 } from '../wording';
 import { addShoppingList } from './addShoppingList';
+import { addTable } from './addTable';
 import type { PageFlow } from './PageFlow';
 import { COLORS, getLineHeight, TEXT } from './styles';
-import { addTable } from './addTable';
 import { wrapSpans } from './textLayout';
 
 const READING_GUIDE =

@@ -1,7 +1,7 @@
 import { getPartFill } from '../../../utils/diagram/partFills';
 import { CAP_HEIGHT } from '../../../utils/diagram/textMetrics';
-import { COLORS, TEXT } from './styles';
 import type { CellDrawer } from './measureTable';
+import { COLORS, TEXT } from './styles';
 
 export const PART_NUMBER_TAG_WIDTH = 27;
 const TAG_HEIGHT = 11;

@@ -1,5 +1,5 @@
-import { COLORS } from './styles';
 import type { CellDrawer } from './measureTable';
+import { COLORS } from './styles';
 
 const BOX_SIZE = 8;
 const BOX_PITCH = 11;

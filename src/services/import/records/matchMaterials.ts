@@ -1,6 +1,6 @@
 import type { Material, MaterialKind } from '../../../types';
-import { isSameMaterial, type MaterialValues } from '../../../utils/materials';
 import { isLengthStatedInName } from '../../../utils/length';
+import { isSameMaterial, type MaterialValues } from '../../../utils/materials';
 import { isSizeText } from '../cells/sizeCells';
 import type { ImportedPart } from '../types';
 

@@ -1,7 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectResult } from '../../../store/results/resultsSlice';
 import { saveOffcuts, undoSaveOffcuts } from '../../../store/offcuts/saveOffcutsThunks';
+import { selectResult } from '../../../store/results/resultsSlice';
 import type { MaterialReport } from '../../../utils/report';
 import { formatCount } from '../../../utils/text';
 import {
