@@ -33,6 +33,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', './tests/setup.js'],
+      setupFilesAfterEnv: ['./tests/setupTestingLibrary.js'],
     },
   ],
 };
