@@ -2,13 +2,12 @@ import { tightenBounds } from './bounds';
 import { searchColumns } from './columns/searchColumns';
 import { searchSheetsExactly } from './exact';
 import { searchLinear } from './linear';
-import { countInstances, getFullDemand, getMeanQuantity } from './model/solution';
+import { getMeanQuantity, isSmallProblem } from './model/solution';
 import type { Incumbent, Problem } from './model/types';
 import { limitStages, type Packer } from './packing/packer';
 import { repackBriefly, repackThoroughly } from './stock/repackIncumbent';
 import { substituteStock } from './stock/substituteStock';
 
-const MAX_SMALL_INSTANCE_COUNTS = { sheet: 12, linear: 20 };
 /** Column generation needs few items, and saves most when they repeat. */
 const MAX_COLUMN_ITEM_COUNT = 150;
 const MIN_COLUMN_MEAN_QUANTITY = 5;
@@ -16,11 +15,6 @@ const MAX_QUICK_BOUND_ITEM_COUNT = 15;
 /** Searches allow more stages one after another, so that extra stages always save material. */
 const EASY_STAGE_COUNT = 3;
 const MODERATE_STAGE_COUNT = 4;
-
-/** Whether an exhaustive search takes `problem`. */
-export function isSmallProblem(problem: Problem): boolean {
-  return countInstances(getFullDemand(problem)) <= MAX_SMALL_INSTANCE_COUNTS[problem.job.kind];
-}
 
 function isSuitedToColumnGeneration(problem: Problem): boolean {
   return (

@@ -1,6 +1,5 @@
 import type { Job, Plan } from '../../types';
-import { isSmallProblem } from './improveSolution';
-import { sumBy } from './model/solution';
+import { isSmallProblem, sumBy } from './model/solution';
 import { finishSearch, startSearch, type JobSearch } from './searchJob';
 
 export interface SolveProgress {

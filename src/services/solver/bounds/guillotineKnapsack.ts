@@ -62,21 +62,21 @@ export function createGuillotineKnapsack(
      * axis changes, since one call per cut overflows the stack of Hermes.
      */
     function buildBlocks(cell: Cell, axis: Axis): Block[] {
-      const blocks: Block[] = [];
+      const siblings: Block[] = [];
       const pendingCells = [cell];
       for (let next = pendingCells.pop(); next !== undefined; next = pendingCells.pop()) {
         const [xIndex, yIndex] = next;
         if (table[xIndex][yIndex] === 0) continue;
         const cells = splitCell(table, x, y, next);
         if (cells === null) {
-          blocks.push(blocksByCell[xIndex][yIndex]);
+          siblings.push(blocksByCell[xIndex][yIndex]);
           continue;
         }
         const splitAxis = cells[0][0] < xIndex ? 'x' : 'y';
         if (splitAxis === axis) pendingCells.push(...cells);
-        else blocks.push(joinBlocks(splitAxis, buildBlocks(next, splitAxis)));
+        else siblings.push(joinBlocks(splitAxis, buildBlocks(next, splitAxis)));
       }
-      return blocks;
+      return siblings;
     }
 
     /** The best pattern with one item in the corner, which a cut along either axis can free first. */

@@ -6,14 +6,13 @@ import { diveToSolution } from '../columns/dive';
 import { solveRelaxation } from '../columns/relaxation';
 import type { ColumnSearch } from '../columns/types';
 import { constructSolution } from '../construct/constructSolution';
-import { countInstances, getFullDemand, getMix } from '../model/solution';
+import { getFullDemand, getMix, isSmallProblem } from '../model/solution';
 import type { Incumbent, Pattern, Problem, SearchControl } from '../model/types';
 import { diveWithinMix } from './diveWithinMix';
 import { solveLinearKnapsack } from './linearPatterns';
 import { listTieBreakingOptions, searchMixes } from './mixSearch';
 import { searchSmallProblem } from './smallProblem';
 
-const MAX_EXACT_INSTANCE_COUNT = 20;
 const MAX_ROW_COUNT = 200;
 const MAX_ROUND_COUNT = 500;
 const PRICING_NODE_COUNT = 3_000;
@@ -48,7 +47,7 @@ export function searchLinear(problem: Problem, incumbent: Incumbent, control: Se
   const constraints = [rootConstraint, ...listQuickConstraints(problem)];
   incumbent.raiseBounds(deriveBounds(problem, constraints));
 
-  if (countInstances(demand) <= MAX_EXACT_INSTANCE_COUNT) {
+  if (isSmallProblem(problem)) {
     searchSmallProblem(refuter, incumbent, constraints);
     return;
   }

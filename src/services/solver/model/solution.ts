@@ -94,3 +94,10 @@ export function compareScores(a: Score, b: Score): number {
     compareNumbers(b.offcutItemArea, a.offcutItemArea)
   );
 }
+
+const MAX_SMALL_INSTANCE_COUNTS = { sheet: 12, linear: 20 };
+
+/** Whether an exhaustive search takes `problem`. */
+export function isSmallProblem(problem: Problem): boolean {
+  return countInstances(getFullDemand(problem)) <= MAX_SMALL_INSTANCE_COUNTS[problem.job.kind];
+}
