@@ -40,14 +40,21 @@ test('the PDF has the diagrams, the parts list and the numbered cuts', async ({ 
 });
 
 test('pdf-lib and fontkit are not loaded before the first PDF', async ({ page }) => {
-  const urls: string[] = [];
-  page.on('request', request => urls.push(request.url()));
-  const isPdfCodeLoaded = () => urls.some(url => /pdf-lib|PdfFile/.test(url));
+  // The production build renames its chunks, so each library is known by a string that it contains.
+  const librarySignatures = ['Hopding/pdf-lib', 'Unknown font format'];
+  const scripts: Promise<string>[] = [];
+  page.on('response', response => {
+    if (response.request().resourceType() === 'script') scripts.push(response.text());
+  });
+  async function listLoadedLibraries() {
+    const sources = await Promise.all(scripts);
+    return librarySignatures.filter(text => sources.some(source => source.includes(text)));
+  }
 
   await planProject(page, PARTS);
-  expect(isPdfCodeLoaded()).toBe(false);
+  expect(await listLoadedLibraries()).toEqual([]);
   await shareWithButton(page, 'Export PDF');
-  expect(isPdfCodeLoaded()).toBe(true);
+  expect(await listLoadedLibraries()).toEqual(librarySignatures);
 });
 
 test('the CSV has a row for each numbered cut', async ({ page }) => {
