@@ -2,16 +2,12 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
 
-/** How far past each end of the visible area a list renders: about four rows. */
-export const LIST_DRAW_DISTANCE = 250;
-
 /** A screen's scrolling body for a list of any length, in the centred column. */
 export function VirtualList<Item>(props: FlashListProps<Item>) {
   return (
     <View style={styles.column}>
       <FlashList
         contentContainerStyle={styles.content}
-        drawDistance={LIST_DRAW_DISTANCE}
         // Otherwise a row inserted at the top would land above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
         // The default of two rows takes about twice as many layout passes to fill the screen.

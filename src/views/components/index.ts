@@ -48,5 +48,5 @@ export { showProblem, showToast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useStableCallback } from './useStableCallback';
-export { LIST_DRAW_DISTANCE, VirtualList } from './VirtualList';
+export { VirtualList } from './VirtualList';
 export { useIsCompactWindow, useIsShortWindow } from './windowSize';

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { buildCutSteps, listFreedParts, type CutStep } from '../../utils/cutSteps';
-import { CardSegment, LIST_DRAW_DISTANCE, useStableCallback } from '../components';
+import { CardSegment, useStableCallback } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { createThemedStyles, RADII } from '../theme';
 import { StepRow } from './StepRow';
@@ -72,7 +72,6 @@ export function StepList({
         data={steps}
         renderItem={renderStep}
         keyExtractor={step => String(step.stepNumber)}
-        drawDistance={LIST_DRAW_DISTANCE}
         initialScrollIndex={initialIndex}
         onLoad={() => setIsLoaded(true)}
         maintainVisibleContentPosition={{ disabled: true }}
