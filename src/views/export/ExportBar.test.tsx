@@ -7,8 +7,6 @@ import { optimizeProject } from '../../store/optimization/optimizationThunks';
 import { OverlayProvider, ToastHost } from '../components';
 import { ExportBar } from './ExportBar';
 
-const WAIT_OPTIONS = { timeout: 20_000 };
-
 async function renderExportBar(overrides: Partial<Services>) {
   const store = await startStore(createTestServices(overrides));
   const { projectId } = createCabinet(store);
@@ -31,20 +29,20 @@ describe('ExportBar', () => {
   it('says "No app to share to" when no app takes the file', async () => {
     await renderExportBar({ shareFile: async () => 'no-app' });
     fireEvent.press(getButton('Export text'));
-    expect(await screen.findByText('No app to share to', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+    expect(await screen.findByText('No app to share to')).toBeOnTheScreen();
   });
 
   it('shows a failure to write the file', async () => {
     await renderExportBar({ shareFile: () => Promise.reject(new Error('ENOSPC')) });
     fireEvent.press(getButton('Export CSV'));
-    expect(await screen.findByText(/could not be shared/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+    expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
   });
 
   it('shows no message when the share sheet is dismissed', async () => {
     await renderExportBar({ shareFile: async () => 'dismissed' });
     fireEvent.press(getButton('Export text'));
     expect(getButton('Export text')).toBeDisabled();
-    await waitFor(() => expect(getButton('Export text')).toBeEnabled(), WAIT_OPTIONS);
+    await waitFor(() => expect(getButton('Export text')).toBeEnabled());
     expect(screen.queryByText(/share/)).toBeNull();
   });
 
