@@ -69,7 +69,6 @@ export const FAULTS = {
     status: 'check-failed',
     violations: ['Layout 1: placements 2 and 3 overlap'],
   })),
-  'export-stalls': () => ({ loadFont: waitForever }),
   'share-fails': () => ({ shareFile: rejectWith('disk is full') }),
   'render-fails': () => ({
     getCurrentDate() {

@@ -1,7 +1,6 @@
 import type { Services } from '../../src/services/types';
 import { openDatabase } from './database';
 import { pickFile } from './filePicker';
-import { loadFont } from './fonts';
 import { getLocale } from './locale';
 import { settingsStorage } from './settingsStorage';
 import { shareFile } from './share';
@@ -16,7 +15,6 @@ export function createBrowserServices(): Services {
     shareFile,
     readClipboard: () => navigator.clipboard.readText(),
     startSolver,
-    loadFont,
     triggerHapticTap() {},
     setKeepAwake() {},
     hideSplashScreen() {},

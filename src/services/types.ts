@@ -69,8 +69,6 @@ export interface SolverRun {
   stop(): void;
 }
 
-export type FontWeight = 'regular' | 'semiBold';
-
 /** Everything that the app needs from its host. The entry point supplies it. */
 export interface Services {
   /** Rejects if the database cannot be opened. May be called again after that. */
@@ -83,8 +81,6 @@ export interface Services {
   readClipboard(): Promise<string>;
   /** Runs on the solver thread. Concurrent runs queue. */
   startSolver(request: SolverRequest, onProgress: (progress: SolverProgress) => void): SolverRun;
-  /** Returns the bundled TrueType file as base64. */
-  loadFont(weight: FontWeight): Promise<string>;
   triggerHapticTap(): void;
   setKeepAwake(isEnabled: boolean): void;
   /** Makes the keyboard, the share sheet and the system bars follow the app's theme. */

@@ -39,9 +39,9 @@ test('the PDF has the diagrams, the parts list and the numbered cuts', async ({ 
   expect(layoutPage).toMatch(/ 1\. (Rip|Crosscut) [\d.]+ mm off the sheet/);
 });
 
-test('pdf-lib and fontkit are not loaded before the first PDF', async ({ page }) => {
-  // The production build renames its chunks, so each library is known by a string that it contains.
-  const librarySignatures = ['Hopding/pdf-lib', 'Unknown font format'];
+test('pdf-lib and the PDF template are not loaded before the first PDF', async ({ page }) => {
+  // The production build renames its chunks, so each is known by a string that it contains.
+  const librarySignatures = ['Hopding/pdf-lib', 'glyphByCharacter'];
   const scripts: Promise<string>[] = [];
   page.on('response', response => {
     if (response.request().resourceType() === 'script') scripts.push(response.text());

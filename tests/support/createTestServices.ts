@@ -2,7 +2,6 @@ import { Buffer } from 'node:buffer';
 import type { Services, SharedFile, SqlConnection } from '../../src/services/types';
 import { METRIC_LOCALE } from './builders/records';
 import { createTestConnection } from './createTestConnection';
-import { loadFontFile } from './loadFontFile';
 import { startInProcessSolver } from './startInProcessSolver';
 
 const CLOCK_START_MS = Date.parse('2026-03-02T09:00:00Z');
@@ -58,7 +57,6 @@ export function createTestServices(overrides: Partial<Services> = {}): TestServi
     },
     readClipboard: async () => clipboardText,
     startSolver: startInProcessSolver,
-    loadFont: loadFontFile,
     triggerHapticTap() {},
     setKeepAwake() {},
     hideSplashScreen() {},

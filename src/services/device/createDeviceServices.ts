@@ -8,7 +8,6 @@ import HapticFeedback from 'react-native-haptic-feedback';
 import type { Services } from '../types';
 import { createDatabaseOpener } from './database';
 import { pickFile } from './filePicker';
-import { loadFont } from './fonts';
 import { getLocale } from './locale';
 import { shareFile } from './share';
 import { startSolver } from './solverThread';
@@ -22,7 +21,6 @@ export function createDeviceServices(): Services {
     shareFile,
     readClipboard: () => Clipboard.getString(),
     startSolver,
-    loadFont,
     triggerHapticTap: () => HapticFeedback.trigger('impactMedium'),
     setKeepAwake: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
     hideSplashScreen: () => BootSplash.hide({ fade: true }),

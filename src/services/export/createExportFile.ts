@@ -21,7 +21,7 @@ const FILE_TYPES = {
 export async function createExportFile(
   request: ExportRequest,
   source: ExportSource,
-  services: Pick<Services, 'locale' | 'loadFont' | 'getCurrentDate'>,
+  services: Pick<Services, 'locale' | 'getCurrentDate'>,
   control: ExportControl,
 ): Promise<SharedFile> {
   function toFile(suffix: string, extension: keyof typeof FILE_TYPES, content: string): SharedFile {
@@ -30,10 +30,10 @@ export async function createExportFile(
   }
 
   const task = new ExportTask(control);
-  const pdfOptions = { task, date: services.getCurrentDate(), loadFont: services.loadFont };
-  await task.yieldIfDue();
+  const pdfOptions = { task, date: services.getCurrentDate() };
+  await task.yieldNow();
 
-  // The PDF builders are imported on demand, which keeps pdf-lib and fontkit out of start-up.
+  // The PDF builders are imported on demand, which keeps pdf-lib and the fonts out of start-up.
   switch (request.kind) {
     case 'pdf': {
       const { buildPlanPdf } = await import('./pdf/buildPlanPdf');

@@ -1,24 +1,26 @@
 import { ExportCancelledError, ExportTask } from './exportTask';
 
 describe('ExportTask', () => {
+  let clockMs = 0;
+
+  beforeEach(() => {
+    jest.spyOn(Date, 'now').mockImplementation(() => clockMs);
+  });
   afterEach(() => jest.restoreAllMocks());
 
-  it('lets timers run while it maps items that outlast a time slice', async () => {
-    let clockMs = 0;
-    jest.spyOn(Date, 'now').mockImplementation(() => clockMs);
-    const task = new ExportTask({ reportProgress() {}, isStopRequested: () => false });
-    await task.yieldIfDue();
-    let hasTimerRun = false;
-    setTimeout(() => (hasTimerRun = true), 0);
-    const observations = await task.mapItems(Array(200).fill(null), () => {
-      clockMs += 1;
-      return hasTimerRun;
-    });
-    expect([observations[0], observations.at(-1)]).toEqual([false, true]);
+  it('reports progress every 200 ms, not in every time slice', async () => {
+    const reportProgress = jest.fn();
+    const task = new ExportTask({ reportProgress, isStopRequested: () => false });
+    for (const fraction of [0.25, 0.5, 0.75, 1]) {
+      clockMs += 100;
+      await task.yieldIfDue(fraction);
+    }
+    expect(reportProgress.mock.calls).toEqual([[0.5], [1]]);
   });
 
-  it('rejects once a stop is requested', async () => {
+  it('rejects at the end of a time slice once a stop is requested', async () => {
     const task = new ExportTask({ reportProgress() {}, isStopRequested: () => true });
+    clockMs += 100;
     await expect(task.yieldIfDue()).rejects.toBeInstanceOf(ExportCancelledError);
   });
 });

@@ -1,6 +1,7 @@
-/** The longest time for which an export keeps the JavaScript thread. */
-const TIME_SLICE_MS = 30;
-const BATCH_SIZE = 50;
+import { TimeSlicer } from '../TimeSlicer';
+
+/** Each report renders the progress bar, and an export shorter than this makes none. */
+const PROGRESS_INTERVAL_MS = 200;
 
 export interface ExportControl {
   /** `fraction` is from 0 to 1, and never decreases. */
@@ -10,33 +11,26 @@ export interface ExportControl {
 
 export class ExportCancelledError extends Error {}
 
-/** Shares the JavaScript thread between a long export and the screen. */
-export class ExportTask {
-  private sliceEndMs = 0;
+/** At the start of a time slice, rejects if a stop is requested, and reports progress. */
+export class ExportTask extends TimeSlicer {
   private fraction = 0;
+  private nextReportMs = Date.now() + PROGRESS_INTERVAL_MS;
 
-  constructor(private readonly control: ExportControl) {}
-
-  /** Yields to the event loop if the time slice has ended. Rejects once a stop is requested. */
-  async yieldIfDue(fraction = this.fraction): Promise<void> {
-    this.fraction = fraction;
-    if (Date.now() < this.sliceEndMs) return;
-    this.control.reportProgress(fraction);
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
-    if (this.control.isStopRequested()) throw new ExportCancelledError();
-    this.sliceEndMs = Date.now() + TIME_SLICE_MS;
+  constructor(private readonly control: ExportControl) {
+    super();
   }
 
-  /** `items.map(transform)`, spread over as many time slices as it needs. */
-  async mapItems<Item, Output>(
-    items: Item[],
-    transform: (item: Item) => Output,
-  ): Promise<Output[]> {
-    const outputs: Output[] = [];
-    for (const item of items) {
-      if (outputs.length % BATCH_SIZE === 0) await this.yieldIfDue();
-      outputs.push(transform(item));
+  yieldIfDue(fraction = this.fraction): Promise<void> {
+    this.fraction = fraction;
+    return super.yieldIfDue();
+  }
+
+  async yieldNow(): Promise<void> {
+    await super.yieldNow();
+    if (this.control.isStopRequested()) throw new ExportCancelledError();
+    if (Date.now() >= this.nextReportMs) {
+      this.nextReportMs = Date.now() + PROGRESS_INTERVAL_MS;
+      this.control.reportProgress(this.fraction);
     }
-    return outputs;
   }
 }

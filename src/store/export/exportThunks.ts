@@ -36,7 +36,7 @@ export function exportPlan(
       const format = selectDisplayFormat(getState(), projectId);
       const file = await createExportFile(request, { report, format }, services, {
         isStopRequested: () => !isActive(),
-        reportProgress: fraction => isActive() && dispatch(setExportProgress(fraction)),
+        reportProgress: fraction => dispatch(setExportProgress(fraction)),
       });
       if (!isActive()) return { status: 'cancelled' };
       if (selectReport(getState(), projectId) !== report) {

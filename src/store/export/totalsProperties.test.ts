@@ -11,6 +11,7 @@ import {
 import { exportPages } from '../../../tests/support/exportReport';
 import { createProjectStore } from '../../../tests/support/store/projectStore';
 import { listLabels } from '../../services/export/labels/listLabels';
+import { TimeSlicer } from '../../services/TimeSlicer';
 import { sumBy } from '../../utils/collections';
 import { BAND_EDGES } from '../../utils/edges';
 import { formatMoney } from '../../utils/money';
@@ -130,9 +131,9 @@ describe('a random project with banding, a rack offcut and recuts', () => {
     }));
 
   it('has a label for each piece that is cut', () =>
-    checkRandomReports(20, report => {
+    checkRandomReports(20, async report => {
       const unplacedParts = report.materials.flatMap(material => material.unplacedParts);
-      expect(listLabels(report)).toHaveLength(
+      expect(await listLabels(report, new TimeSlicer())).toHaveLength(
         sumBy(report.parts, part => part.quantity) -
           sumBy(unplacedParts, part => part.quantity) +
           report.recuts.length,

@@ -1,6 +1,7 @@
 import fontkit from '@pdf-lib/fontkit';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import fc from 'fast-check';
-import { loadFontFile } from '../../../tests/support/loadFontFile';
 import type { Rectangle } from '../../types';
 import { fitLabel } from './fitLabel';
 import { intersectRectangles } from './geometry';
@@ -18,11 +19,8 @@ const NAMES = [
 ];
 const SIZES = ['60 × 30', '562.5 × 300', '≈95-15/16" × 23-1/4"'];
 
-let font: ReturnType<typeof fontkit.create>;
-
-beforeAll(async () => {
-  font = fontkit.create(Buffer.from(await loadFontFile('semiBold'), 'base64'));
-});
+const FONT_PATH = path.join(__dirname, '../../../assets/fonts/IBMPlexSans-SemiBold.ttf');
+const font = fontkit.create(readFileSync(FONT_PATH));
 
 /** Measured with the bundled font. */
 function measureText({ text, x, y, fontSize, isVertical }: DiagramText): Rectangle {

@@ -47,7 +47,7 @@ describe('ExportBar', () => {
   });
 
   it('shows progress for a PDF until it is cancelled', async () => {
-    await renderExportBar({ loadFont: () => new Promise(() => {}) });
+    await renderExportBar({});
     fireEvent.press(getButton('Export PDF'));
     expect(screen.getByRole('progressbar', { name: 'Making the PDF' })).toBeOnTheScreen();
 

@@ -8,7 +8,7 @@ import { useExport } from './useExport';
 /** The bottom bar of a current result. Unmounting it cancels the export in progress. */
 export function ExportBar({ projectId }: { projectId: string }) {
   const dispatch = useAppDispatch();
-  const activeExport = useAppSelector(selectActiveExport);
+  const activeKind = useAppSelector(state => selectActiveExport(state)?.kind);
   const { exportPdf, exportCsv, exportText } = useExport(projectId);
 
   useEffect(
@@ -18,14 +18,14 @@ export function ExportBar({ projectId }: { projectId: string }) {
     [dispatch],
   );
 
-  const isDisabled = activeExport !== null;
+  const isDisabled = activeKind !== undefined;
   return (
-    <BottomBar accessory={activeExport && <ExportProgress activeExport={activeExport} />}>
+    <BottomBar accessory={<ExportProgress />}>
       <Button
         label="Export PDF"
         icon="tray-arrow-up"
         isStretched
-        isBusy={activeExport?.kind === 'pdf'}
+        isBusy={activeKind === 'pdf'}
         isDisabled={isDisabled}
         onPress={exportPdf}
       />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { endExport, type ActiveExport } from '../../store/export/exportSlice';
-import { useAppDispatch } from '../../store/hooks';
+import { endExport, selectActiveExport, type ActiveExport } from '../../store/export/exportSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { formatPercent } from '../../utils/report';
 import { Button, ProgressBar, Text } from '../components';
 
@@ -12,13 +12,12 @@ const LABELS: Record<ActiveExport['kind'], string> = {
   'shopping-list': 'Making the shopping list',
 };
 
-/** Progress and Cancel. An export other than a PDF shows them only if it outlasts a time slice. */
-export function ExportProgress({
-  activeExport: { kind, fraction },
-}: {
-  activeExport: ActiveExport;
-}) {
+/** Progress and Cancel. An export other than a PDF shows them only once it reports progress. */
+export function ExportProgress() {
   const dispatch = useAppDispatch();
+  const activeExport = useAppSelector(selectActiveExport);
+  if (!activeExport) return null;
+  const { kind, fraction } = activeExport;
   const isPdf = kind === 'pdf' || kind === 'labels';
   if (fraction === 1 || (fraction === 0 && !isPdf)) return null;
   return (

@@ -1,6 +1,7 @@
 import type { ExportRequest } from '../../services/export/createExportFile';
 import { countLabels, findExportProblem } from '../../services/export/exportLimits';
 import type { LabelSheet } from '../../services/export/labels/labelSheets';
+import { yieldToEventLoop } from '../../services/TimeSlicer';
 import { exportPlan } from '../../store/export/exportThunks';
 import { useAppStore } from '../../store/hooks';
 import { selectReport } from '../../store/results/reportSelectors';
@@ -34,7 +35,10 @@ export function useExport(projectId: string): ExportActions {
     const sheet = await showOverlay<LabelSheet>(close => (
       <LabelSheetPicker labelCount={countLabels(report)} onClose={close} />
     ));
-    if (sheet) await runExport({ kind: 'labels', sheet });
+    if (!sheet) return;
+    // The picker closes in one frame, and the progress bar appears in the next.
+    await yieldToEventLoop();
+    await runExport({ kind: 'labels', sheet });
   }
 
   return {

@@ -50,11 +50,11 @@ export function usePartsTransfer(projectId: string): PartsTransfer {
     const state = store.getState();
     const input = selectProjectInput(state, projectId);
     if (input === null) return;
-    await shareFile(() => ({
+    await shareFile(async () => ({
       fileName: createFileName(input.project.name, 'parts', 'csv'),
       mimeType: 'text/csv',
       encoding: 'utf8',
-      content: buildPartsCsv(input, selectDisplayFormat(state, projectId)),
+      content: await buildPartsCsv(input, selectDisplayFormat(state, projectId)),
     }));
   }
 

@@ -25,6 +25,11 @@ async function completeAllSteps(page: Page) {
   while (await button.isVisible()) await button.tap();
 }
 
+/** Leaves the request for the PDF builder unanswered, so that the export stays in progress. */
+function stallPdfModule(page: Page) {
+  return page.route(/buildPlanPdf/, () => {});
+}
+
 function defineResults(
   project: string,
   text: ScreenState['text'],
@@ -65,10 +70,7 @@ export const PLAN_STATES: ScreenStates = {
     steps: ['Optimize', '2440 × 1220 mm'],
     text: 'Save a sheet',
   },
-  'export-loading': {
-    ...defineResults(KITCHEN, 'Making the PDF', 'Export PDF'),
-    fault: 'export-stalls',
-  },
+  'export-loading': defineResults(KITCHEN, 'Making the PDF', stallPdfModule, 'Export PDF'),
   'export-error': {
     ...defineResults(KITCHEN, 'could not be shared', 'Export CSV'),
     fault: 'share-fails',

@@ -19,37 +19,38 @@ const BANDED_DOOR = buildProjectInput({
   bandTypes: [buildBandType({ thicknessMm: 2 })],
 });
 
-function getFirstRow(part: Partial<PartValues>, format: LengthFormat = MILLIMETRE_FORMAT) {
-  return buildPartsCsv(buildProjectInput({ parts: [part] }), format).split('\r\n')[1];
+async function getFirstRow(part: Partial<PartValues>, format: LengthFormat = MILLIMETRE_FORMAT) {
+  const csv = await buildPartsCsv(buildProjectInput({ parts: [part] }), format);
+  return csv.split('\r\n')[1];
 }
 
-it('writes a header and one row per part', () => {
+it('writes a header and one row per part', async () => {
   expect(
-    buildPartsCsv(buildProjectInput({ parts: [{ lengthMm: 562.5 }] }), MILLIMETRE_FORMAT),
+    await buildPartsCsv(buildProjectInput({ parts: [{ lengthMm: 562.5 }] }), MILLIMETRE_FORMAT),
   ).toBe(
     '\ufeffPart #,Name,Length (mm),Width (mm),Quantity,Material,Thickness (mm),Grain,Band L1,Band L2,Band W1,Band W2\r\n' +
       '1,Shelf,562.5,300,1,Birch plywood,18,Fixed,,,,\r\n',
   );
 });
 
-it('uses semicolons where the decimal separator is a comma', () => {
+it('uses semicolons where the decimal separator is a comma', async () => {
   const format = { ...MILLIMETRE_FORMAT, decimalSeparator: ',' } as const;
-  expect(getFirstRow({ lengthMm: 562.5 }, format)).toMatch(/^1;Shelf;562,5;300;/);
+  expect(await getFirstRow({ lengthMm: 562.5 }, format)).toMatch(/^1;Shelf;562,5;300;/);
 });
 
 it.each(['=1+1', '+A1', '-2+3', '@SUM(A1)', '3/4', '007', 'Mar-4'])(
   'keeps the name %s text',
-  name => {
-    expect(getFirstRow({ name })).toContain(`,'${name},`);
+  async name => {
+    expect(await getFirstRow({ name })).toContain(`,'${name},`);
   },
 );
 
-it('gives a fraction its inch mark, so that it is no date', () => {
-  expect(getFirstRow({ widthMm: 19.05 }, INCH_FORMAT)).toContain(',"3/4""",');
+it('gives a fraction its inch mark, so that it is no date', async () => {
+  expect(await getFirstRow({ widthMm: 19.05 }, INCH_FORMAT)).toContain(',"3/4""",');
 });
 
-it('adds the saw size where it differs', () => {
-  expect(buildPartsCsv(BANDED_DOOR, MILLIMETRE_FORMAT)).toMatch(
+it('adds the saw size where it differs', async () => {
+  expect(await buildPartsCsv(BANDED_DOOR, MILLIMETRE_FORMAT)).toMatch(
     /Saw length \(mm\),Saw width \(mm\)\r\n1,Door,716,396,.*,712,392\r\n$/,
   );
 });
@@ -164,10 +165,10 @@ describe('a round trip', () => {
     });
   }
 
-  it('gives the same parts, materials and bands on another device', () => {
-    fc.assert(
-      fc.property(inputArbitrary, formatArbitrary, (input, format) => {
-        const plan = planList(buildPartsCsv(input, format), { project: input.project });
+  it('gives the same parts, materials and bands on another device', async () => {
+    await fc.assert(
+      fc.asyncProperty(inputArbitrary, formatArbitrary, async (input, format) => {
+        const plan = planList(await buildPartsCsv(input, format), { project: input.project });
         expect(describeParts(plan.parts, plan.newMaterials, plan.newBandTypes)).toEqual(
           describeParts(input.parts, input.materials, input.bandTypes),
         );
@@ -176,18 +177,18 @@ describe('a round trip', () => {
     );
   });
 
-  it('creates no material or band type on the same device', () => {
-    fc.assert(
-      fc.property(inputArbitrary, formatArbitrary, (input, format) => {
-        const plan = planList(buildPartsCsv(input, format), input);
+  it('creates no material or band type on the same device', async () => {
+    await fc.assert(
+      fc.asyncProperty(inputArbitrary, formatArbitrary, async (input, format) => {
+        const plan = planList(await buildPartsCsv(input, format), input);
         expect(input.parts).toMatchObject(plan.parts);
       }),
       { seed: 2, numRuns: 300 },
     );
   });
 
-  it('does not deduct banding twice', () => {
-    expect(planList(buildPartsCsv(BANDED_DOOR, MILLIMETRE_FORMAT))).toMatchObject({
+  it('does not deduct banding twice', async () => {
+    expect(planList(await buildPartsCsv(BANDED_DOOR, MILLIMETRE_FORMAT))).toMatchObject({
       parts: [{ lengthMm: 716, widthMm: 396 }],
       sawSizeMismatches: [],
     });

@@ -5,8 +5,9 @@ import { getSawSize, hasDistinctSawSize, hasSawSize } from '../../../utils/jobs'
 import { THICKNESS_SUFFIX } from '../../import/cells/bandCells';
 import { LINEAR_WIDTH } from '../../import/cells/sizeCells';
 import { guardText } from '../../import/cells/textGuard';
+import { TimeSlicer } from '../../TimeSlicer';
 import { formatExactLength, formatLengthField, formatLengthHeader } from './lengthFields';
-import { writeCsv } from './writeCsv';
+import { writeCsv, writeCsvLines } from './writeCsv';
 
 const UNTYPED_BAND = 'x';
 
@@ -26,7 +27,9 @@ function formatBandField(
 }
 
 /** Importing the result gives the same parts. Saw sizes are added if any differs from its part. */
-export function buildPartsCsv(input: ProjectInput, format: LengthFormat): string {
+export async function buildPartsCsv(input: ProjectInput, format: LengthFormat): Promise<string> {
+  const slicer = new TimeSlicer();
+  await slicer.yieldNow();
   const materialsById = indexById(input.materials);
   const bandTypesById = indexById(input.bandTypes);
   const sawSizes = input.parts.map(part => getSawSize(part, input.project, bandTypesById));
@@ -52,14 +55,14 @@ export function buildPartsCsv(input: ProjectInput, format: LengthFormat): string
     ...BAND_EDGES.map(edge => `Band ${edge}`),
     ...sawLabels.map(label => formatLengthHeader(label, format)),
   ];
-  const rows = input.parts.map((part, index) => {
+  const lines = await slicer.mapItems(input.parts, (part, index) => {
     const material = materialsById[part.materialId];
     const sawSize = sawSizes[index];
     const bands = BAND_EDGES.map(edge => part.bands.find(band => band.edge === edge));
     const sawFields = hasSawSize(sawSize)
       ? formatSizeFields(sawSize.sawLengthMm, sawSize.sawWidthMm)
       : ['', ''];
-    return [
+    const fields = [
       String(part.partNumber),
       guardText(part.name),
       ...formatSizeFields(part.lengthMm, part.widthMm),
@@ -70,6 +73,7 @@ export function buildPartsCsv(input: ProjectInput, format: LengthFormat): string
       ...bands.map(band => formatBandField(band, bandTypesById, format)),
       ...(hasSawColumns ? sawFields : []),
     ];
+    return writeCsvLines([fields], format);
   });
-  return writeCsv([header, ...rows], format);
+  return writeCsv([header], format) + lines.join('');
 }

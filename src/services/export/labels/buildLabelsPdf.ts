@@ -13,14 +13,16 @@ export async function buildLabelsPdf(
   const title = `${source.report.project.name}: part labels`;
   const file = await PdfFile.create(title, { ...options, paperName: sheet.paperName });
   file.disablePrintScaling();
-  const labels = listLabels(source.report);
+  const labels = await listLabels(source.report, options.task);
   const labelsPerPage = countLabelsPerPage(sheet);
   for (let startIndex = 0; startIndex < labels.length; startIndex += labelsPerPage) {
     await options.task.yieldIfDue((DRAWN_FRACTION * startIndex) / labels.length);
     const canvas = file.addPage();
-    labels.slice(startIndex, startIndex + labelsPerPage).forEach((label, index) => {
+    const pageLabels = labels.slice(startIndex, startIndex + labelsPerPage);
+    for (const [index, label] of pageLabels.entries()) {
       drawLabel(canvas, label, getLabelBounds(sheet, index), source);
-    });
+      await options.task.yieldIfDue();
+    }
   }
   return file.saveAsBase64();
 }

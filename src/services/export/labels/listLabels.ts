@@ -1,5 +1,6 @@
 import { listPartsInCuttingOrder } from '../../../utils/cutSteps';
 import type { Report, ReportLayout, ReportPart } from '../../../utils/report';
+import type { TimeSlicer } from '../../TimeSlicer';
 
 /** One physical piece. */
 export interface Label {
@@ -9,19 +10,21 @@ export interface Label {
   isRotated: boolean;
 }
 
+function listLayoutLabels(layout: ReportLayout, report: Report): Label[] {
+  const placements = listPartsInCuttingOrder(layout).map(
+    ({ placementIndex }) => layout.layout.placements[placementIndex],
+  );
+  return Array.from({ length: layout.layout.repeatCount }, (_, copyIndex) =>
+    placements.map(({ partId, isRotated }) => ({
+      part: report.partsById[partId],
+      layout,
+      copyIndex,
+      isRotated,
+    })),
+  ).flat();
+}
+
 /** One label per piece, in the order in which the saw frees them. */
-export function listLabels(report: Report): Label[] {
-  return report.layouts.flatMap(layout => {
-    const placements = listPartsInCuttingOrder(layout).map(
-      ({ placementIndex }) => layout.layout.placements[placementIndex],
-    );
-    return Array.from({ length: layout.layout.repeatCount }, (_, copyIndex) =>
-      placements.map(({ partId, isRotated }) => ({
-        part: report.partsById[partId],
-        layout,
-        copyIndex,
-        isRotated,
-      })),
-    ).flat();
-  });
+export async function listLabels(report: Report, slicer: TimeSlicer): Promise<Label[]> {
+  return (await slicer.mapItems(report.layouts, layout => listLayoutLabels(layout, report))).flat();
 }

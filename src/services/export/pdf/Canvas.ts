@@ -16,6 +16,8 @@ interface TextOptions {
 }
 
 const UNITS_PER_POINT = 100;
+/** A content stream ends with the operator that takes it to this many characters. */
+const STREAM_LENGTH = 16_000;
 const ALIGNMENT_SHIFTS = { left: 0, centre: 0.5, right: 1 };
 /** The distance of a Bézier control point from its corner, as a fraction of the radius. */
 const CORNER_CONTROL = 0.448;
@@ -23,7 +25,7 @@ const CORNER_CONTROL = 0.448;
 const operandsByColor = new Map<Color, string>();
 
 /**
- * The content stream of one page, in points from the top left corner. It writes operators as
+ * The content of one page, in points from the top left corner. It writes operators as
  * text because pdf-lib's drawing methods allocate and validate dozens of objects for each shape.
  */
 export class Canvas {
@@ -98,8 +100,14 @@ export class Canvas {
     this.operators.push('Q');
   }
 
-  getContent(): string {
-    return this.operators.join('\n');
+  /** The page's content streams. Each is short enough to compress in about one time slice. */
+  listStreams(): string[] {
+    const streams = [''];
+    for (const operator of this.operators) {
+      if (streams[streams.length - 1].length >= STREAM_LENGTH) streams.push('');
+      streams[streams.length - 1] += `${operator}\n`;
+    }
+    return streams;
   }
 
   private paintPath(path: string, { fill, stroke, strokeWidth = 0.5 }: Paint): void {

@@ -1,16 +1,15 @@
-import fontkit from '@pdf-lib/fontkit';
-import { PDFDocument, PDFName, PrintScaling } from 'pdf-lib';
-import type { FontWeight, Services } from '../../types';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { PDFDocument, PDFName, PDFRef, PrintScaling } from 'pdf-lib';
 import type { ExportTask } from '../exportTask';
 import { PAPER_SIZES, type PaperName } from '../paperSizes';
 import { Canvas } from './Canvas';
+import { PDF_TEMPLATE } from './template';
 import type { Typefaces } from './textLayout';
 import { Typeface } from './Typeface';
 
 export interface PdfOptions {
   paperName: PaperName;
   date: Date;
-  loadFont: Services['loadFont'];
   task: ExportTask;
 }
 
@@ -22,32 +21,27 @@ const COMPRESSED_FRACTION = 0.9;
 export class PdfFile {
   readonly pages: Canvas[] = [];
   readonly pageSize: { width: number; height: number };
+  readonly typefaces: Typefaces = {
+    regular: new Typeface(PDF_TEMPLATE.fonts.regular),
+    semiBold: new Typeface(PDF_TEMPLATE.fonts.semiBold),
+  };
 
   private constructor(
     private readonly document: PDFDocument,
-    readonly typefaces: Typefaces,
     private readonly options: PdfOptions,
   ) {
     this.pageSize = PAPER_SIZES[options.paperName];
   }
 
   static async create(title: string, options: PdfOptions): Promise<PdfFile> {
-    const document = await PDFDocument.create({ updateMetadata: false });
-    document.registerFontkit(fontkit);
+    await options.task.yieldIfDue();
+    const bytes = fromBase64(PDF_TEMPLATE.base64);
+    await options.task.yieldNow();
+    const document = await PDFDocument.load(bytes, { updateMetadata: false });
     document.setTitle(title);
     document.setCreator('Ripwise');
     document.setCreationDate(options.date);
-
-    async function embedTypeface(weight: FontWeight): Promise<Typeface> {
-      await options.task.yieldIfDue();
-      const font = await document.embedFont(await options.loadFont(weight), { subset: true });
-      await options.task.yieldIfDue();
-      return new Typeface(font);
-    }
-
-    const regular = await embedTypeface('regular');
-    const semiBold = await embedTypeface('semiBold');
-    return new PdfFile(document, { regular, semiBold }, options);
+    return new PdfFile(document, options);
   }
 
   addPage(): Canvas {
@@ -67,13 +61,17 @@ export class PdfFile {
       const share = (COMPRESSED_FRACTION - DRAWN_FRACTION) * (index / pages.length);
       await this.options.task.yieldIfDue(DRAWN_FRACTION + share);
       const { node } = document.addPage([pageSize.width, pageSize.height]);
-      for (const [weight, { font }] of Object.entries(this.typefaces)) {
-        node.setFontDictionary(PDFName.of(weight), font.ref);
+      for (const [weight, { objectNumber }] of Object.entries(PDF_TEMPLATE.fonts)) {
+        node.setFontDictionary(PDFName.of(weight), PDFRef.of(objectNumber));
       }
-      const stream = document.context.flateStream(canvas.getContent());
-      node.addContentStream(document.context.register(stream));
+      for (const content of canvas.listStreams()) {
+        await this.options.task.yieldIfDue();
+        node.addContentStream(document.context.register(document.context.flateStream(content)));
+      }
     }
     await this.options.task.yieldIfDue(COMPRESSED_FRACTION);
-    return document.saveAsBase64({ useObjectStreams: false });
+    const bytes = await document.save({ useObjectStreams: false });
+    await this.options.task.yieldIfDue();
+    return toBase64(bytes);
   }
 }

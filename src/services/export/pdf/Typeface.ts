@@ -1,26 +1,16 @@
-import type { PDFFont } from 'pdf-lib';
+import type { EmbeddedFont, Glyph } from './template';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Zero-width characters, direction marks and variation selectors. */
-const INVISIBLE_CHARACTER = /[\u200B-\u200F\u2060]|\uFE0F/;
+const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u2060]|\uFE0F/g;
 
-interface Glyph {
-  hexCode: string;
-  /** At font size 1. */
-  width: number;
-}
-
-/**
- * Measures and encodes text in one embedded font. pdf-lib shapes a string on every call, which
- * dominates an export on Hermes, so each character is shaped once and each string is cached.
- */
+/** Measures and encodes text in one embedded font, and caches the outcome for each string. */
 export class Typeface {
-  private readonly codePoints: Set<number>;
-  private readonly glyphByCharacter = new Map<string, Glyph>();
+  private readonly glyphByCharacter: EmbeddedFont['glyphByCharacter'];
   private readonly runByText = new Map<string, Glyph>();
 
-  constructor(readonly font: PDFFont) {
-    this.codePoints = new Set(font.getCharacterSet());
+  constructor(font: EmbeddedFont) {
+    this.glyphByCharacter = font.glyphByCharacter;
   }
 
   measureText(text: string, size: number): number {
@@ -36,8 +26,9 @@ export class Typeface {
     let run = this.runByText.get(text);
     if (!run) {
       run = { hexCode: '', width: 0 };
-      for (const character of text.normalize('NFC')) {
-        const glyph = this.getGlyph(character);
+      for (const character of toPrintable(text)) {
+        const glyph =
+          this.glyphByCharacter[character] ?? this.glyphByCharacter[REPLACEMENT_CHARACTER];
         run.hexCode += glyph.hexCode;
         run.width += glyph.width;
       }
@@ -45,23 +36,8 @@ export class Typeface {
     }
     return run;
   }
+}
 
-  private getGlyph(character: string): Glyph {
-    let glyph = this.glyphByCharacter.get(character);
-    if (!glyph) {
-      const printable = this.toPrintable(character);
-      glyph = {
-        hexCode: this.font.encodeText(printable).asString(),
-        width: this.font.widthOfTextAtSize(printable, 1),
-      };
-      this.glyphByCharacter.set(character, glyph);
-    }
-    return glyph;
-  }
-
-  private toPrintable(character: string): string {
-    if (/\s/.test(character)) return ' ';
-    if (INVISIBLE_CHARACTER.test(character)) return '';
-    return this.codePoints.has(character.codePointAt(0)!) ? character : REPLACEMENT_CHARACTER;
-  }
+function toPrintable(text: string): string {
+  return text.normalize('NFC').replace(/\s/g, ' ').replace(INVISIBLE_CHARACTERS, '');
 }

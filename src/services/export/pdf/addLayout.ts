@@ -53,6 +53,7 @@ export async function addLayout(
 
   const tablesHeight = getTableHeight(key) + TABLE_GAP + getTableHeight(cuts);
   const minHeight = canSharePage ? HEADING_HEIGHT + drawingHeight + tablesHeight : Infinity;
+  await flow.task.yieldIfDue();
   flow.startSection(formatLayoutName(layout), minHeight);
   addHeading(flow, layout, source);
   drawDiagram(flow.canvas, diagram, { ...frame, x: flow.frame.x - CAPTION_OVERHANG, y: flow.y });

@@ -1,4 +1,4 @@
-import type { FontWeight } from '../../types';
+export type FontWeight = 'regular' | 'semiBold';
 
 /** A `#RRGGBB` value. */
 export type Color = string;

@@ -1,5 +1,4 @@
-import type { FontWeight } from '../../types';
-import type { Span } from './styles';
+import type { FontWeight, Span } from './styles';
 import type { Typeface } from './Typeface';
 
 /** Any space that is not inside a size such as "720 × 560 mm". */
