@@ -52,7 +52,7 @@ textarea {
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 .phone-frame {

@@ -31,7 +31,7 @@ export function Text({
       style={[variantStyles[variant], weight && weightStyles[weight], colorStyles[color], style]}
       {...props}
     >
-      {Children.map(children, joinUnits)}
+      {Array.isArray(children) ? Children.map(children, joinUnits) : joinUnits(children)}
     </NativeText>
   );
 }

@@ -2,7 +2,10 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
 
-/** A screen's scrolling body for a list of any length, in the centred column. */
+/**
+ * A screen's scrolling body for a list of any length, in the centred column. A new `renderItem`
+ * renders every row again, so the caller keeps its identity.
+ */
 export function VirtualList<Item>(props: FlashListProps<Item>) {
   return (
     <View style={styles.column}>

@@ -1,17 +1,12 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectParts } from '../../store/parts/partsSlice';
 import { flushChanges } from '../../store/persistence/autosave';
-import { selectProjectLoadStatus } from '../../store/projects/projectLoadsSlice';
 import { selectProject } from '../../store/projects/projectsSlice';
-import { loadProject } from '../../store/projects/projectThunks';
 import {
-  Button,
-  EmptyState,
   IconButton,
-  LoadingState,
   PinnedContent,
   Screen,
   ScreenHeader,
@@ -21,13 +16,10 @@ import {
   type MenuOption,
   type Segment,
 } from '../components';
-import { PartsTab } from '../parts/PartsTab';
 import { useProjectActions } from '../projects/useProjectActions';
-import { ProjectSettingsTab } from '../projectSettings/ProjectSettingsTab';
-import { ResultsTab } from '../results/ResultsTab';
-import { StockTab } from '../stock/StockTab';
 import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
 import type { ProjectTab } from './projectTab';
+import { ProjectTabContent } from './ProjectTabContent';
 
 const TABS: Segment<ProjectTab>[] = [
   { value: 'parts', label: 'Parts' },
@@ -35,13 +27,6 @@ const TABS: Segment<ProjectTab>[] = [
   { value: 'settings', label: 'Settings' },
   { value: 'results', label: 'Results' },
 ];
-
-const TAB_COMPONENTS = {
-  parts: PartsTab,
-  stock: StockTab,
-  settings: ProjectSettingsTab,
-  results: ResultsTab,
-};
 
 function ProjectMenuButton({ projectId }: { projectId: string }) {
   const navigation = useNavigation();
@@ -72,13 +57,10 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
   const dispatch = useAppDispatch();
   // Every edit changes the project's date, which would render the whole screen.
   const projectName = useAppSelector(state => selectProject(state, projectId)?.name);
-  const loadStatus = useAppSelector(state => selectProjectLoadStatus(state, projectId));
   const isShortWindow = useIsShortWindow();
   const [tab, setTab] = useState<ProjectTab>('parts');
-
-  useEffect(() => {
-    dispatch(loadProject(projectId));
-  }, [dispatch, projectId]);
+  // The tapped segment is selected at once, and its content follows when it has rendered.
+  const contentTab = useDeferredValue(tab);
 
   // Saving also updates the project's card, which the user is about to see.
   useEffect(
@@ -94,7 +76,6 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
   // A deleted project's screen stays mounted during the back transition.
   if (projectName === undefined) return null;
 
-  const TabComponent = TAB_COMPONENTS[tab];
   const tabs = (
     <View style={isShortWindow ? styles.headerTabs : styles.tabs}>
       <PinnedContent>
@@ -115,22 +96,7 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
         <ProjectMenuButton projectId={projectId} />
       </ScreenHeader>
       {!isShortWindow && tabs}
-      {loadStatus === 'loading' && <LoadingState label="Opening the project" />}
-      {loadStatus === 'loaded' && <TabComponent projectId={projectId} onShowTab={showTab} />}
-      {loadStatus === 'failed' && (
-        <EmptyState
-          illustration="database-alert-outline"
-          tone="error"
-          title="This project could not be opened"
-          message="Nothing has been changed or deleted."
-        >
-          <Button
-            label="Try again"
-            icon="refresh"
-            onPress={() => dispatch(loadProject(projectId))}
-          />
-        </EmptyState>
-      )}
+      <ProjectTabContent tab={contentTab} projectId={projectId} onShowTab={showTab} />
     </Screen>
   );
 }
