@@ -15,7 +15,7 @@ import { buildProjectInput, isResultCurrent } from './projectInput';
 import { selectIsProjectLoaded } from './projectLoadsSlice';
 import { selectProject } from './projectsSlice';
 
-interface ProjectListItem {
+export interface ProjectListItem {
   project: Project;
   overview: ProjectOverview;
 }

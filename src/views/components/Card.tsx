@@ -35,13 +35,16 @@ interface CardSegmentProps {
   children: ReactNode;
   isFirst: boolean;
   isLast: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One row of a virtualized list. Consecutive segments look like one `RowCard`. */
-export function CardSegment({ children, isFirst, isLast }: CardSegmentProps) {
+export function CardSegment({ children, isFirst, isLast, style }: CardSegmentProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
+    <View
+      style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment, style]}
+    >
       {children}
     </View>
   );

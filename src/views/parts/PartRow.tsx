@@ -79,43 +79,41 @@ export const PartRow = memo(function PartRowContent({
     .join(', ');
 
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
-      <View style={styles.row}>
-        <Touchable
-          aria-label={spokenLabel}
-          onPress={openForm}
-          onLongPress={openMenu}
-          style={[styles.content, isCompactWindow && styles.compactContent]}
-        >
-          <PartSwatch part={part} />
-          <View style={styles.texts}>
-            <View style={styles.nameRow}>
-              <Text weight="semiBold" style={styles.name}>
-                {formatPartName(part)}
-              </Text>
-              {isCompactWindow && quantity}
-            </View>
-            <Text variant="secondary" color="textSecondary">
-              {`${sizeText}\u00A0`}
-              {isGrainFixed && <Icon name="lock-outline" size={14} color="textSecondary" />}
+    <CardSegment isFirst={isFirst} isLast={isLast} style={styles.row}>
+      <Touchable
+        aria-label={spokenLabel}
+        onPress={openForm}
+        onLongPress={openMenu}
+        style={[styles.content, isCompactWindow && styles.compactContent]}
+      >
+        <PartSwatch part={part} />
+        <View style={styles.texts}>
+          <View style={styles.nameRow}>
+            <Text weight="semiBold" style={styles.name}>
+              {formatPartName(part)}
             </Text>
-            {sawSizeText !== null && (
-              <Text variant="caption" color="textSecondary">
-                {sawSizeText}
-              </Text>
-            )}
-            {problemLabel && <Tag label={problemLabel} tone="warning" icon="alert-outline" />}
+            {isCompactWindow && quantity}
           </View>
-          {!isCompactWindow && quantity}
-        </Touchable>
-        <IconButton
-          icon="content-copy"
-          label={`Copy ${label}`}
-          color="textSecondary"
-          shouldIgnoreDoubleTap
-          onPress={() => copyRow(part)}
-        />
-      </View>
+          <Text variant="secondary" color="textSecondary">
+            {`${sizeText}\u00A0`}
+            {isGrainFixed && <Icon name="lock-outline" size={14} color="textSecondary" />}
+          </Text>
+          {sawSizeText !== null && (
+            <Text variant="caption" color="textSecondary">
+              {sawSizeText}
+            </Text>
+          )}
+          {problemLabel && <Tag label={problemLabel} tone="warning" icon="alert-outline" />}
+        </View>
+        {!isCompactWindow && quantity}
+      </Touchable>
+      <IconButton
+        icon="content-copy"
+        label={`Copy ${label}`}
+        color="textSecondary"
+        shouldIgnoreDoubleTap
+        onPress={() => copyRow(part)}
+      />
     </CardSegment>
   );
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../store/hooks';
-import { selectProjectList } from '../../store/projects/projectSelectors';
+import { selectProjectList, type ProjectListItem } from '../../store/projects/projectSelectors';
 import { createProject } from '../../store/projects/projectThunks';
 import { createSampleProject } from '../../store/projects/sampleProjectThunks';
 import type { Project } from '../../types';
@@ -48,6 +48,18 @@ function AppHeader() {
         />
       </PinnedContent>
     </View>
+  );
+}
+
+function renderProjectCard({ item }: { item: ProjectListItem }) {
+  return <ProjectCard project={item.project} overview={item.overview} />;
+}
+
+function ListTitle() {
+  return (
+    <Text role="heading" variant="title" style={styles.title}>
+      Projects
+    </Text>
   );
 }
 
@@ -98,12 +110,8 @@ export function ProjectsScreen() {
       <VirtualList
         data={entries}
         keyExtractor={entry => entry.project.id}
-        renderItem={({ item }) => <ProjectCard project={item.project} overview={item.overview} />}
-        ListHeaderComponent={
-          <Text role="heading" variant="title" style={styles.title}>
-            Projects
-          </Text>
-        }
+        renderItem={renderProjectCard}
+        ListHeaderComponent={ListTitle}
       />
       <BottomBar>
         <Button label="New project" icon="plus" isStretched onPress={promptForProject} />
