@@ -1,7 +1,7 @@
 import { tightenBounds } from './bounds';
 import { searchColumns } from './columns/searchColumns';
 import { searchSheetsExactly } from './exact';
-import { searchLinear } from './linear';
+import { searchLinear, searchShortage } from './linear';
 import { getMeanQuantity, isSmallProblem } from './model/solution';
 import type { Incumbent, Problem } from './model/types';
 import { limitStages, type Packer } from './packing/packer';
@@ -41,8 +41,11 @@ function improveSheetSolution(packer: Packer, incumbent: Incumbent): void {
 }
 
 function improveLinearSolution(packer: Packer, incumbent: Incumbent): void {
-  searchLinear(packer.problem, incumbent, packer.control);
+  const { problem, control } = packer;
+  searchLinear(problem, incumbent, control);
   if (!incumbent.isCostProven()) repackThoroughly(packer, incumbent);
+  if (isSmallProblem(problem) && !incumbent.isComplete())
+    searchShortage(problem, incumbent, control);
 }
 
 /** Searches for less material and stronger bounds until they meet or no search makes progress. */

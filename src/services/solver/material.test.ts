@@ -1,5 +1,6 @@
 import { buildJob, buildJobPart, buildJobStock } from '../../../tests/support/builders/jobs';
 import { countStock, solveChecked } from '../../../tests/support/solveChecked';
+import { sumBy } from '../../utils/collections';
 import { comparePlans } from '.';
 
 const SHEET = buildJobStock(2440, 1220);
@@ -45,6 +46,23 @@ describe('stock count', () => {
       stock: [buildJobStock(2440, 1220, { count: 1 })],
     });
     expect(solveChecked(job).unplacedParts).toMatchObject([{ partId: 'part-0', quantity: 1 }]);
+  });
+
+  it('leaves the least length unplaced when linear stock runs out', () => {
+    const exactFills = [
+      [424, 457, 2119],
+      [939, 1140, 921],
+      [1048, 993, 959],
+      [451, 895, 1654],
+      [797, 563, 1640],
+    ];
+    const lengthsMm = [...exactFills.flat(), 1382, 475, 1283, 561, 429];
+    const job = buildJob(
+      lengthsMm.map(lengthMm => buildJobPart(1, lengthMm, null)),
+      { kind: 'linear', kerfMm: 0, stock: [buildJobStock(3000, null, { count: 5 })] },
+    );
+    const placements = solveChecked(job).layouts.flatMap(layout => layout.placements);
+    expect(sumBy(placements, placement => placement.width)).toBe(5 * 3000);
   });
 
   it('keeps limited stock for the parts that fit on nothing else', () => {

@@ -1,1 +1,2 @@
 export { searchLinear } from './searchLinear';
+export { searchShortage } from './searchShortage';

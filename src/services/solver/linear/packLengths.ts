@@ -106,7 +106,7 @@ export function packLengths(
 }
 
 /** One entry per piece of stock: offcuts first, and short before long. */
-function listLengths(problem: Problem, demand: Demand): Stock[] {
+export function listLengths(problem: Problem, demand: Demand): Stock[] {
   const instanceCount = countInstances(demand);
   return problem.stocks
     .slice()
