@@ -1,4 +1,10 @@
-import { createFileName, formatCount, formatList, formatPartLabel } from './text';
+import {
+  createFileName,
+  formatCount,
+  formatList,
+  formatPartLabel,
+  preventLineBreaks,
+} from './text';
 
 it.each([
   [0, '0 parts'],
@@ -28,4 +34,11 @@ it.each([
   [['A', 'B', 'C'], 'A, B and C'],
 ])('lists %j as %s', (names, expectedText) => {
   expect(formatList(names)).toBe(expectedText);
+});
+
+it.each([
+  ['strip A', 'strip\u00A0A'],
+  ['95-15/16"', '95-\u206015/\u206016"'],
+])('leaves no line break opportunity in %s', (text, expectedText) => {
+  expect(preventLineBreaks(text)).toBe(expectedText);
 });

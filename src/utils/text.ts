@@ -38,6 +38,11 @@ export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Keeps `strip A` or `95-15/16"` on one line, with no-break spaces and word joiners. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0').replace(/[-/]/g, '$&\u2060');
+}
+
 /** `A`, `A and B`, `A, B and C`. Hermes has no `Intl.ListFormat`. */
 export function formatList(names: string[]): string {
   return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');

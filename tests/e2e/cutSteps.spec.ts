@@ -53,6 +53,26 @@ test.describe('one strip of four parts', () => {
     await expect(getStepCheckbox(page, 3)).not.toBeChecked();
   });
 
+  test('in landscape the drawing is larger than in portrait', async ({ page }) => {
+    const getHeight = async () => (await getDrawing(page).boundingBox())?.height;
+    const portraitHeight = (await getHeight())!;
+
+    await page.setViewportSize({ width: 844, height: 390 });
+
+    await expect(getVisibleText(page, 'from the top edge')).toBeInViewport({ ratio: 1 });
+    await expect.poll(getHeight).toBeGreaterThan(portraitHeight);
+  });
+
+  test('in landscape a tap on a step scrolls back to its measurement', async ({ page }) => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await getStepCheckbox(page, 5).scrollIntoViewIfNeeded();
+    await expect(page.getByTestId('measurement')).not.toBeInViewport();
+
+    await tapButton(page, /^5\. Crosscut/);
+
+    await expect(page.getByTestId('measurement')).toBeInViewport({ ratio: 1 });
+  });
+
   test('undo reopens the last cut', async ({ page }) => {
     await completeSteps(page, 2);
     await tapButton(page, 'Undo last cut');

@@ -3,7 +3,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectCutProgress } from '../../store/results/cutProgressSlice';
 import type { LayoutCopy } from '../../types';
 import { buildCutSteps, describeCutStep, findNextOpenCopy } from '../../utils/cutSteps';
-import { PinnedContent, useAnnouncement, useIsShortWindow } from '../components';
+import { useAnnouncement } from '../components';
 import { useMeasuredSize } from '../drawing/useMeasuredSize';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { useSpoiledPieceMenu } from '../layout/useSpoiledPieceMenu';
@@ -13,15 +13,10 @@ import { CurrentStepCard } from './CurrentStepCard';
 import { CutStepsBar } from './CutStepsBar';
 import { FinishedCard } from './FinishedCard';
 import { StepList } from './StepList';
+import { getStepsLayout, PANE_GAP } from './stepsLayout';
 import { useCutProgress } from './useCutProgress';
 
-/** The card without its drawing. */
-const CARD_TEXT_HEIGHT = 180;
-/** The card's closing sentences, which a short window leaves to scrolling. */
-const SENTENCES_HEIGHT = 52;
 const MIN_LIST_HEIGHT = 80;
-const MIN_DRAWING_HEIGHT = 64;
-const GAP = 12;
 
 interface CopyStepsProps extends OpenLayout {
   copyIndex: number;
@@ -46,13 +41,15 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
   const step = progress.currentStepNumber === null ? null : steps[progress.currentStepNumber - 1];
   const nextCopy = step ? null : findNextOpenCopy(report.layouts, reportLayout.id, planProgress);
   const spoiledPlacementIndexes = getSpoiledPlacementIndexes(copy);
-  const isSideBySide = window.width > window.height;
-  const scrolledHeight = useIsShortWindow() ? SENTENCES_HEIGHT : 0;
-  const maxDrawingHeight = getMaxDrawingHeight(
-    (body ?? window).height + scrolledHeight,
-    isSideBySide,
+  const isLinear = reportLayout.job.kind === 'linear';
+  const { cardPosition, ...cardLayout } = getStepsLayout(window, (body ?? window).height, isLinear);
+  const cardProps = { ...openLayout, ...cardLayout, spoiledPlacementIndexes };
+  const card = step ? (
+    <CurrentStepCard {...cardProps} step={step} />
+  ) : (
+    <FinishedCard {...cardProps} copyIndex={copyIndex} nextCopy={nextCopy} />
   );
-  const cardProps = { ...openLayout, maxDrawingHeight, spoiledPlacementIndexes };
+  const isSideBySide = cardPosition === 'beside';
 
   useAnnouncement(
     step && `${step.stepNumber}. ${describeCutStep(step, report.partsById, format).instruction}`,
@@ -61,23 +58,20 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
   return (
     <>
       <View onLayout={measureBody} style={[styles.body, isSideBySide ? styles.row : COLUMN_STYLE]}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={isSideBySide ? styles.sideCard : styles.topCard}
-        >
-          <PinnedContent>
-            {step ? (
-              <CurrentStepCard {...cardProps} step={step} />
-            ) : (
-              <FinishedCard {...cardProps} copyIndex={copyIndex} nextCopy={nextCopy} />
-            )}
-          </PinnedContent>
-        </ScrollView>
+        {cardPosition !== 'header' && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={isSideBySide ? styles.sideCard : styles.topCard}
+          >
+            {card}
+          </ScrollView>
+        )}
         <View style={styles.list}>
           {/* Remounted when the window turns, so that it opens at the current step again. */}
           <StepList
             key={window.width}
             {...openLayout}
+            header={cardPosition === 'header' ? card : undefined}
             progress={progress}
             spoiledPlacementIndexes={spoiledPlacementIndexes}
             onShowPieceMenu={indexes =>
@@ -96,16 +90,10 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
   );
 }
 
-/** Above the list, the drawing takes half of the height that the card's text leaves. */
-function getMaxDrawingHeight(bodyHeight: number, isSideBySide: boolean): number {
-  const freeHeight = bodyHeight - CARD_TEXT_HEIGHT - GAP;
-  return Math.max(isSideBySide ? freeHeight : freeHeight / 2, MIN_DRAWING_HEIGHT);
-}
-
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: GAP, paddingHorizontal: SCREEN_MARGIN },
+  body: { flex: 1, gap: PANE_GAP, paddingHorizontal: SCREEN_MARGIN },
   row: { flexDirection: 'row' },
-  // With large text the card scrolls, so that the list keeps a row or two.
+  // A card with long text scrolls, so that the list keeps a row or two.
   topCard: { flexGrow: 0, flexShrink: 1 },
   sideCard: { flex: 1.2 },
   list: { flex: 1, minHeight: MIN_LIST_HEIGHT },

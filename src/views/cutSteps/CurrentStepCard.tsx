@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { describeCutStep, describeEdge, listFreedParts, type CutStep } from '../../utils/cutSteps';
 import { hasDistinctSawSize } from '../../utils/jobs';
 import { formatCount, formatInteger } from '../../utils/text';
-import { Card, Text } from '../components';
+import { Text } from '../components';
+import { DrawingCard } from '../drawing/DrawingCard';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { describeStock, formatPartSizes } from '../layout/wording';
 import { TYPOGRAPHY } from '../theme';
@@ -11,11 +12,16 @@ import { Measurement } from './Measurement';
 
 interface CurrentStepCardProps extends OpenLayout {
   step: CutStep;
+  isTextBesideDrawing: boolean;
   maxDrawingHeight: number;
   spoiledPlacementIndexes: number[];
 }
 
-export function CurrentStepCard({ maxDrawingHeight, ...props }: CurrentStepCardProps) {
+export function CurrentStepCard({
+  isTextBesideDrawing,
+  maxDrawingHeight,
+  ...props
+}: CurrentStepCardProps) {
   const { report, reportLayout, format, step } = props;
   const { action, object, gives, leaves } = describeCutStep(step, report.partsById, format);
   const heading = step.kind === 'trim' ? `Trim · ${describeEdge(step)}` : `${action} · ${object}`;
@@ -25,14 +31,18 @@ export function CurrentStepCard({ maxDrawingHeight, ...props }: CurrentStepCardP
     .filter(hasDistinctSawSize);
   const sentences = [
     step.stepNumber === 1 && `Start with ${describeStock(reportLayout, format)}.`,
-    `Gives ${gives}${leaves ? ` and leaves ${leaves}` : ''}.`,
+    step.kind === 'trim' && !leaves
+      ? 'The trim is waste.'
+      : `Gives ${gives}${leaves ? ` and leaves ${leaves}` : ''}.`,
     ...new Set(undersizeParts.map(part => `${formatPartSizes(part, format)}.`)),
     describeMarking(step),
     describeSetting(step),
   ];
   return (
-    <Card isPadded>
-      <CutDrawing {...props} maxHeight={maxDrawingHeight} />
+    <DrawingCard
+      drawing={<CutDrawing {...props} maxHeight={maxDrawingHeight} />}
+      isTextBesideDrawing={isTextBesideDrawing}
+    >
       <View style={styles.headingRow}>
         <Text variant="secondary" weight="semiBold" color="primary" style={styles.heading}>
           {heading}
@@ -41,11 +51,11 @@ export function CurrentStepCard({ maxDrawingHeight, ...props }: CurrentStepCardP
           Step {formatInteger(step.stepNumber)} of {formatInteger(stepCount)}
         </Text>
       </View>
-      <Measurement step={step} format={format} />
+      <Measurement step={step} format={format} isNoteBelow={isTextBesideDrawing} />
       <Text variant="secondary" color="textSecondary" style={styles.outcome}>
         {sentences.filter(Boolean).join(' ')}
       </Text>
-    </Card>
+    </DrawingCard>
   );
 }
 
@@ -53,7 +63,8 @@ function describeMarking({ gives, leaves }: CutStep): string | null {
   const names = [gives, leaves]
     .filter(outcome => outcome?.kind === 'workpiece')
     .map(workpiece => workpiece.name);
-  return names.length > 0 ? `Mark ${names.join(' and ')} for later.` : null;
+  if (names.length === 0) return null;
+  return leaves ? `Mark ${names.join(' and ')} for later.` : 'Mark it for later.';
 }
 
 function describeSetting({ isSameSetting, sameSettingCountAhead }: CutStep): string | null {
@@ -69,7 +80,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: 12,
-    marginTop: 12,
   },
   heading: { flexShrink: 1 },
   // Two lines are reserved, so that the list below does not move from one step to the next.

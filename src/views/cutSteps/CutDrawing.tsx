@@ -18,7 +18,7 @@ import {
 } from '../../utils/diagram';
 import { DiagramShapes } from '../drawing/DiagramShapes';
 import { DiagramTexts } from '../drawing/DiagramTexts';
-import { CARD_FONT_SIZES, DrawingFrame } from '../drawing/DrawingFrame';
+import { DrawingFrame, getCardFontSizes } from '../drawing/DrawingFrame';
 import { SpoiledMarks } from '../drawing/SpoiledMarks';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { useTheme } from '../theme';
@@ -67,7 +67,13 @@ function FocusedDiagram({
   );
   const diagram = useMemo(
     () =>
-      buildDiagram(reportLayout, { frame, camera, partsById, format, fontSizes: CARD_FONT_SIZES }),
+      buildDiagram(reportLayout, {
+        frame,
+        camera,
+        partsById,
+        format,
+        fontSizes: getCardFontSizes(frame),
+      }),
     [reportLayout, frame, camera, partsById, format],
   );
   const projection = createProjection(reportLayout, { frame, camera });

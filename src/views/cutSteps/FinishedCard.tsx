@@ -3,7 +3,8 @@ import type { LayoutCopy } from '../../types';
 import { listOffcuts } from '../../utils/cutSteps';
 import { getStockNoun } from '../../utils/jobs';
 import { formatCount } from '../../utils/text';
-import { Card, Icon, Text, useAnnouncement } from '../components';
+import { Icon, Text, useAnnouncement } from '../components';
+import { DrawingCard } from '../drawing/DrawingCard';
 import { LayoutDrawing } from '../drawing/LayoutDrawing';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { describeStock, formatCopyName } from '../layout/wording';
@@ -11,6 +12,7 @@ import { describeStock, formatCopyName } from '../layout/wording';
 interface FinishedCardProps extends OpenLayout {
   copyIndex: number;
   nextCopy: LayoutCopy | null;
+  isTextBesideDrawing: boolean;
   maxDrawingHeight: number;
   spoiledPlacementIndexes: number[];
 }
@@ -23,15 +25,17 @@ export function FinishedCard(props: FinishedCardProps) {
   const offcuts = offcutCount > 0 ? ` and ${formatCount(offcutCount, 'offcut')}` : '';
   const title = getTitle(props);
   useAnnouncement(title);
+  const drawing = (
+    <LayoutDrawing
+      source={reportLayout}
+      partsById={report.partsById}
+      format={format}
+      maxHeight={props.maxDrawingHeight}
+      spoiledPlacementIndexes={props.spoiledPlacementIndexes}
+    />
+  );
   return (
-    <Card isPadded>
-      <LayoutDrawing
-        source={reportLayout}
-        partsById={report.partsById}
-        format={format}
-        maxHeight={props.maxDrawingHeight}
-        spoiledPlacementIndexes={props.spoiledPlacementIndexes}
-      />
+    <DrawingCard drawing={drawing} isTextBesideDrawing={props.isTextBesideDrawing}>
       <View style={styles.titleRow}>
         <Icon name="check-circle" color="success" size={32} />
         <Text role="heading" variant="heading" style={styles.title}>
@@ -45,7 +49,7 @@ export function FinishedCard(props: FinishedCardProps) {
       <Text variant="secondary" color="textSecondary" style={styles.next}>
         {describeNextCopy(props)}
       </Text>
-    </Card>
+    </DrawingCard>
   );
 }
 
@@ -70,7 +74,7 @@ function describeNextCopy({ report, reportLayout, format, nextCopy }: FinishedCa
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 16, marginBottom: 8 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 4, marginBottom: 8 },
   title: { flex: 1 },
   next: { marginTop: 4 },
 });

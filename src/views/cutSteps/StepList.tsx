@@ -1,17 +1,20 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { buildCutSteps, listFreedParts, type CutStep } from '../../utils/cutSteps';
 import { CardSegment, useStableCallback } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { createThemedStyles, RADII } from '../theme';
 import { StepRow } from './StepRow';
+import { PANE_GAP } from './stepsLayout';
 import type { CutProgressControl } from './useCutProgress';
 
 /** The current row rests this far down the list, which leaves the step before it in view. */
 const CURRENT_ROW_POSITION = 0.3;
 
 interface StepListProps extends OpenLayout {
+  /** Scrolls with the rows. The list then stays at its top and does not follow the current step. */
+  header?: ReactElement;
   progress: CutProgressControl;
   spoiledPlacementIndexes: number[];
   onShowPieceMenu: (placementIndexes: number[]) => void;
@@ -21,6 +24,7 @@ export function StepList({
   report,
   reportLayout,
   format,
+  header,
   progress,
   spoiledPlacementIndexes,
   onShowPieceMenu,
@@ -33,15 +37,20 @@ export function StepList({
   const [isLoaded, setIsLoaded] = useState(false);
   const toggleStep = useStableCallback(progress.toggleStep);
   const showPieceMenu = useStableCallback(onShowPieceMenu);
+  const hasHeader = header !== undefined;
+  const selectStep = useStableCallback((stepNumber: number) => {
+    progress.selectStep(stepNumber);
+    if (hasHeader) listRef.current?.scrollToTop({ animated: true });
+  });
 
   useEffect(() => {
-    if (!isLoaded || currentStepNumber === null) return;
+    if (hasHeader || !isLoaded || currentStepNumber === null) return;
     listRef.current?.scrollToIndex({
       index: currentStepNumber - 1,
       viewPosition: CURRENT_ROW_POSITION,
       animated: true,
     });
-  }, [isLoaded, currentStepNumber]);
+  }, [hasHeader, isLoaded, currentStepNumber]);
 
   function renderStep({ item: step }: { item: CutStep }) {
     const { stepNumber } = step;
@@ -57,14 +66,14 @@ export function StepList({
             spoiledPlacementIndexes.includes(part.placementIndex),
           )}
           onToggle={toggleStep}
-          onSelect={progress.selectStep}
+          onSelect={selectStep}
           onShowMenu={showPieceMenu}
         />
       </CardSegment>
     );
   }
 
-  if (steps.length === 0) return null;
+  if (steps.length === 0 && !hasHeader) return null;
   return (
     <View style={styles.clip}>
       <FlashList
@@ -72,7 +81,9 @@ export function StepList({
         data={steps}
         renderItem={renderStep}
         keyExtractor={step => String(step.stepNumber)}
-        initialScrollIndex={initialIndex}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        initialScrollIndex={hasHeader ? undefined : initialIndex}
         onLoad={() => setIsLoaded(true)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
@@ -99,5 +110,6 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     pointerEvents: 'none',
   },
+  header: { paddingBottom: PANE_GAP },
   content: { paddingBottom: 16 },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { LengthFormat } from '../../types';
 import { describeCutStep, listFreedParts, type CutStep } from '../../utils/cutSteps';
 import type { Report } from '../../utils/report';
+import { preventLineBreaks } from '../../utils/text';
 import { Icon, IconButton, Text, Touchable } from '../components';
 import { createThemedStyles } from '../theme';
 
@@ -37,6 +38,7 @@ export const StepRow = memo(function StepRowContent({
   const placementIndexes = listFreedParts(step).map(part => part.placementIndex);
   const hasMenu = placementIndexes.length > 0 && (isCurrent || isChecked);
   const color = isChecked ? 'textSecondary' : 'text';
+  const spoiledPrefix = hasSpoiledPart ? 'Spoiled · ' : '';
   return (
     <View style={[styles.row, isCurrent && styles.currentRow]}>
       <Touchable
@@ -51,21 +53,22 @@ export const StepRow = memo(function StepRowContent({
         </View>
       </Touchable>
       <Touchable
+        aria-label={`${stepNumber}. ${text.instruction} ${spoiledPrefix}${text.summary}`}
         accessibilityHint="Shows this cut"
         onPress={() => onSelect(stepNumber)}
-        style={styles.texts}
+        style={[styles.texts, !hasMenu && styles.textsWithoutMenu]}
       >
         <Text color={color}>
           {stepNumber}. {text.action}{' '}
           <Text weight="semiBold" color={color}>
-            {text.size}
+            {preventLineBreaks(text.size)}
           </Text>{' '}
-          {text.object}
+          {text.object.replace(step.source.name, preventLineBreaks)}
         </Text>
         <Text variant="secondary" color="textSecondary">
           {hasSpoiledPart && (
             <Text variant="secondary" weight="semiBold" color="error">
-              {'Spoiled · '}
+              {spoiledPrefix}
             </Text>
           )}
           {text.summary}
@@ -98,5 +101,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   currentCheck: { borderColor: colors.primary },
   checked: { borderColor: colors.success, backgroundColor: colors.success },
-  texts: { flex: 1, justifyContent: 'center', paddingVertical: 8, paddingRight: 4 },
+  texts: { flex: 1, justifyContent: 'center', paddingVertical: 8 },
+  textsWithoutMenu: { paddingRight: 10 },
 }));

@@ -4,8 +4,14 @@ import type { LayoutSource } from '../../utils/cutSteps';
 import { getFrameHeight, type Size } from '../../utils/diagram';
 import { useMeasuredSize } from './useMeasuredSize';
 
+const PHONE_FONT_SIZES = [12, 11, 10, 9, 8];
+const WIDE_FONT_SIZES = [16, 14, ...PHONE_FONT_SIZES];
+const MIN_WIDE_FRAME_WIDTH = 500;
+
 /** Label sizes for a drawing inside a card. */
-export const CARD_FONT_SIZES = [12, 11, 10, 9, 8];
+export function getCardFontSizes(frame: Size): number[] {
+  return frame.width >= MIN_WIDE_FRAME_WIDTH ? WIDE_FONT_SIZES : PHONE_FONT_SIZES;
+}
 
 interface DrawingFrameProps {
   source: LayoutSource;

@@ -8,7 +8,7 @@ import {
   type Size,
 } from '../../utils/diagram';
 import { DiagramSvg } from './DiagramSvg';
-import { CARD_FONT_SIZES, DrawingFrame } from './DrawingFrame';
+import { DrawingFrame, getCardFontSizes } from './DrawingFrame';
 
 const DEFAULT_MAX_HEIGHT = 320;
 
@@ -42,7 +42,7 @@ function FittedDiagram({
   spoiledPlacementIndexes,
 }: LayoutDrawingProps & { frame: Size }) {
   const diagram = useMemo(
-    () => buildDiagram(source, { frame, partsById, format, fontSizes: CARD_FONT_SIZES }),
+    () => buildDiagram(source, { frame, partsById, format, fontSizes: getCardFontSizes(frame) }),
     [source, frame, partsById, format],
   );
   return (
