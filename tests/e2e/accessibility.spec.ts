@@ -1,10 +1,18 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { MIN_CONTRAST_RATIO } from '../support/getContrastRatio';
+import { tapDialogButton } from './flows/project';
+import { getDrawing } from './flows/saw';
 import { SCREEN_STATES, showState } from './states';
-import { expect, measureTextContrasts, test } from './support';
+import {
+  expect,
+  measureDrawingContrasts,
+  measureTextContrasts,
+  test,
+  type TextContrast,
+} from './support';
 
 const MIN_TARGET_SIZE = 44;
-const MIN_CONTRAST_RATIO = 4.5;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 const CONTROL_SELECTOR = 'input, button, [tabindex="0"]';
 
@@ -35,6 +43,14 @@ const STATE_NAMES = [
   'offcut-form-error',
   'app-settings',
   'about',
+];
+
+/** Between them, these label parts, offcuts, captions and a partly dimmed sheet. */
+const DRAWING_STATE_NAMES = [
+  'sheet-view-long-names',
+  'cut-steps',
+  'cut-steps-out-of-date',
+  'cut-steps-finished',
 ];
 
 async function listWcagViolations(page: Page): Promise<string[]> {
@@ -78,6 +94,19 @@ async function showColorScheme(page: Page, colorScheme: 'light' | 'dark') {
   });
 }
 
+async function expectContrastInBothThemes(
+  page: Page,
+  measureContrasts: () => Promise<TextContrast[]>,
+) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await showColorScheme(page, colorScheme);
+    const contrasts = await measureContrasts();
+    const lowContrasts = contrasts.filter(({ ratio }) => ratio < MIN_CONTRAST_RATIO);
+    expect(contrasts).not.toEqual([]);
+    expect.soft(lowContrasts, colorScheme).toEqual([]);
+  }
+}
+
 for (const stateName of STATE_NAMES) {
   test(`${stateName} is accessible`, async ({ page }) => {
     await showState(page, SCREEN_STATES[stateName]);
@@ -88,16 +117,23 @@ for (const stateName of STATE_NAMES) {
     expect.soft(controls.filter(control => control.size < MIN_TARGET_SIZE)).toEqual([]);
     expect.soft(await countUndescribedDrawings(page)).toBe(0);
     expect.soft(await listWcagViolations(page)).toEqual([]);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await showColorScheme(page, colorScheme);
-      const contrasts = await measureTextContrasts(page);
-      expect(contrasts).not.toEqual([]);
-      expect
-        .soft(
-          contrasts.filter(({ ratio }) => ratio < MIN_CONTRAST_RATIO),
-          colorScheme,
-        )
-        .toEqual([]);
-    }
+    await expectContrastInBothThemes(page, () => measureTextContrasts(page));
   });
 }
+
+for (const stateName of DRAWING_STATE_NAMES) {
+  test(`the labels in the drawing of ${stateName} have enough contrast`, async ({ page }) => {
+    await showState(page, SCREEN_STATES[stateName]);
+    await expect(getDrawing(page).locator('text').first()).toBeVisible();
+
+    await expectContrastInBothThemes(page, () => measureDrawingContrasts(getDrawing(page)));
+  });
+}
+
+test('the label of a spoiled part has enough contrast', async ({ page }) => {
+  await showState(page, SCREEN_STATES['cut-steps-spoiled']);
+  await tapDialogButton(page, 'Mark #1 Long rail as spoiled');
+  await expect(getDrawing(page).getByTestId('spoiled-marks')).toBeVisible();
+
+  await expectContrastInBothThemes(page, () => measureDrawingContrasts(getDrawing(page)));
+});

@@ -1,5 +1,5 @@
 /** The same in both themes and in print. */
-const PART_FILLS = [
+export const PART_FILLS = [
   '#EBC98F',
   '#B9D3B0',
   '#A9C8DE',

@@ -1,17 +1,9 @@
 import type { Page } from '@playwright/test';
+import { getContrastRatio } from '../../support/getContrastRatio';
 
-interface TextContrast {
+export interface TextContrast {
   text: string;
   ratio: number;
-}
-
-/** The WCAG relative luminance of a computed `rgb()` colour. */
-function getLuminance(color: string): number {
-  const [red, green, blue] = color.match(/[\d.]+/g)!.map(digits => {
-    const channel = Number(digits) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
 /** Runs in the page. Skips icons, drawings and disabled controls. */
@@ -34,8 +26,8 @@ function listTextColors(elements: HTMLElement[]) {
  */
 export async function measureTextContrasts(page: Page): Promise<TextContrast[]> {
   const texts = page.locator('#root :is([dir="auto"], span)').filter({ visible: true });
-  return (await texts.evaluateAll(listTextColors)).map(({ text, color, backgroundColor }) => {
-    const luminances = [getLuminance(color), getLuminance(backgroundColor)];
-    return { text, ratio: (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05) };
-  });
+  return (await texts.evaluateAll(listTextColors)).map(({ text, color, backgroundColor }) => ({
+    text,
+    ratio: getContrastRatio(color, backgroundColor),
+  }));
 }
