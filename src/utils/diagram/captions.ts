@@ -14,6 +14,7 @@ const LETTER_OFFSET = 14;
 const BRACKET_GAP = 1.5;
 const ARROW_LENGTH = 16;
 const ARROW_HEAD_SIZE = 3;
+const ARROW_TEXT_GAP = 6;
 
 type CaptionSide = 'right' | 'bottom';
 
@@ -110,7 +111,7 @@ function buildGrainArrow(
   if (stock.grain === 'none' || stock.widthMm === null) return { lines: [], texts: [] };
   const centre = getCentre(projection.stock);
   const middle = side === 'right' ? centre.y : centre.x;
-  const halfWidth = estimateTextWidth('Grain ', fontSize) / 2;
+  const halfWidth = (estimateTextWidth('Grain', fontSize) + ARROW_TEXT_GAP) / 2;
   const textCentre = getMarginPoint(projection.stock, side, middle + ARROW_LENGTH / 2, TEXT_OFFSET);
   const arrowCentre = getMarginPoint(projection.stock, side, middle - halfWidth, TEXT_OFFSET);
   const isHorizontal = (stock.grain === 'length') !== projection.isTurned;

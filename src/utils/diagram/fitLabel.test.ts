@@ -65,3 +65,10 @@ it('keeps the name and the size apart', () => {
     expect(size && intersectRectangles(title, size)).toBeFalsy();
   });
 });
+
+it('uses one line where two would touch the edges of the box', () => {
+  const variants = listPartLabelVariants({ partNumber: 3, name: 'Rail' }, '564 × 100');
+  const label = fitLabel({ x: 0, y: 0, width: 300, height: 31 }, variants, [12, 10], 'part');
+  const [title, size] = label!.texts;
+  expect(size.y).toBe(title.y);
+});

@@ -11,6 +11,8 @@ const RUN_GAP_EM = 0.4;
 const END_PADDING_EM = 0.2;
 /** Added to that for words, so that the labels of neighbouring parts do not read as one line. */
 const WORD_PADDING_EM = 0.2;
+/** The clear space above and below a label of several lines, where a smaller font allows it. */
+const STACK_PADDING_EM = 0.2;
 /** Text turns vertical only for a font that is larger by more than this factor. */
 const MIN_GAIN_TO_TURN = 1.3;
 
@@ -69,7 +71,10 @@ function findLargestFit(
   for (const lines of arrangements) {
     const { width, height } = measureLines(lines, 1);
     const limit = Math.min(space.width / (width + 2 * paddingEm), space.height / height);
-    const fontSize = fontSizes.find(size => size <= limit) ?? 0;
+    const fittingSizes = fontSizes.filter(size => size <= limit);
+    const paddedHeight = height + (lines.length > 1 ? 2 * STACK_PADDING_EM : 0);
+    const paddedSize = fittingSizes.find(size => size * paddedHeight <= space.height);
+    const fontSize = paddedSize ?? fittingSizes.at(-1) ?? 0;
     if (fontSize > (best?.fontSize ?? 0)) best = { lines, fontSize };
   }
   return best;

@@ -1,13 +1,12 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Rectangle } from '../../types';
 import { insetRectangle, intersectRectangles, type Size } from '../../utils/diagram';
-import { createThemedStyles } from '../theme';
+import { LIGHT_THEME } from '../theme';
 
 const OUTLINE_WIDTH = 3;
 
 /** A view and not an SVG shape, so that a selection does not redraw the sheet. */
 export function SelectionOutline({ rectangle, frame }: { rectangle: Rectangle; frame: Size }) {
-  const styles = useStyles();
   const margin = Math.max(frame.width, frame.height);
   const outline = intersectRectangles(
     insetRectangle(rectangle, 1 - OUTLINE_WIDTH),
@@ -18,11 +17,12 @@ export function SelectionOutline({ rectangle, frame }: { rectangle: Rectangle; f
   return <View testID="selection" style={[styles.outline, { left: x, top: y, width, height }]} />;
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   outline: {
     position: 'absolute',
     borderWidth: OUTLINE_WIDTH,
-    borderColor: colors.primary,
+    // Parts are light in both themes, and the dark theme's orange is too faint against them.
+    borderColor: LIGHT_THEME.colors.primary,
     borderRadius: 2,
   },
-}));
+});

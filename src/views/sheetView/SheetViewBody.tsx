@@ -4,7 +4,7 @@ import type { PieceReference } from '../../utils/diagram';
 import { PinnedContent, useIsShortWindow } from '../components';
 import { useMeasuredSize } from '../drawing/useMeasuredSize';
 import type { OpenLayout } from '../layout/LayoutGate';
-import { COLUMN_STYLE, createThemedStyles } from '../theme';
+import { COLUMN_STYLE, createThemedStyles, RADII, SCREEN_MARGIN } from '../theme';
 import { PartKey } from './PartKey';
 import { SelectionDetails } from './SelectionDetails';
 import { ZoomableDrawing, type ZoomableDrawingHandle } from './ZoomableDrawing';
@@ -76,8 +76,8 @@ export function SheetViewBody({ drawingRef, onShowLayout, ...openLayout }: Sheet
       >
         <ScrollView
           alwaysBounceVertical={false}
-          style={styles.scroll}
-          contentContainerStyle={styles.details}
+          style={[styles.scroll, !isStacked && styles.sideCard]}
+          contentContainerStyle={isStacked ? styles.details : styles.sideDetails}
         >
           <PinnedContent>
             <SelectionDetails
@@ -111,5 +111,17 @@ const useStyles = createThemedStyles(colors => ({
   },
   scroll: { flexGrow: 0 },
   details: { ...COLUMN_STYLE, paddingTop: 11 },
-  sidePanel: { width: '40%', justifyContent: 'center' },
+  sidePanel: {
+    width: '42%',
+    justifyContent: 'center',
+    paddingRight: SCREEN_MARGIN,
+    paddingBottom: 8,
+  },
+  sideCard: {
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  sideDetails: { paddingVertical: 14 },
 }));

@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useRef } from 'react';
 import { getStockNoun } from '../../utils/jobs';
-import { formatCount, formatInteger } from '../../utils/text';
+import { formatCount, formatInteger, preventLineBreaks } from '../../utils/text';
 import { BottomBar, Button, IconButton, Screen, ScreenHeader } from '../components';
 import { LayoutGate, type OpenLayout } from '../layout/LayoutGate';
 import { OutOfDateBanner } from '../layout/OutOfDateBanner';
@@ -31,7 +31,7 @@ function SheetView(openLayout: OpenLayout) {
     <Screen>
       <ScreenHeader
         title={`Layout ${layoutNumber}`}
-        detail={`of ${formatInteger(report.layouts.length)} · ${task}`}
+        detail={`of ${formatInteger(report.layouts.length)} · ${preventLineBreaks(task)}`}
       >
         <IconButton
           icon="fit-to-screen-outline"
