@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { ShoppingLine } from '../../utils/shoppingList';
-import { Icon, ROW_STYLE, StockSwatch, Text, Touchable } from '../components';
+import { Icon, ROW_STYLE, StockSwatch, Text, Touchable, useIsCompactWindow } from '../components';
 
 interface ShoppingRowProps {
   line: ShoppingLine;
@@ -11,16 +11,19 @@ interface ShoppingRowProps {
 }
 
 export function ShoppingRow({ line, cost, onEditPrice }: ShoppingRowProps) {
+  const isCompactWindow = useIsCompactWindow();
   const isPriced = line.costMinor !== null;
   const content = (
     <>
-      <View style={styles.swatch}>
-        {line.stock ? (
-          <StockSwatch {...line.stock} />
-        ) : (
-          <Icon name="tape-measure" size={30} color="textSecondary" />
-        )}
-      </View>
+      {!isCompactWindow && (
+        <View style={styles.swatch}>
+          {line.stock ? (
+            <StockSwatch {...line.stock} />
+          ) : (
+            <Icon name="tape-measure" size={30} color="textSecondary" />
+          )}
+        </View>
+      )}
       <View style={styles.texts}>
         <View style={styles.line}>
           <Text variant="header">{line.quantity}</Text>

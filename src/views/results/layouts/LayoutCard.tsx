@@ -71,17 +71,17 @@ export const LayoutCard = memo(function LayoutCardContent(props: LayoutCardProps
         onPress={() => navigation.navigate('SheetView', { projectId, layoutId: layout.id })}
       >
         <View>
-          <View style={styles.header}>
-            <View style={styles.group}>
-              <Text weight="semiBold">{title}</Text>
-              <Tag label={`×${formatInteger(repeatCount)}`} />
-            </View>
-            <View style={styles.group}>
+          <View style={styles.row}>
+            <View style={styles.header}>
+              <View style={styles.row}>
+                <Text weight="semiBold">{title}</Text>
+                <Tag label={`×${formatInteger(repeatCount)}`} />
+              </View>
               <Text variant="secondary" color="textSecondary" style={styles.figures}>
                 {figures}
               </Text>
-              <Icon name="chevron-right" color="textSecondary" />
             </View>
+            <Icon name="chevron-right" color="textSecondary" />
           </View>
           {hasStockSize && (
             <Text variant="secondary" color="textSecondary">
@@ -105,12 +105,13 @@ export const LayoutCard = memo(function LayoutCardContent(props: LayoutCardProps
 const styles = StyleSheet.create({
   body: { gap: 10, padding: 14, paddingTop: 12 },
   header: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  group: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 8 },
   figures: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { describeSuggestion, type Suggestion } from '../../../services/suggestions';
 import { useAppStore } from '../../../store/hooks';
 import { selectResult } from '../../../store/results/resultsSlice';
@@ -9,6 +9,9 @@ import { formatStockCount, type Report } from '../../../utils/report';
 import { Button, Icon, showProblem, showToast, Text } from '../../components';
 import { createThemedStyles, RADII } from '../../theme';
 
+/** At the default text size. With less room, the button moves below its description. */
+const MIN_DESCRIPTION_WIDTH = 125;
+
 interface SuggestionsCardProps {
   report: Report;
   /** At least one, all for the same material. */
@@ -18,6 +21,7 @@ interface SuggestionsCardProps {
 
 export function SuggestionsCard({ report, suggestions, format }: SuggestionsCardProps) {
   const styles = useStyles();
+  const minWidth = MIN_DESCRIPTION_WIDTH * useWindowDimensions().fontScale;
   const { dispatch, getState } = useAppStore();
   const { job } = report.materials.find(
     ({ material }) => material.id === suggestions[0].materialId,
@@ -49,8 +53,8 @@ export function SuggestionsCard({ report, suggestions, format }: SuggestionsCard
       {suggestions.map(suggestion => {
         const description = describeSuggestion(suggestion, report, format);
         return (
-          <View key={suggestion.inputHash} style={styles.row}>
-            <Text variant="secondary" style={styles.text}>
+          <View key={suggestion.inputHash} style={[styles.row, styles.wrapping]}>
+            <Text variant="secondary" style={[styles.text, { minWidth }]}>
               {description}
             </Text>
             <Button
@@ -70,5 +74,6 @@ export function SuggestionsCard({ report, suggestions, format }: SuggestionsCard
 const useStyles = createThemedStyles(colors => ({
   card: { gap: 8, padding: 14, borderRadius: RADII.card, backgroundColor: colors.successContainer },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  wrapping: { flexWrap: 'wrap' },
   text: { flex: 1 },
 }));

@@ -9,10 +9,11 @@ import { indexById } from '../../../utils/collections';
 import type { LayoutSource } from '../../../utils/cutSteps';
 import { isOffcut } from '../../../utils/report';
 import { LayoutDrawing } from '../../drawing/LayoutDrawing';
+import { useMeasuredSize } from '../../drawing/useMeasuredSize';
 import { createThemedStyles, RADII, useTheme } from '../../theme';
 
 /** Fixed, so that the text below stays still while the drawing changes. */
-const PREVIEW_HEIGHT = 170;
+const PREVIEW_ASPECT_RATIO = 2;
 
 interface RunPreviewProps {
   request: RunRequest;
@@ -48,32 +49,30 @@ export function RunPreview({ request, progress, format }: RunPreviewProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { minimumOffcutSize } = useAppSelector(selectSettings);
+  const [size, measureSize] = useMeasuredSize();
   const partsById = useMemo(() => indexById(request.input.parts), [request]);
   const source = useMemo(
     () => progress && getPreviewSource(request, progress, minimumOffcutSize),
     [request, progress, minimumOffcutSize],
   );
 
-  if (source === null) {
-    return (
-      <View style={[styles.frame, styles.emptyFrame]}>
-        <ActivityIndicator aria-hidden color={colors.textSecondary} />
-      </View>
-    );
-  }
   return (
-    <View style={styles.frame}>
-      <LayoutDrawing
-        source={source}
-        partsById={partsById}
-        format={format}
-        maxHeight={PREVIEW_HEIGHT}
-      />
+    <View onLayout={measureSize} style={[styles.frame, !source && styles.emptyFrame]}>
+      {source && size ? (
+        <LayoutDrawing
+          source={source}
+          partsById={partsById}
+          format={format}
+          maxHeight={size.height}
+        />
+      ) : (
+        <ActivityIndicator aria-hidden color={colors.textSecondary} />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: { height: PREVIEW_HEIGHT, justifyContent: 'center' },
+  frame: { aspectRatio: PREVIEW_ASPECT_RATIO, justifyContent: 'center' },
   emptyFrame: { borderRadius: RADII.tag, backgroundColor: colors.sheet },
 }));

@@ -6,12 +6,13 @@ import { formatMaterialName } from '../../../utils/length';
 import {
   BottomBar,
   Button,
-  Card,
   ProgressBar,
   RowCard,
   Text,
   useIsPastDoubleTap,
+  useIsShortWindow,
 } from '../../components';
+import { DrawingCard } from '../../drawing/DrawingCard';
 import { SCROLL_CONTENT_STYLE } from '../../theme';
 import { JobProgressRow } from './JobProgressRow';
 import { RunPreview } from './RunPreview';
@@ -21,6 +22,7 @@ export function RunProgress({ projectId }: { projectId: string }) {
   const run = useAppSelector(state => selectRun(state, projectId));
   const format = useAppSelector(state => selectDisplayFormat(state, projectId));
   const isPastDoubleTap = useIsPastDoubleTap();
+  const isShortWindow = useIsShortWindow();
   if (run === null) {
     return null;
   }
@@ -30,8 +32,10 @@ export function RunProgress({ projectId }: { projectId: string }) {
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <Card isPadded style={styles.card}>
-          <RunPreview request={request} progress={progress} format={format} />
+        <DrawingCard
+          drawing={<RunPreview request={request} progress={progress} format={format} />}
+          isTextBesideDrawing={isShortWindow}
+        >
           <View style={styles.texts}>
             <Text role="heading" variant="heading">
               {hasWholePlan ? 'Looking for a better layout' : 'Laying out your parts'}
@@ -41,7 +45,7 @@ export function RunProgress({ projectId }: { projectId: string }) {
             </Text>
           </View>
           <ProgressBar label="Optimizing" fraction={progress?.fraction ?? 0} />
-        </Card>
+        </DrawingCard>
         <RowCard>
           {request.materialJobs.map(({ materialId, job }, index) => (
             <JobProgressRow
@@ -79,6 +83,5 @@ export function RunProgress({ projectId }: { projectId: string }) {
 
 const styles = StyleSheet.create({
   content: { ...SCROLL_CONTENT_STYLE, gap: 12, paddingTop: 8 },
-  card: { gap: 14, padding: 18 },
-  texts: { gap: 2 },
+  texts: { gap: 2, marginBottom: 14 },
 });

@@ -12,8 +12,9 @@ import { USAGE_COLORS } from './UsageBar';
 /** The narrowest windows, in points at the default text size, that hold three and two columns. */
 const THREE_COLUMN_WIDTH = 360;
 const TWO_COLUMN_WIDTH = 300;
-/** A larger cost is too long for the first of three columns. */
+/** A longer cost fits the first of three columns only in a wide window. */
 const MAX_THREE_COLUMN_COST_LENGTH = 8;
+const WIDE_WINDOW_WIDTH = 560;
 
 const THREE_COLUMN_STYLES = [
   { width: '27%' },
@@ -21,9 +22,16 @@ const THREE_COLUMN_STYLES = [
   { width: '25%' },
 ] as const;
 const TWO_COLUMN_STYLES = [{ width: '40%' }, { width: '60%' }] as const;
-const FLOWING_STYLES = [
-  { maxWidth: '100%', paddingRight: 24 },
-  { maxWidth: '100%', paddingRight: 24 },
+/** Each figure is a row, with its value opposite its label. */
+const ONE_COLUMN_STYLES = [
+  {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
 ] as const;
 
 interface Figure {
@@ -43,10 +51,10 @@ function formatCost({ stockCostMinor }: MaterialReport, format: DisplayFormat): 
 }
 
 function getColumnStyles(windowWidth: number, cost: string): readonly ViewStyle[] {
-  if (windowWidth < TWO_COLUMN_WIDTH) return FLOWING_STYLES;
-  return windowWidth >= THREE_COLUMN_WIDTH && cost.length <= MAX_THREE_COLUMN_COST_LENGTH
-    ? THREE_COLUMN_STYLES
-    : TWO_COLUMN_STYLES;
+  if (windowWidth < TWO_COLUMN_WIDTH) return ONE_COLUMN_STYLES;
+  const minWidth =
+    cost.length > MAX_THREE_COLUMN_COST_LENGTH ? WIDE_WINDOW_WIDTH : THREE_COLUMN_WIDTH;
+  return windowWidth >= minWidth ? THREE_COLUMN_STYLES : TWO_COLUMN_STYLES;
 }
 
 /** In reading order, with the long values (offcuts and banding) in the wide second column. */
@@ -86,7 +94,7 @@ function listFigures(
   ];
   if (job.kind === 'sheet') {
     const value = edgeCount > 0 ? `${bandingLength} · ${formatCount(edgeCount, 'edge')}` : 'None';
-    figures.splice(columnCount + 1, 0, { label: 'Banding', value });
+    figures.splice(columnCount === 2 ? 3 : 4, 0, { label: 'Banding', value });
   }
   return figures;
 }
@@ -106,7 +114,9 @@ export function SummaryFigures({ materialReport, format }: SummaryFiguresProps) 
                 {label}
               </Text>
             </View>
-            <Text weight="semiBold">{value}</Text>
+            <Text weight="semiBold" style={styles.value}>
+              {value}
+            </Text>
           </View>
         ),
       )}
@@ -117,5 +127,6 @@ export function SummaryFigures({ materialReport, format }: SummaryFiguresProps) 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  value: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: 4 },
 });
