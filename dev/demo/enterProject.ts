@@ -1,55 +1,25 @@
 import { selectBandTypes } from '../../src/store/materials/bandTypesSlice';
-import { selectMaterials } from '../../src/store/materials/materialsSlice';
-import { createBandType, createMaterial } from '../../src/store/materials/materialThunks';
+import { createBandType } from '../../src/store/materials/materialThunks';
 import { addOffcut } from '../../src/store/offcuts/offcutThunks';
-import { addParts } from '../../src/store/parts/partThunks';
+import { enterMaterial } from '../../src/store/projects/enterMaterialThunks';
 import { createProject } from '../../src/store/projects/projectThunks';
-import { addStockItem } from '../../src/store/stock/stockThunks';
 import type { AppThunk } from '../../src/store/types';
-import type { PartValues, Project } from '../../src/types';
-import { convertToMm } from '../../src/utils/length';
-import {
-  getDefaultPartGrain,
-  getDefaultStockGrain,
-  isSameMaterial,
-} from '../../src/utils/materials';
-import type { StockSize } from '../../src/utils/stockSizes';
-import type { DemoMaterial, DemoProject, DemoSize } from './types';
+import type { Project } from '../../src/types';
+import { getDefaultStockGrain } from '../../src/utils/materials';
+import { convertSizeToMm } from '../../src/utils/stockSizes';
+import type { DemoMaterial, DemoProject } from './types';
 
-function convertSize([length, width]: DemoSize, { units }: Project): StockSize {
-  return {
-    lengthMm: convertToMm(length, units),
-    widthMm: width === undefined ? null : convertToMm(width, units),
-  };
-}
-
-function enterMaterial(project: Project, demo: DemoMaterial): AppThunk {
+function enterDemoMaterial(project: Project, demo: DemoMaterial): AppThunk {
   return (dispatch, getState) => {
-    const material =
-      selectMaterials(getState()).find(existing => isSameMaterial(existing, demo.material)) ??
-      dispatch(createMaterial(demo.material));
     const bandType =
       selectBandTypes(getState()).find(existing => existing.name === demo.bandType?.name) ??
       (demo.bandType && dispatch(createBandType(demo.bandType)));
+    const outcome = dispatch(enterMaterial(project, demo, bandType?.id));
+    if (!outcome.isValid) throw new Error(`enterMaterial refused the demo: ${outcome.problem}`);
 
-    const parts = demo.parts.map(({ name, size, quantity, grain, edges = [] }): PartValues => ({
-      ...convertSize(size, project),
-      name,
-      quantity,
-      materialId: material.id,
-      grain: grain ?? getDefaultPartGrain(material),
-      bands: edges.map(edge => ({ edge, bandTypeId: bandType?.id ?? null })),
-    }));
-    const outcome = dispatch(addParts(project.id, parts));
-    if (!outcome.isValid) throw new Error(`addParts refused the demo parts: ${outcome.problem}`);
-
-    const source = { materialId: material.id, grain: getDefaultStockGrain(material) };
-    for (const { size, count = null, priceMinor = null } of demo.stock) {
-      const values = { ...source, ...convertSize(size, project), count, priceMinor };
-      dispatch(addStockItem(project.id, values));
-    }
+    const source = { materialId: outcome.value.id, grain: getDefaultStockGrain(outcome.value) };
     for (const size of demo.offcuts ?? []) {
-      dispatch(addOffcut({ ...source, ...convertSize(size, project) }));
+      dispatch(addOffcut({ ...source, ...convertSizeToMm(size, project.units) }));
     }
   };
 }
@@ -58,7 +28,7 @@ function enterMaterial(project: Project, demo: DemoMaterial): AppThunk {
 export function enterProject({ name, settings, materials }: DemoProject): AppThunk<Project> {
   return dispatch => {
     const project = dispatch(createProject(name, settings));
-    materials.forEach(material => dispatch(enterMaterial(project, material)));
+    materials.forEach(material => dispatch(enterDemoMaterial(project, material)));
     return project;
   };
 }

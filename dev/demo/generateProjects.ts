@@ -1,6 +1,7 @@
 import { createRandom, pickIndex, pickRandom } from '../../src/services/solver/model/random';
+import type { PartEntry } from '../../src/store/projects/enterMaterialThunks';
 import { BIRCH_BAND, BIRCH_PLYWOOD, MDF, OAK } from './materials';
-import type { DemoMaterial, DemoPart, DemoProject } from './types';
+import type { DemoMaterial, DemoProject } from './types';
 
 const PART_NAMES = ['Side', 'Shelf', 'Rail', 'Bottom', 'Door', 'Back', 'Divider', 'Drawer front'];
 
@@ -19,7 +20,7 @@ export function generateProjects(options: GeneratorOptions): DemoProject[] {
   const { projectCount, rowCount, planCount, unplannedRowCount = rowCount } = options;
   const random = createRandom();
 
-  function generateParts(count: number, isLinear: boolean): DemoPart[] {
+  function generateParts(count: number, isLinear: boolean): PartEntry[] {
     return Array.from({ length: count }, (_, index) => ({
       name: `${pickRandom(PART_NAMES, random)} ${index + 1}`,
       size: [200 + pickIndex(1000, random), isLinear ? undefined : 80 + pickIndex(520, random)],

@@ -1,32 +1,12 @@
+import type { MaterialEntry } from '../../src/store/projects/enterMaterialThunks';
 import type { ProjectChanges } from '../../src/store/projects/projectThunks';
-import type { BandEdge, BandType, PartGrain } from '../../src/types';
-import type { MaterialValues } from '../../src/utils/materials';
+import type { BandType } from '../../src/types';
+import type { SizeInUnits } from '../../src/utils/stockSizes';
 
-/** `[length, width]` in the project's units. A linear size has no width. */
-export type DemoSize = [number, number?];
-
-export interface DemoPart {
-  name: string;
-  size: DemoSize;
-  quantity: number;
-  /** Defaults to the material's. */
-  grain?: PartGrain;
-  edges?: BandEdge[];
-}
-
-interface DemoStock {
-  size: DemoSize;
-  priceMinor?: number;
-  count?: number;
-}
-
-export interface DemoMaterial {
-  material: MaterialValues;
+export interface DemoMaterial extends MaterialEntry {
   bandType?: Omit<BandType, 'id'>;
-  parts: DemoPart[];
-  stock: DemoStock[];
   /** Put on the rack, and left free. */
-  offcuts?: DemoSize[];
+  offcuts?: SizeInUnits[];
 }
 
 /** How far the user has taken a project. Every stage but `entered` has a plan. */

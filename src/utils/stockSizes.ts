@@ -6,8 +6,11 @@ export interface StockSize {
   widthMm: number | null;
 }
 
-/** `[length, width]`, most common first. */
-const STOCK_SIZES: Record<MaterialKind, Record<'mm' | 'in', [number, number?][]>> = {
+/** In a project's units. A linear size has no width. */
+export type SizeInUnits = [length: number, width?: number];
+
+/** Most common first. */
+const STOCK_SIZES: Record<MaterialKind, Record<'mm' | 'in', SizeInUnits[]>> = {
   sheet: {
     mm: [
       [2440, 1220],
@@ -32,9 +35,13 @@ const STOCK_SIZES: Record<MaterialKind, Record<'mm' | 'in', [number, number?][]>
   },
 };
 
-export function listCommonStockSizes(kind: MaterialKind, units: UnitSystem): StockSize[] {
-  return STOCK_SIZES[kind][units === 'mm' ? 'mm' : 'in'].map(([length, width]) => ({
+export function convertSizeToMm([length, width]: SizeInUnits, units: UnitSystem): StockSize {
+  return {
     lengthMm: convertToMm(length, units),
     widthMm: width === undefined ? null : convertToMm(width, units),
-  }));
+  };
+}
+
+export function listCommonStockSizes(kind: MaterialKind, units: UnitSystem): StockSize[] {
+  return STOCK_SIZES[kind][units === 'mm' ? 'mm' : 'in'].map(size => convertSizeToMm(size, units));
 }
