@@ -8,7 +8,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { Navigator } from './navigation/Navigator';
 import type { Services } from './services/types';
 import { createStore } from './store/createStore';
-import { flushChanges } from './store/persistence/autosave';
+import { flushChangesWithoutYielding } from './store/persistence/autosave';
 import { OverlayProvider, ToastHost } from './views/components';
 import { ServicesContext } from './views/ServicesContext';
 import { RecoveryScreen } from './views/shell/RecoveryScreen';
@@ -21,7 +21,7 @@ export function App({ services }: { services: Services }) {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState !== 'active') store.dispatch(flushChanges());
+      if (appState !== 'active') store.dispatch(flushChangesWithoutYielding());
     });
     return () => subscription.remove();
   }, [store]);

@@ -1,3 +1,4 @@
+import { createBlockingSlicer, TimeSlicer } from '../TimeSlicer';
 import type { Services, SqlConnection } from '../types';
 import { EMPTY_RECORDS } from './emptyRecords';
 import { listChanges } from './listChanges';
@@ -15,6 +16,8 @@ export class Database {
   private connection: SqlConnection | null = null;
   private savedRecords = EMPTY_RECORDS;
   private lastOperation: Promise<unknown> = Promise.resolve();
+  /** One for each save that is running or queued. */
+  private readonly saveSlicers = new Set<TimeSlicer>();
 
   constructor(openConnection: Services['openDatabase']) {
     this.openConnection = openConnection;
@@ -54,9 +57,11 @@ export class Database {
 
   /** Writes the changed rows in one transaction. `getRecords` is called when the write starts. */
   saveRecords(getRecords: () => Records): Promise<void> {
+    const slicer = new TimeSlicer();
+    this.saveSlicers.add(slicer);
     return this.enqueue(async connection => {
       const records = getRecords();
-      const statements = listChanges(this.savedRecords, records);
+      const statements = await listChanges(this.savedRecords, records, slicer);
       if (statements.length > 0) {
         await connection.executeTransaction(statements);
       }
@@ -65,7 +70,7 @@ export class Database {
         ...records,
         contents: Object.fromEntries(contents.filter(([id]) => id in records.projects)),
       };
-    });
+    }).finally(() => this.saveSlicers.delete(slicer));
   }
 
   /**
@@ -74,8 +79,10 @@ export class Database {
    */
   addRecords(records: Records, deletedOffcutIds: string[], onAdded: () => void): Promise<void> {
     return this.enqueue(async connection => {
+      // `records` refer to the present state, which an edit between two time slices could change.
+      const slicer = createBlockingSlicer();
       const statements = [
-        ...listChanges(EMPTY_RECORDS, records),
+        ...(await listChanges(EMPTY_RECORDS, records, slicer)),
         ...deletedOffcutRepository.listChanges(
           [],
           deletedOffcutIds.map(id => ({ id })),
@@ -95,6 +102,11 @@ export class Database {
       };
       onAdded();
     });
+  }
+
+  /** Lets the saves that are running or queued finish without a timer. */
+  stopYielding(): void {
+    this.saveSlicers.forEach(slicer => slicer.stopYielding());
   }
 
   private enqueue<Value>(operation: (connection: SqlConnection) => Promise<Value>): Promise<Value> {

@@ -1,4 +1,5 @@
 import type { CutProgress, Result, StockItem } from '../../types';
+import type { TimeSlicer } from '../TimeSlicer';
 import type { SqlStatement } from '../types';
 import { computeChecksum } from './computeChecksum';
 import { EMPTY_CONTENT } from './emptyRecords';
@@ -14,6 +15,7 @@ import {
   stockRepository,
 } from './repositories';
 import type { Repository } from './repository';
+import { stringifyResult } from './stringifyResult';
 import type { ById, ProjectContent, Records } from './types';
 
 function listTableChanges<Row>(
@@ -42,26 +44,31 @@ function listStockChanges(savedStock: StockItem[], stock: StockItem[]): SqlState
 }
 
 /** A result is replaced but never removed, except with its project. */
-function listResultChanges(savedResult: Result | null, result: Result | null): SqlStatement[] {
+async function listResultChanges(
+  savedResult: Result | null,
+  result: Result | null,
+  slicer: TimeSlicer,
+): Promise<SqlStatement[]> {
   if (result === null || result === savedResult) {
     return [];
   }
-  const json = JSON.stringify(result);
-  const row = { projectId: result.projectId, json, checksum: computeChecksum(json) };
+  const json = await stringifyResult(result, slicer);
+  const row = { projectId: result.projectId, json, checksum: await computeChecksum(json, slicer) };
   return resultRepository.listChanges([], [row]);
 }
 
-function listContentChanges(
+async function listContentChanges(
   projectId: string,
   saved: ProjectContent,
   current: ProjectContent,
-): SqlStatement[] {
+  slicer: TimeSlicer,
+): Promise<SqlStatement[]> {
   const toProgressRows = (cutProgress: CutProgress[]) =>
     cutProgress.map(progress => ({ ...progress, projectId }));
   return [
     saved.parts === current.parts ? [] : partRepository.listChanges(saved.parts, current.parts),
     saved.stock === current.stock ? [] : listStockChanges(saved.stock, current.stock),
-    listResultChanges(saved.result, current.result),
+    await listResultChanges(saved.result, current.result, slicer),
     cutProgressRepository.listChanges(
       toProgressRows(saved.cutProgress),
       toProgressRows(current.cutProgress),
@@ -73,15 +80,21 @@ function listContentChanges(
  * Returns the statements that turn `saved` into `current`, with referenced rows first. The rows
  * of a deleted project go by cascade.
  */
-export function listChanges(saved: Records, current: Records): SqlStatement[] {
-  return [
+export async function listChanges(
+  saved: Records,
+  current: Records,
+  slicer: TimeSlicer,
+): Promise<SqlStatement[]> {
+  const statementLists = [
     listTableChanges(projectRepository, saved.projects, current.projects),
     listTableChanges(materialRepository, saved.materials, current.materials),
     listTableChanges(bandTypeRepository, saved.bandTypes, current.bandTypes),
     listTableChanges(offcutRepository, saved.offcuts, current.offcuts),
     listOverviewChanges(saved, current),
-    ...Object.entries(current.contents).map(([projectId, content]) =>
-      listContentChanges(projectId, saved.contents[projectId] ?? EMPTY_CONTENT, content),
-    ),
-  ].flat();
+  ];
+  for (const [projectId, content] of Object.entries(current.contents)) {
+    const savedContent = saved.contents[projectId] ?? EMPTY_CONTENT;
+    statementLists.push(await listContentChanges(projectId, savedContent, content, slicer));
+  }
+  return statementLists.flat();
 }

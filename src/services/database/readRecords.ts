@@ -1,4 +1,5 @@
 import { indexById } from '../../utils/collections';
+import { createBlockingSlicer } from '../TimeSlicer';
 import type { SqlConnection } from '../types';
 import { computeChecksum } from './computeChecksum';
 import { EMPTY_OVERVIEW } from './emptyRecords';
@@ -48,18 +49,20 @@ export async function readContent(
   connection: SqlConnection,
   projectId: string,
 ): Promise<StoredContent> {
-  const [parts, stockRows, resultRows, progressRows] = await Promise.all([
+  const [parts, stockRows, [resultRow], progressRows] = await Promise.all([
     partRepository.readRows(connection, projectId),
     stockRepository.readRows(connection, projectId),
     resultRepository.readRows(connection, projectId),
     cutProgressRepository.readRows(connection, projectId),
   ]);
-  const intactRow = resultRows.find(row => computeChecksum(row.json) === row.checksum);
+  const isResultDamaged =
+    resultRow !== undefined &&
+    (await computeChecksum(resultRow.json, createBlockingSlicer())) !== resultRow.checksum;
   return {
     parts,
     stock: stockRows.map(({ sortIndex: _sortIndex, ...stockItem }) => stockItem),
-    result: intactRow ? JSON.parse(intactRow.json) : null,
+    result: resultRow && !isResultDamaged ? JSON.parse(resultRow.json) : null,
     cutProgress: progressRows.map(({ projectId: _projectId, ...progress }) => progress),
-    isResultDamaged: resultRows.length > 0 && !intactRow,
+    isResultDamaged,
   };
 }

@@ -10,7 +10,7 @@ import { optimizeProject } from '../optimization/optimizationThunks';
 import { copyPart, movePart, updatePart } from '../parts/partThunks';
 import { deleteProject, renameProject } from '../projects/projectThunks';
 import { selectSettings, updateSettings } from '../settings/settingsSlice';
-import { flushChanges } from './autosave';
+import { flushChanges, flushChangesWithoutYielding } from './autosave';
 import { selectHasSaveFailed } from './autosaveSlice';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
@@ -93,6 +93,36 @@ it('saves an edit that is made while a write is in progress', async () => {
   await flush;
   await jest.runAllTimersAsync();
   expect((await readStoredRecords()).projects[projectId].name).toBe('Second');
+});
+
+describe('when a result outlasts a time slice', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  /** Starts a save that then waits for a timer. Each reading of the clock takes 20 ms. */
+  async function createStoreWithSlicedSave() {
+    const context = await createSavedStore();
+    await context.store.dispatch(optimizeProject(context.projectId));
+    let clockMs = Date.now();
+    jest.spyOn(Date, 'now').mockImplementation(() => (clockMs += 20));
+    void context.store.dispatch(flushChanges());
+    await new Promise(process.nextTick);
+    return context;
+  }
+
+  it('yields before it writes', async () => {
+    const { countWrites } = await createStoreWithSlicedSave();
+    expect(countWrites('results')).toBe(0);
+    await jest.runAllTimersAsync();
+    expect(countWrites('results')).toBe(1);
+  });
+
+  it('stores the result and a later edit with no timer once the app leaves the foreground', async () => {
+    const { store, projectId, readStoredRecords } = await createStoreWithSlicedSave();
+    store.dispatch(renameProject(projectId, 'Desk'));
+    await store.dispatch(flushChangesWithoutYielding());
+    jest.restoreAllMocks();
+    expect(await readStoredRecords()).toEqual(await loadAllRecords(store));
+  });
 });
 
 describe('when a write fails', () => {

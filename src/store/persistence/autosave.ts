@@ -42,6 +42,15 @@ export function flushChanges(): AppThunk<Promise<boolean>> {
   };
 }
 
+/** `flushChanges` for an app that leaves the foreground, where its timers stop. */
+export function flushChangesWithoutYielding(): AppThunk<Promise<boolean>> {
+  return (dispatch, _getState, { database }) => {
+    const isSaved = dispatch(flushChanges());
+    database.stopYielding();
+    return isSaved;
+  };
+}
+
 export function listenForUnsavedChanges(startListening: AppStartListening): void {
   function flushAfterDelay(delayMs: number, predicate: AnyListenerPredicate<RootState>): void {
     startListening({
