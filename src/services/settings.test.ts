@@ -9,6 +9,8 @@ it.each([
   ['nothing', null],
   ['text that is not JSON', '{"theme":'],
   ['an unknown value', '{"theme":"sepia"}'],
+  ['a size with a missing length', '{"minimumOffcutSize":{"lengthMm":100}}'],
+  ['null for a size', '{"minimumOffcutSize":null}'],
 ])('gives the defaults when storage holds %s', async (_name, text) => {
   expect(await readStoredText(text)).toEqual(getDefaultSettings(METRIC_LOCALE));
 });

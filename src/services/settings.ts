@@ -1,23 +1,21 @@
-import { z } from 'zod';
 import type { AppSettings, Locale } from '../types';
 import { DEFAULT_MINIMUM_OFFCUT_SIZE } from '../utils/report';
 import type { SettingsStorage } from './types';
 
-export const minimumOffcutSizeSchema = z.object({
-  lengthMm: z.number().nonnegative(),
-  widthMm: z.number().nonnegative(),
-  linearLengthMm: z.number().nonnegative(),
-});
-
 const STORAGE_KEY = 'settings';
 
-const settingsSchema = z
-  .object({
-    theme: z.enum(['light', 'dark', 'system']),
-    defaultUnits: z.enum(['mm', 'in_frac', 'in_dec']),
-    minimumOffcutSize: minimumOffcutSizeSchema,
-  })
-  .partial() satisfies z.ZodType<Partial<AppSettings>>;
+const THEMES: AppSettings['theme'][] = ['light', 'dark', 'system'];
+const UNIT_SYSTEMS: AppSettings['defaultUnits'][] = ['mm', 'in_frac', 'in_dec'];
+
+/** Settings are read at start-up, where loading a schema library would delay the first screen. */
+function areSettingsValid({ theme, defaultUnits, minimumOffcutSize }: AppSettings): boolean {
+  const { lengthMm, widthMm, linearLengthMm } = minimumOffcutSize;
+  return (
+    THEMES.includes(theme) &&
+    UNIT_SYSTEMS.includes(defaultUnits) &&
+    [lengthMm, widthMm, linearLengthMm].every(mm => Number.isFinite(mm) && mm >= 0)
+  );
+}
 
 export function getDefaultSettings(locale: Locale): AppSettings {
   return {
@@ -32,7 +30,8 @@ export async function readSettings(storage: SettingsStorage, locale: Locale): Pr
   const defaults = getDefaultSettings(locale);
   try {
     const json = await storage.getItem(STORAGE_KEY);
-    return { ...defaults, ...settingsSchema.parse(JSON.parse(json ?? '{}')) };
+    const settings = { ...defaults, ...JSON.parse(json ?? '{}') };
+    return areSettingsValid(settings) ? settings : defaults;
   } catch {
     return defaults;
   }

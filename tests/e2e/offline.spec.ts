@@ -29,7 +29,7 @@ async function exportLabels(page: Page) {
 }
 
 /**
- * The phone has the solver, the PDF code and the fonts in its bundle, but the preview fetches each
+ * The phone has the solver, the PDF code and Restore in its bundle, but the preview fetches each
  * on first use. One small job loads them. Ends on an empty Projects list.
  */
 async function loadWholeApp(page: Page) {
@@ -40,6 +40,10 @@ async function loadWholeApp(page: Page) {
   await tapButton(page, /^Actions for /);
   await tapDialogButton(page, 'Delete');
   await tapDialogButton(page, 'Delete project');
+  await tapButton(page, 'App settings');
+  await pickFile(page, { name: 'empty.json', content: '' }, () => tapButton(page, /^Restore/));
+  await tapDialogButton(page, 'OK');
+  await tapButton(page, 'Back');
 }
 
 test('every main flow works with the browser offline', async ({ page, context }) => {

@@ -8,8 +8,8 @@ import {
   BACKUP_VERSION,
   MAX_BACKUP_BYTE_COUNT,
   MAX_BACKUP_MEGABYTES,
-  type Backup,
-} from './backupSchema';
+} from './backupFormat';
+import type { Backup } from './backupSchema';
 
 /** `2026-03-02`, in the device's time zone. */
 function formatLocalDate(date: Date): string {

@@ -23,26 +23,26 @@ function buildRefusal(cause: string) {
   return { isValid: false, problem: expect.stringContaining(cause) };
 }
 
-it('accepts a backup that an editor has reformatted and given a byte order mark', () => {
+it('accepts a backup that an editor has reformatted and given a byte order mark', async () => {
   const text = `\ufeff${JSON.stringify(JSON.parse(backupText), null, 2)}`;
-  expect(parseText(text)).toEqual({ isValid: true, value: JSON.parse(backupText) });
+  expect(await parseText(text)).toEqual({ isValid: true, value: JSON.parse(backupText) });
 });
 
-it('refuses a file that is cut short', () => {
-  expect(parseText(backupText.slice(0, -1))).toEqual(buildRefusal('part of it is missing'));
+it('refuses a file that is cut short', async () => {
+  expect(await parseText(backupText.slice(0, -1))).toEqual(buildRefusal('part of it is missing'));
 });
 
 it.each([
   ['a CSV file', 'Name,Length\nShelf,560'],
   ['other JSON', '{"version":1}'],
   ['an empty file', ''],
-])('refuses %s', (_name, text) => {
-  expect(parseText(text)).toEqual(buildRefusal('not a Ripwise backup'));
+])('refuses %s', async (_name, text) => {
+  expect(await parseText(text)).toEqual(buildRefusal('not a Ripwise backup'));
 });
 
-it('refuses a newer version, whatever its shape', () => {
+it('refuses a newer version, whatever its shape', async () => {
   const text = '{"format":"ripwise-backup","version":2}';
-  expect(parseText(text)).toEqual(buildRefusal('newer version'));
+  expect(await parseText(text)).toEqual(buildRefusal('newer version'));
 });
 
 const getResult = (backup: Backup) => backup.projects[0].result!;
@@ -92,8 +92,8 @@ it.each<[string, (backup: Backup) => unknown, string]>([
     backup => backup.projects[0].cutProgress[0].checkedStepNumbers.push(99),
     'checked cuts do not match',
   ],
-])('refuses a backup with %s', (_name, damageBackup, cause) => {
+])('refuses a backup with %s', async (_name, damageBackup, cause) => {
   const backup = JSON.parse(backupText);
   damageBackup(backup);
-  expect(parseText(JSON.stringify(backup))).toEqual(buildRefusal(cause));
+  expect(await parseText(JSON.stringify(backup))).toEqual(buildRefusal(cause));
 });

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import type { CutProgress, Job, Layout, Plan, Recut, Result } from '../../types';
-import { minimumOffcutSizeSchema } from '../settings';
 import {
   bandTypeSchema,
   countSchema,
@@ -27,6 +26,12 @@ import {
 const sizeShape = { id: idSchema, lengthMm: dimensionSchema, widthMm: dimensionSchema.nullable() };
 const rectangleShape = { x: z.number(), y: z.number(), width: z.number(), height: z.number() };
 const layoutCopyShape = { layoutId: idSchema, copyIndex: indexSchema };
+
+const minimumOffcutSizeSchema = z.object({
+  lengthMm: z.number().nonnegative(),
+  widthMm: z.number().nonnegative(),
+  linearLengthMm: z.number().nonnegative(),
+});
 
 const jobSchema = z.object({
   kind: materialKindSchema,

@@ -1,6 +1,5 @@
-import { MAX_BACKUP_BYTE_COUNT, MAX_BACKUP_MEGABYTES } from '../../services/backup/backupSchema';
+import { MAX_BACKUP_BYTE_COUNT, MAX_BACKUP_MEGABYTES } from '../../services/backup/backupFormat';
 import { createBackupFile } from '../../services/backup/createBackupFile';
-import { parseBackup } from '../../services/backup/parseBackup';
 import {
   planRestore,
   type RestorePlan,
@@ -78,7 +77,9 @@ export function restoreBackup(): AppThunk<Promise<Parsed<RestoreSummary> | null>
     if (file.status === 'too-large') {
       return rejectValue(`This file is over ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`);
     }
-    const backup = parseBackup(file.base64);
+    // Imported on demand, which keeps zod out of start-up.
+    const { parseBackup } = await import('../../services/backup/parseBackup');
+    const backup = await parseBackup(file.base64);
     if (!backup.isValid) {
       return backup;
     }
