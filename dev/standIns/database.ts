@@ -2,10 +2,17 @@ import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { SqlConnection } from '../../src/services/types';
 import { createSqlJsConnection, runTransaction } from '../sqlJsConnection';
-import { readJournalEntry, removeJournalEntries, writeJournalEntry } from './databaseJournal';
+import {
+  getJournalLength,
+  readJournalEntry,
+  removeJournalEntries,
+  writeJournalEntry,
+} from './databaseJournal';
 import { readSnapshot, writeSnapshot } from './databaseSnapshot';
 
 const LOCK_TIMEOUT_MS = 5000;
+/** In characters. A longer journal is replayed by one start-up only, which takes a snapshot. */
+const MAX_KEPT_JOURNAL_LENGTH = 50_000;
 
 let connection: SqlConnection | undefined;
 
@@ -26,12 +33,14 @@ async function restoreDatabase(): Promise<SqlConnection> {
   const database = new Database(snapshot?.bytes);
   let lastSequenceNumber = snapshot?.sequenceNumber ?? 0;
 
+  async function replaceJournal(): Promise<void> {
+    const sequenceNumber = lastSequenceNumber;
+    await writeSnapshot({ bytes: database.export(), sequenceNumber });
+    removeJournalEntries(entryNumber => entryNumber <= sequenceNumber);
+  }
+
   const restoredConnection = createSqlJsConnection(database, async statements => {
-    const sequenceNumber = ++lastSequenceNumber;
-    if (!writeJournalEntry(sequenceNumber, statements)) {
-      await writeSnapshot({ bytes: database.export(), sequenceNumber });
-      removeJournalEntries(entryNumber => entryNumber <= sequenceNumber);
-    }
+    if (!writeJournalEntry(++lastSequenceNumber, statements)) await replaceJournal();
   });
 
   let entry;
@@ -41,6 +50,7 @@ async function restoreDatabase(): Promise<SqlConnection> {
   }
   // Any later entry depends on a snapshot that the page closed too early to write.
   removeJournalEntries(entryNumber => entryNumber > lastSequenceNumber);
+  if (getJournalLength() > MAX_KEPT_JOURNAL_LENGTH) await replaceJournal();
   return restoredConnection;
 }
 

@@ -5,6 +5,10 @@ const KEY_PREFIX = 'database-journal:';
 /** In characters. Bounds the replay at start-up, and stays inside localStorage's quota. */
 const MAX_JOURNAL_LENGTH = 500_000;
 
+export function getJournalLength(): number {
+  return getKeys().reduce((sum, key) => sum + localStorage[key].length, 0);
+}
+
 export function readJournalEntry(sequenceNumber: number): SqlStatement[] | null {
   return JSON.parse(localStorage.getItem(KEY_PREFIX + sequenceNumber) ?? 'null');
 }
@@ -12,8 +16,7 @@ export function readJournalEntry(sequenceNumber: number): SqlStatement[] | null 
 /** Returns false, and writes nothing, if the journal has no room for `statements`. */
 export function writeJournalEntry(sequenceNumber: number, statements: SqlStatement[]): boolean {
   const entry = JSON.stringify(statements);
-  const journalLength = getKeys().reduce((sum, key) => sum + localStorage[key].length, 0);
-  if (journalLength + entry.length > MAX_JOURNAL_LENGTH) {
+  if (getJournalLength() + entry.length > MAX_JOURNAL_LENGTH) {
     return false;
   }
   localStorage.setItem(KEY_PREFIX + sequenceNumber, entry);

@@ -10,6 +10,7 @@ import {
   resultUpdated,
   stockChanged,
 } from '../recordActions';
+import { skipDeepFreeze } from '../skipDeepFreeze';
 import type { RootState } from '../types';
 
 export const projectsSlice = createSlice({
@@ -23,7 +24,9 @@ export const projectsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(catalogLoaded, (state, { payload }) => {
-        Object.assign(state, payload.projects);
+        for (const project of Object.values(payload.projects)) {
+          state[project.id] = skipDeepFreeze(project);
+        }
       })
       .addCase(projectAdded, (state, { payload: { project } }) => {
         state[project.id] = project;
