@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 import { useAppSelector } from '../../store/hooks';
 import { selectParts } from '../../store/parts/partsSlice';
@@ -86,14 +87,16 @@ export function ReorderPartsScreen({ route }: StaticScreenProps<{ projectId: str
   const parts = useAppSelector(state => selectParts(state, projectId));
   const format = useAppSelector(state => selectDisplayFormat(state, projectId));
   const items = useMemo(() => buildPartListItems(parts), [parts]);
+  // A pan that starts only after the long press leaves the iOS back swipe working.
+  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
 
   return (
     <Screen>
       <ScreenHeader title="Reorder parts" />
       <ReorderableList
         data={items}
-        // Keeps the iOS back swipe working. `panGesture` does not accept Gesture Handler 3's types.
-        panActivateAfterLongPress={DRAG_DELAY_MS + 20}
+        // @ts-expect-error The list types this as `PanGesture`, which Gesture Handler 3 renamed to `LegacyPanGesture`.
+        panGesture={panGesture}
         keyExtractor={item => item.key}
         contentContainerStyle={SCROLL_CONTENT_STYLE}
         onReorder={({ from, to }) => {
