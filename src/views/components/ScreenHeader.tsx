@@ -6,6 +6,8 @@ import { IconButton } from './IconButton';
 import { PinnedContent } from './PinnedContent';
 import { Text } from './Text';
 
+export const HEADER_HEIGHT = 56;
+
 interface ScreenHeaderProps {
   title: string;
   /** Secondary text that follows the title. */
@@ -49,7 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: 8,
   },
   title: { flex: 1, paddingVertical: 4 },

@@ -7,6 +7,7 @@ export { useDoubleTapDetector, useIsPastDoubleTap } from './doubleTap';
 export { EmptyState } from './EmptyState';
 export {
   formatLengthDraft,
+  parseLengthDraft,
   parseOptionalLengthDraft,
   getFineFormat,
   type ParsedFields,

@@ -11,19 +11,16 @@ import type { BandType, DisplayFormat } from '../../types';
 import { getBandPriceUnit } from '../../utils/bandPrice';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
 import {
-  Button,
   FieldRow,
   FormLengthField,
-  FormScreen,
   FormTextField,
   getFineFormat,
   LengthFieldGroup,
   Text,
   useDraftForm,
-  useFormExit,
 } from '../components';
 import { createBandTypeDraft, parseBandTypeDraft } from './bandTypeDraft';
-import { DeleteRecordButton } from './DeleteRecordButton';
+import { RecordFormScreen } from './RecordFormScreen';
 
 export function BandTypeFormScreen({
   route,
@@ -39,35 +36,15 @@ export function BandTypeFormScreen({
   const form = useDraftForm(createBandTypeDraft(stored, format), draft =>
     parseBandTypeDraft(draft, stored, format),
   );
-  const exit = useFormExit();
-
-  const saveBandType = form.handleSubmit(fields =>
-    exit.commitAndExit(() => {
-      const values = { ...fields, thicknessMm: fields.thicknessMm ?? 0, currency };
-      if (stored) {
-        dispatch(updateBandType(stored.id, values));
-      } else {
-        dispatch(createBandType(values));
-      }
-    }),
-  );
 
   return (
-    <FormScreen
-      title={stored ? 'Edit band type' : 'New band type'}
+    <RecordFormScreen
+      noun="band type"
+      stored={stored}
       form={form}
-      exit={exit}
-      headerAction={
-        stored && (
-          <DeleteRecordButton
-            noun="band type"
-            name={stored.name}
-            onDelete={() => dispatch(deleteBandType(stored.id))}
-            onDeleted={exit.commitAndExit}
-          />
-        )
-      }
-      buttons={<Button label="Save" isStretched onPress={saveBandType} />}
+      onCreate={values => dispatch(createBandType(values))}
+      onUpdate={(id, values) => dispatch(updateBandType(id, values))}
+      onDelete={id => dispatch(deleteBandType(id))}
     >
       <FormTextField
         name="name"
@@ -112,6 +89,6 @@ export function BandTypeFormScreen({
         Parts are sawn smaller by the thickness of each band, so that they end up at the size you
         entered. A band type is shared by all your projects.
       </Text>
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -11,20 +11,17 @@ import {
 import type { LengthFormat } from '../../types';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
 import {
-  Button,
   FieldRow,
   FormChoiceField,
   FormLengthField,
-  FormScreen,
   FormTextField,
   getFineFormat,
   LengthFieldGroup,
   Text,
   useDraftForm,
-  useFormExit,
 } from '../components';
-import { DeleteRecordButton } from './DeleteRecordButton';
 import { createMaterialDraft, KIND_LABELS, parseMaterialDraft } from './materialDraft';
+import { RecordFormScreen } from './RecordFormScreen';
 
 const KIND_SEGMENTS = [
   { value: 'sheet', label: KIND_LABELS.sheet },
@@ -46,35 +43,16 @@ export function MaterialFormScreen({
   const form = useDraftForm(createMaterialDraft(stored, format), draft =>
     parseMaterialDraft(draft, stored, materials, format),
   );
-  const exit = useFormExit();
   const isSheet = useWatch({ control: form.control, name: 'kind' }) === 'sheet';
 
-  const saveMaterial = form.handleSubmit(values =>
-    exit.commitAndExit(() => {
-      if (stored) {
-        dispatch(updateMaterial(stored.id, values));
-      } else {
-        dispatch(createMaterial(values));
-      }
-    }),
-  );
-
   return (
-    <FormScreen
-      title={stored ? 'Edit material' : 'New material'}
+    <RecordFormScreen
+      noun="material"
+      stored={stored}
       form={form}
-      exit={exit}
-      headerAction={
-        stored && (
-          <DeleteRecordButton
-            noun="material"
-            name={stored.name}
-            onDelete={() => dispatch(deleteMaterial(stored.id))}
-            onDeleted={exit.commitAndExit}
-          />
-        )
-      }
-      buttons={<Button label="Save" isStretched onPress={saveMaterial} />}
+      onCreate={values => dispatch(createMaterial(values))}
+      onUpdate={(id, values) => dispatch(updateMaterial(id, values))}
+      onDelete={id => dispatch(deleteMaterial(id))}
     >
       <FormTextField
         name="name"
@@ -123,6 +101,6 @@ export function MaterialFormScreen({
         Set these only if this material is cut differently, such as glass with a kerf of 0. A
         material is shared by all your projects.
       </Text>
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -3,7 +3,12 @@ import { toPricePerMeterMinor, toUnitPriceMinor } from '../../utils/bandPrice';
 import { formatMoneyInput, parseMoney } from '../../utils/money';
 import { acceptValue } from '../../utils/parsed';
 import { parseDimension, parseKerf } from '../../utils/validation';
-import { formatLengthDraft, parseOptionalLengthDraft, type ParsedFields } from '../components';
+import {
+  formatLengthDraft,
+  parseLengthDraft,
+  parseOptionalLengthDraft,
+  type ParsedFields,
+} from '../components';
 import { parseRequiredName } from './materialDraft';
 
 interface BandTypeDraft {
@@ -12,11 +17,6 @@ interface BandTypeDraft {
   widthMm: string;
   pricePerMeterMinor: string;
 }
-
-/** `thicknessMm` is null for a blank field. */
-type BandTypeFields = Pick<BandType, 'name' | 'widthMm' | 'pricePerMeterMinor'> & {
-  thicknessMm: number | null;
-};
 
 function formatPriceDraft(pricePerMeterMinor: number | null, format: DisplayFormat): string {
   return formatMoneyInput(
@@ -56,21 +56,20 @@ export function parseBandTypeDraft(
   draft: BandTypeDraft,
   stored: BandType | undefined,
   format: DisplayFormat,
-): ParsedFields<BandTypeFields> {
+): ParsedFields<Omit<BandType, 'id'>> {
   return {
     name: parseRequiredName(draft.name),
     // A band has the same range of thickness as a kerf.
-    thicknessMm: parseOptionalLengthDraft(
-      draft.thicknessMm,
-      stored?.thicknessMm,
-      format,
-      parseKerf,
-    ),
+    thicknessMm:
+      draft.thicknessMm.trim() === ''
+        ? acceptValue(0)
+        : parseLengthDraft(draft.thicknessMm, stored?.thicknessMm, format, parseKerf),
     widthMm: parseOptionalLengthDraft(draft.widthMm, stored?.widthMm, format, parseDimension),
     pricePerMeterMinor: parsePriceDraft(
       draft.pricePerMeterMinor,
       stored?.pricePerMeterMinor ?? null,
       format,
     ),
+    currency: acceptValue(format.currency),
   };
 }

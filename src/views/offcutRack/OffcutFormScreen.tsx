@@ -9,7 +9,6 @@ import type { RootState } from '../../store/types';
 import type { Material } from '../../types';
 import { getDefaultStockGrain } from '../../utils/materials';
 import {
-  Button,
   FormChoiceField,
   FormScreen,
   FormSizeFields,
@@ -49,12 +48,7 @@ export function OffcutFormScreen() {
   );
 
   return (
-    <FormScreen
-      title="Add offcut"
-      form={form}
-      exit={exit}
-      buttons={<Button label="Save" isStretched onPress={saveOffcut} />}
-    >
+    <FormScreen title="Add offcut" form={form} exit={exit} onSave={saveOffcut}>
       <FormMaterialField
         name="materialId"
         format={format}

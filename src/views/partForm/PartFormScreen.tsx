@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { selectBandTypesById } from '../../store/materials/bandTypesSlice';
 import { selectLatestMaterial } from '../../store/materials/materialSelectors';
@@ -16,7 +15,6 @@ import { MAX_NAME_LENGTH } from '../../utils/limits';
 import { getDefaultPartGrain } from '../../utils/materials';
 import { formatPartLabel } from '../../utils/text';
 import {
-  Button,
   FieldRow,
   FormChoiceField,
   FormCountField,
@@ -98,18 +96,8 @@ function PartForm({ project, partId }: { project: Project; partId: string }) {
           />
         )
       }
-      buttons={
-        <>
-          <Button
-            label="Save and add next"
-            variant="secondary"
-            shouldIgnoreDoubleTap
-            style={styles.addNextButton}
-            onPress={saveAndAddNext}
-          />
-          <Button label="Save" style={styles.saveButton} onPress={saveAndExit} />
-        </>
-      }
+      onSave={saveAndExit}
+      onSaveAndAddNext={saveAndAddNext}
     >
       <FieldRow>
         <FormTextField
@@ -146,8 +134,3 @@ export function PartFormScreen({
   const project = useAppSelector(state => selectProject(state, projectId));
   return project ? <PartForm project={project} partId={partId} /> : null;
 }
-
-const styles = StyleSheet.create({
-  addNextButton: { flexGrow: 0.5, flexShrink: 1 },
-  saveButton: { flexGrow: 1 },
-});

@@ -15,7 +15,6 @@ import { acceptValue } from '../../utils/parsed';
 import type { StockSize } from '../../utils/stockSizes';
 import { parseQuantity } from '../../utils/validation';
 import {
-  Button,
   createSizeDraft,
   FieldFrame,
   FormChoiceField,
@@ -104,7 +103,7 @@ export function StockFormScreen({
           />
         )
       }
-      buttons={<Button label="Save" isStretched onPress={saveStockItem} />}
+      onSave={saveStockItem}
     >
       <FormMaterialField
         name="materialId"

@@ -1,26 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { DoubleTapBlocker } from '../DoubleTapBlocker';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
+import { useIsShortWindow } from '../windowSize';
 import { DiscardGuard } from './DiscardGuard';
+import { FormActions, type FormActionHandlers } from './FormActions';
 import { FormBody } from './FormBody';
 import type { FormExit } from './useFormExit';
 
-interface FormScreenProps<Draft extends FieldValues, Values> {
+interface FormScreenProps<Draft extends FieldValues, Values> extends FormActionHandlers {
   title: string;
   form: UseFormReturn<Draft, unknown, Values>;
   exit: FormExit;
   headerAction?: ReactNode;
-  buttons: ReactNode;
   children: ReactNode;
-}
-
-/** A double tap on the Save of a form opened from this one must not save this one too. */
-function FocusTapBlocker() {
-  return useIsFocused() ? <DoubleTapBlocker /> : null;
 }
 
 export function FormScreen<Draft extends FieldValues, Values>({
@@ -28,25 +22,21 @@ export function FormScreen<Draft extends FieldValues, Values>({
   form,
   exit,
   headerAction,
-  buttons,
   children,
+  ...handlers
 }: FormScreenProps<Draft, Values>) {
+  // A short window has no room for a bottom bar between the focused field and the keyboard.
+  const placement = useIsShortWindow() ? 'header' : 'bar';
+  const actions = <FormActions placement={placement} {...handlers} />;
   return (
-    <Screen>
+    <Screen hasBottomBar={placement === 'bar'}>
       <ScreenHeader title={title} exit="close">
         {headerAction}
+        {placement === 'header' && actions}
       </ScreenHeader>
       <FormProvider {...form}>
         <DiscardGuard exit={exit} />
-        <FormBody
-          buttons={
-            <>
-              {buttons}
-              <FocusTapBlocker />
-            </>
-          }
-          contentStyle={styles.fields}
-        >
+        <FormBody buttons={placement === 'bar' ? actions : undefined} contentStyle={styles.fields}>
           {children}
         </FormBody>
       </FormProvider>
