@@ -9,10 +9,12 @@ import { Icon } from './Icon';
 import { OVERLAY_ANIMATION_MS } from './overlay/Scrim';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsShortWindow } from './windowSize';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 const BOTTOM_BAR_CLEARANCE = 96;
+const KEYBOARD_CLEARANCE = 8;
 
 interface ToastOptions {
   isError?: boolean;
@@ -71,9 +73,11 @@ function Toast({ message: { message, isError, action } }: { message: Message & T
 export function ToastHost() {
   const { bottom, left, right } = useSafeAreaInsets();
   const position = { bottom: bottom + BOTTOM_BAR_CLEARANCE, left, right };
+  // In a short window, no bottom bar rises with the keyboard.
+  const barOffset = useIsShortWindow() ? BOTTOM_BAR_CLEARANCE - KEYBOARD_CLEARANCE : 0;
   return (
     <KeyboardStickyView
-      offset={{ opened: bottom }}
+      offset={{ opened: bottom + barOffset }}
       pointerEvents="box-none"
       style={StyleSheet.absoluteFill}
     >

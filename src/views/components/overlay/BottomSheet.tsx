@@ -35,7 +35,7 @@ export function BottomSheet({ title, message, onDismiss, children }: BottomSheet
       >
         <View style={styles.header}>
           <PinnedContent>
-            <Text role="heading" variant="header" numberOfLines={3} style={styles.title}>
+            <Text role="heading" variant="header" style={styles.title}>
               {title}
             </Text>
           </PinnedContent>
@@ -65,12 +65,12 @@ const useStyles = createThemedStyles(colors => ({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: 20,
     paddingRight: 8,
     paddingTop: 12,
     paddingBottom: 4,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingTop: 10, paddingBottom: 4 },
   message: { paddingHorizontal: 20, paddingBottom: 8 },
 }));

@@ -6,37 +6,47 @@ import { createThemedStyles } from '../../theme';
 import { PinnedContent } from '../PinnedContent';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
+import { useIsShortWindow } from '../windowSize';
 import { Scrim } from './Scrim';
 
 interface DialogProps {
   title: string;
   message?: string;
   onDismiss: () => void;
-  /** Fields and buttons, stacked. */
+  /** Fields and buttons, stacked. They stay visible while the title and message scroll. */
   children: ReactNode;
 }
 
 export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const margin = { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 };
+  const isShortWindow = useIsShortWindow();
+  const edgeDistance = isShortWindow ? 8 : 16;
+  const margin = {
+    marginTop: insets.top + edgeDistance,
+    marginBottom: insets.bottom + edgeDistance,
+  };
   useAnnouncement(title);
   return (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onDismiss}>
       <Scrim onDismiss={onDismiss} />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
-        <View role="dialog" aria-label={title} style={[styles.dialog, margin]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.dialog, isShortWindow && styles.shortDialog, margin]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.texts}>
             <PinnedContent>
               <Text role="heading" variant="heading">
                 {title}
               </Text>
             </PinnedContent>
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
-            <View style={styles.controls}>
-              <PinnedContent>{children}</PinnedContent>
-            </View>
           </ScrollView>
+          <View style={styles.controls}>
+            <PinnedContent>{children}</PinnedContent>
+          </View>
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -54,12 +64,14 @@ const useStyles = createThemedStyles(colors => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 400,
+    gap: 16,
+    padding: 20,
     borderRadius: 24,
     borderWidth: 1,
-    overflow: 'hidden',
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: 8, padding: 20 },
-  controls: { gap: 8, marginTop: 8 },
+  shortDialog: { maxWidth: 560, gap: 10, paddingVertical: 14 },
+  texts: { gap: 8 },
+  controls: { gap: 8 },
 }));

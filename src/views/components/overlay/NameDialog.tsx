@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../../utils/limits';
 import { Button } from '../Button';
 import { TextField } from '../form/TextField';
+import { useIsShortWindow } from '../windowSize';
 import { Dialog } from './Dialog';
 
 export interface NameDialogOptions {
@@ -25,6 +26,8 @@ export function NameDialog({
   placeholder,
   onClose,
 }: NameDialogProps) {
+  // Above the keyboard, a short window has room for one row.
+  const isSingleRow = useIsShortWindow();
   const [name, setName] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isBlank = name.trim() === '';
@@ -41,24 +44,33 @@ export function NameDialog({
 
   return (
     <Dialog title={title} onDismiss={dismissIfUnchanged}>
-      <TextField
-        label={label}
-        value={name}
-        onChangeText={setName}
-        onSubmitEditing={submitName}
-        placeholder={placeholder}
-        problem={hasSubmitted && isBlank ? 'Enter a name' : undefined}
-        maxLength={MAX_NAME_LENGTH}
-        returnKeyType="done"
-        autoFocus
-        selectTextOnFocus
-      />
-      <View style={styles.buttons}>
-        <Button label="Cancel" variant="secondary" isStretched onPress={() => onClose(null)} />
-        <Button label={confirmLabel} isStretched onPress={submitName} />
+      <View style={isSingleRow ? styles.row : styles.column}>
+        <TextField
+          label={label}
+          isLabelHidden={isSingleRow}
+          value={name}
+          onChangeText={setName}
+          onSubmitEditing={submitName}
+          placeholder={placeholder}
+          problem={hasSubmitted && isBlank ? 'Enter a name' : undefined}
+          maxLength={MAX_NAME_LENGTH}
+          returnKeyType="done"
+          autoFocus
+          selectTextOnFocus
+          style={isSingleRow && styles.fieldInRow}
+        />
+        <View style={[styles.row, isSingleRow && styles.buttonsInRow]}>
+          <Button label="Cancel" variant="secondary" isStretched onPress={() => onClose(null)} />
+          <Button label={confirmLabel} isStretched onPress={submitName} />
+        </View>
       </View>
     </Dialog>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: 8, marginTop: 8 } });
+const styles = StyleSheet.create({
+  column: { gap: 16 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  fieldInRow: { flex: 1, marginTop: 2 },
+  buttonsInRow: { width: 224 },
+});
