@@ -34,6 +34,11 @@ body {
   display: flex;
 }
 
+/* A phone tints selected text and keeps its colour. */
+::selection {
+  background: rgb(194 65 12 / 30%);
+}
+
 /* A phone draws no focus ring around a text field, no scroll bar track and no synthetic bold. */
 input,
 textarea {

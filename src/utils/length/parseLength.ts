@@ -34,7 +34,7 @@ export function normalizeLengthText(text: string): string {
 }
 
 function rejectUnreadable({ defaultUnit }: LengthNotation): Parsed<never> {
-  const example = defaultUnit === 'in' ? '23-1/4 or 23.25' : '720 or 72 cm';
+  const example = defaultUnit === 'in' ? '23-1/4 or 23.25' : '720';
   return rejectValue(`Enter a size such as ${example}`);
 }
 

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONE_COLORS, type Tone } from './tones';
 import { useIsShortWindow } from './windowSize';
+
+/** In points at the default text size. Below it, the message and its buttons need the room. */
+const MIN_ILLUSTRATED_HEIGHT = 310;
 
 interface EmptyStateProps {
   title: string;
@@ -16,6 +19,16 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+function ToneIcon({ name, tone }: { name: IconName; tone: Tone }) {
+  const { colors } = useTheme();
+  const { content, container } = TONE_COLORS[tone];
+  return (
+    <View style={[styles.iconCircle, { backgroundColor: colors[container] }]}>
+      <Icon name={name} size={40} color={content} />
+    </View>
+  );
+}
+
 /** Fills a screen's body when there is nothing to list, or when loading it failed. */
 export function EmptyState({
   title,
@@ -24,18 +37,13 @@ export function EmptyState({
   tone = 'neutral',
   children,
 }: EmptyStateProps) {
-  const { colors } = useTheme();
-  const { content, container } = TONE_COLORS[tone];
+  const { height, fontScale } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
+  const picture =
+    typeof illustration === 'string' ? <ToneIcon name={illustration} tone={tone} /> : illustration;
   return (
     <ScrollView contentContainerStyle={[styles.container, isShortWindow && styles.row]}>
-      {typeof illustration === 'string' ? (
-        <View style={[styles.iconCircle, { backgroundColor: colors[container] }]}>
-          <Icon name={illustration} size={40} color={content} />
-        </View>
-      ) : (
-        illustration
-      )}
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && picture}
       <View style={[styles.texts, isShortWindow && styles.textsInRow]}>
         <Text role="heading" variant="heading" style={styles.title}>
           {title}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompactWindow, useIsLargeText } from './windowSize';
 
 export interface Segment<Value> {
   value: Value;
@@ -27,6 +28,9 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const isTabList = segmentRole === 'tab';
+  const hasEqualWidths = !useIsCompactWindow() && !isTabList;
+  // Three choices would otherwise wrap as two and one.
+  const isStacked = useIsLargeText() && !isTabList && segments.length > 2;
   return (
     <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {segments.map(segment => {
@@ -39,7 +43,11 @@ export function SegmentedControl<Value>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(segment.value)}
-            style={styles.segment}
+            style={[
+              styles.segment,
+              hasEqualWidths && styles.equalSegment,
+              isStacked && styles.stackedSegment,
+            ]}
           >
             <View style={[styles.face, isSelected && styles.selectedFace]}>
               <Text
@@ -59,7 +67,7 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  // Segments keep their text's width, and wrap to a second row at large text sizes.
+  // In a compact window, segments keep their text's width and wrap to further rows.
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -67,6 +75,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceVariant,
   },
   segment: { flexGrow: 1, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  equalSegment: { flexBasis: 0 },
+  stackedSegment: { flexBasis: '100%' },
   face: {
     flexGrow: 1,
     justifyContent: 'center',

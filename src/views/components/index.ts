@@ -19,6 +19,7 @@ export { FormChoiceField, FormCountField, FormLengthField, FormTextField } from 
 export { FormScreen } from './form/FormScreen';
 export { FormSizeFields } from './form/FormSizeFields';
 export { LengthFieldGroup } from './form/LengthField';
+export { LengthFieldRow } from './form/LengthFieldRow';
 export { LengthSettingRow } from './form/LengthSettingRow';
 export { SelectField } from './form/SelectField';
 export { createSizeDraft, parseSizeDraft, type SizeDraft } from './form/sizeDraft';
@@ -50,4 +51,4 @@ export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useStableCallback } from './useStableCallback';
 export { VirtualList } from './VirtualList';
-export { useIsCompactWindow, useIsShortWindow } from './windowSize';
+export { useIsCompactWindow, useIsLargeText, useIsShortWindow } from './windowSize';

@@ -17,11 +17,12 @@ const CELL_PADDING = 8;
 
 interface ColumnDropdownProps {
   column: PreviewColumn;
+  isHeaderShown: boolean;
   style: ViewStyle;
   onPress: () => void;
 }
 
-function ColumnDropdown({ column, style, onPress }: ColumnDropdownProps) {
+function ColumnDropdown({ column, isHeaderShown, style, onPress }: ColumnDropdownProps) {
   const styles = useStyles();
   const { label } = COLUMN_CHOICES[column.choice];
   const color = column.choice === 'skip' ? 'textSecondary' : 'text';
@@ -35,9 +36,9 @@ function ColumnDropdown({ column, style, onPress }: ColumnDropdownProps) {
         <Text variant="secondary" weight="semiBold" color={color} style={styles.stretchedText}>
           {label}
         </Text>
-        <Icon name="menu-down" color={color} size={18} />
+        <Icon name="menu-down" color={color} size={16} />
       </Touchable>
-      {column.header !== null && (
+      {isHeaderShown && (
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.header}>
           {column.header}
         </Text>
@@ -54,6 +55,10 @@ export function PreviewTable({ draft, rows }: { draft: ImportDraft; rows: Row[] 
   const { table, mapping, proposedMapping } = draft;
   const header = mapping.headerIndex === null ? null : table.rows[mapping.headerIndex];
   const columns = listPreviewColumns(header, rows, mapping.columns, proposedMapping.columns);
+  // The file's own headers add nothing where they all repeat the dropdowns.
+  const areHeadersShown = columns.some(
+    column => column.header !== null && column.header !== COLUMN_CHOICES[column.choice].label,
+  );
   const invalidRows = draft.invalidRows.slice(0, rows.length);
   const contentWidth = columns.reduce((sum, column) => sum + column.width * fontScale, 0);
   const tableWidth = Math.max(visibleWidth, contentWidth + 2 * ROW_PADDING);
@@ -117,6 +122,7 @@ export function PreviewTable({ draft, rows }: { draft: ImportDraft; rows: Row[] 
               <ColumnDropdown
                 key={column.index}
                 column={column}
+                isHeaderShown={areHeadersShown}
                 style={getColumnStyle(column)}
                 onPress={() => chooseField(column)}
               />

@@ -12,7 +12,7 @@ export interface PreviewColumn {
 
 const CHARACTER_WIDTH = 7.6;
 const CELL_PADDING = 18;
-const DROPDOWN_PADDING = 36;
+const DROPDOWN_PADDING = 34;
 const MAX_COLUMN_WIDTH = 170;
 
 function measureColumn(label: string, cells: string[]): number {

@@ -11,11 +11,10 @@ import type { BandType, DisplayFormat } from '../../types';
 import { getBandPriceUnit } from '../../utils/bandPrice';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
 import {
-  FieldRow,
   FormLengthField,
   FormTextField,
   getFineFormat,
-  LengthFieldGroup,
+  LengthFieldRow,
   Text,
   useDraftForm,
 } from '../components';
@@ -50,28 +49,26 @@ export function BandTypeFormScreen({
         name="name"
         nextName="thicknessMm"
         label="Name"
-        placeholder="For example, Maple veneer"
+        placeholder="e.g. Oak veneer"
         maxLength={MAX_NAME_LENGTH}
         autoFocus={!stored}
       />
-      <LengthFieldGroup>
-        <FieldRow>
-          <FormLengthField
-            name="thicknessMm"
-            nextName="widthMm"
-            label="Thickness"
-            placeholder="0"
-            format={format}
-          />
-          <FormLengthField
-            name="widthMm"
-            nextName="pricePerMeterMinor"
-            label="Width"
-            placeholder="Optional"
-            format={format}
-          />
-        </FieldRow>
-      </LengthFieldGroup>
+      <LengthFieldRow>
+        <FormLengthField
+          name="thicknessMm"
+          nextName="widthMm"
+          label="Thickness"
+          placeholder="0"
+          format={format}
+        />
+        <FormLengthField
+          name="widthMm"
+          nextName="pricePerMeterMinor"
+          label="Width"
+          placeholder="Optional"
+          format={format}
+        />
+      </LengthFieldRow>
       <FormTextField
         name="pricePerMeterMinor"
         label={`Price per ${getBandPriceUnit(format).name}`}

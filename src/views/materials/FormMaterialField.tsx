@@ -8,6 +8,7 @@ import { formatMaterialName } from '../../utils/length';
 import { isSameMaterial, listCommonMaterials } from '../../utils/materials';
 import { SelectField, useOverlay } from '../components';
 import { KIND_LABELS } from './materialDraft';
+import { MaterialSwatch } from './MaterialSwatch';
 import { RecordPicker, type PickerEntry } from './RecordPicker';
 import { useCreatedRecord } from './useCreatedRecord';
 
@@ -38,6 +39,7 @@ export function FormMaterialField({ name, format, onSelect }: FormMaterialFieldP
       .filter(values => !materials.some(material => isSameMaterial(material, values)))
       .map(values => ({
         label: formatMaterialName(values, format),
+        swatch: <MaterialSwatch material={values} />,
         isSelected: false,
         onSelect: () => selectMaterial(dispatch(createMaterial(values))),
       }));
@@ -47,6 +49,7 @@ export function FormMaterialField({ name, format, onSelect }: FormMaterialFieldP
     const ownEntries = materials.map(material => ({
       label: formatMaterialName(material, format),
       description: KIND_LABELS[material.kind],
+      swatch: <MaterialSwatch material={material} />,
       isSelected: material === selectedMaterial,
       onSelect: () => selectMaterial(material),
       onEdit: () => navigation.navigate('MaterialForm', { format, materialId: material.id }),

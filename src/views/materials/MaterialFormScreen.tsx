@@ -11,12 +11,12 @@ import {
 import type { LengthFormat } from '../../types';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
 import {
-  FieldRow,
   FormChoiceField,
   FormLengthField,
   FormTextField,
   getFineFormat,
   LengthFieldGroup,
+  LengthFieldRow,
   Text,
   useDraftForm,
 } from '../components';
@@ -58,7 +58,7 @@ export function MaterialFormScreen({
         name="name"
         nextName="thicknessMm"
         label="Name"
-        placeholder={isSheet ? 'For example, Birch plywood' : 'For example, Oak 45 × 20'}
+        placeholder={isSheet ? 'e.g. Plywood' : 'e.g. Oak batten'}
         maxLength={MAX_NAME_LENGTH}
         autoFocus={!stored}
       />
@@ -80,23 +80,16 @@ export function MaterialFormScreen({
         />
       </LengthFieldGroup>
       {isSheet && <FormChoiceField name="hasGrain" label="Surface" segments={GRAIN_SEGMENTS} />}
-      <LengthFieldGroup>
-        <FieldRow>
-          <FormLengthField
-            name="kerfMm"
-            nextName="trimMm"
-            label="Own kerf"
-            placeholder="As project"
-            format={format}
-          />
-          <FormLengthField
-            name="trimMm"
-            label="Own trim"
-            placeholder="As project"
-            format={format}
-          />
-        </FieldRow>
-      </LengthFieldGroup>
+      <LengthFieldRow>
+        <FormLengthField
+          name="kerfMm"
+          nextName="trimMm"
+          label="Own kerf"
+          placeholder="As project"
+          format={format}
+        />
+        <FormLengthField name="trimMm" label="Own trim" placeholder="As project" format={format} />
+      </LengthFieldRow>
       <Text variant="secondary" color="textSecondary">
         Set these only if this material is cut differently, such as glass with a kerf of 0. A
         material is shared by all your projects.

@@ -1,9 +1,18 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionRow, BottomSheet, IconButton, MenuItem, SectionHeader } from '../components';
+import {
+  ActionRow,
+  BottomSheet,
+  IconButton,
+  MenuItem,
+  SectionHeader,
+  useIsCompactWindow,
+} from '../components';
 
 export interface PickerEntry {
   label: string;
   description?: string;
+  swatch?: ReactNode;
   isSelected?: boolean;
   onSelect: () => void;
   onEdit?: () => void;
@@ -26,6 +35,7 @@ export function RecordPicker({
   onCreate,
   onClose,
 }: RecordPickerProps) {
+  const hasSwatches = !useIsCompactWindow();
   return (
     <BottomSheet title={title} onDismiss={() => onClose(null)}>
       <View style={styles.createRow}>
@@ -38,10 +48,11 @@ export function RecordPicker({
               <SectionHeader title={section.title} />
             </View>
           )}
-          {section.entries.map(({ onSelect, onEdit, ...content }, index) => (
+          {section.entries.map(({ onSelect, onEdit, swatch, ...content }, index) => (
             <MenuItem
               key={index}
               {...content}
+              leading={hasSwatches && swatch}
               onPress={() => onClose(onSelect)}
               action={
                 onEdit && (

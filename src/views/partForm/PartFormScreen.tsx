@@ -99,7 +99,7 @@ function PartForm({ project, partId }: { project: Project; partId: string }) {
       onSave={saveAndExit}
       onSaveAndAddNext={saveAndAddNext}
     >
-      <FieldRow>
+      <FieldRow isFirstFieldWide>
         <FormTextField
           name="name"
           nextName="quantity"

@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectParts } from '../../store/parts/partsSlice';
-import { BottomBar, Button, EmptyState, useIsCompactWindow } from '../components';
+import {
+  BottomBar,
+  Button,
+  EmptyState,
+  PinnedContent,
+  useIsCompactWindow,
+  useIsLargeText,
+} from '../components';
 import { usePartsTransfer } from '../importMapping/usePartsTransfer';
 import { OptimizeButton } from '../project/OptimizeButton';
 import type { ProjectTabProps } from '../project/projectTab';
@@ -19,25 +26,33 @@ const TRANSFER_BUTTON_PROPS = {
 function TransferButtons({ projectId, hasParts }: { projectId: string; hasParts: boolean }) {
   const { pasteParts, importCsv, exportCsv } = usePartsTransfer(projectId);
   const hasShortLabels = useIsCompactWindow() && hasParts;
+  const hasIcons = !useIsLargeText();
   return (
     <View style={[styles.transferButtons, hasParts && styles.aboveList]}>
-      <Button label="Paste" icon="content-paste" onPress={pasteParts} {...TRANSFER_BUTTON_PROPS} />
-      <Button
-        label={hasShortLabels ? 'Import' : 'Import CSV'}
-        accessibilityLabel="Import CSV"
-        icon="tray-arrow-down"
-        onPress={importCsv}
-        {...TRANSFER_BUTTON_PROPS}
-      />
-      {hasParts && (
+      <PinnedContent>
         <Button
-          label={hasShortLabels ? 'Export' : 'Export CSV'}
-          accessibilityLabel="Export CSV"
-          icon="tray-arrow-up"
-          onPress={exportCsv}
+          label="Paste"
+          icon={hasIcons ? 'content-paste' : undefined}
+          onPress={pasteParts}
           {...TRANSFER_BUTTON_PROPS}
         />
-      )}
+        <Button
+          label={hasShortLabels ? 'Import' : 'Import CSV'}
+          accessibilityLabel="Import CSV"
+          icon={hasIcons ? 'tray-arrow-down' : undefined}
+          onPress={importCsv}
+          {...TRANSFER_BUTTON_PROPS}
+        />
+        {hasParts && (
+          <Button
+            label={hasShortLabels ? 'Export' : 'Export CSV'}
+            accessibilityLabel="Export CSV"
+            icon={hasIcons ? 'tray-arrow-up' : undefined}
+            onPress={exportCsv}
+            {...TRANSFER_BUTTON_PROPS}
+          />
+        )}
+      </PinnedContent>
     </View>
   );
 }

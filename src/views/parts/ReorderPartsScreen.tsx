@@ -8,19 +8,21 @@ import { selectParts } from '../../store/parts/partsSlice';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import type { LengthFormat, Part } from '../../types';
 import { formatSize } from '../../utils/length';
-import { formatPartLabel } from '../../utils/text';
+import { formatPartLabel, formatPartName } from '../../utils/text';
 import {
   BottomBar,
   Button,
   CardSegment,
   Icon,
   IconButton,
+  PartSwatch,
   ROW_STYLE,
   Screen,
   ScreenHeader,
   Text,
   Touchable,
   showToast,
+  useIsCompactWindow,
 } from '../components';
 import { SCROLL_CONTENT_STYLE } from '../theme';
 import { MaterialHeader } from './MaterialHeader';
@@ -44,6 +46,7 @@ const ReorderRow = memo(function ReorderRowContent({
 }: ReorderRowProps) {
   const startDrag = useReorderableDrag();
   const { moveRow } = usePartActions();
+  const hasSwatch = !useIsCompactWindow();
   const label = formatPartLabel(part);
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
@@ -55,9 +58,10 @@ const ReorderRow = memo(function ReorderRowContent({
           onPress={() => showToast('Hold a row, then drag it')}
           style={styles.handle}
         >
-          <Icon name="drag" color="textSecondary" />
+          <Icon name="drag-vertical" color="textSecondary" />
+          {hasSwatch && <PartSwatch part={part} />}
           <View style={styles.texts}>
-            <Text weight="semiBold">{label}</Text>
+            <Text weight="semiBold">{hasSwatch ? formatPartName(part) : label}</Text>
             <Text variant="secondary" color="textSecondary">
               {formatSize(part.lengthMm, part.widthMm, format)}
             </Text>
@@ -130,6 +134,6 @@ export function ReorderPartsScreen({ route }: StaticScreenProps<{ projectId: str
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
-  handle: { ...ROW_STYLE, flex: 1, paddingRight: 0 },
+  handle: { ...ROW_STYLE, flex: 1, gap: 10, paddingLeft: 8, paddingRight: 0 },
   texts: { flex: 1 },
 });

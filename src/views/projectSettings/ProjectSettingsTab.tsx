@@ -41,7 +41,7 @@ export function ProjectSettingsTab({ projectId, onShowTab }: ProjectTabProps) {
       />
       {project.units === 'in_frac' && (
         <ChoiceSection
-          title="Show sizes to the"
+          title="Precision"
           choices={PRECISION_CHOICES}
           value={project.fractionDenominator}
           onChange={createSetter('fractionDenominator')}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { SheetEdge } from '../../types';
 import { SHEET_EDGES } from '../../utils/edges';
 import { capitalize } from '../../utils/text';
-import { Icon, Text, Touchable } from '../components';
+import { Icon, Text, Touchable, useIsLargeText } from '../components';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../theme';
 
 interface TrimmedEdgeTogglesProps {
@@ -12,6 +12,7 @@ interface TrimmedEdgeTogglesProps {
 
 export function TrimmedEdgeToggles({ edges, onChange }: TrimmedEdgeTogglesProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   function toggleEdge(toggledEdge: SheetEdge) {
     const newEdges = edges.includes(toggledEdge)
@@ -31,7 +32,11 @@ export function TrimmedEdgeToggles({ edges, onChange }: TrimmedEdgeTogglesProps)
             aria-label={`Trim the ${edge} edge`}
             aria-checked={isTrimmed}
             onPress={() => toggleEdge(edge)}
-            style={[styles.toggle, isTrimmed && styles.trimmedToggle]}
+            style={[
+              styles.toggle,
+              isLargeText && styles.halfWidthToggle,
+              isTrimmed && styles.trimmedToggle,
+            ]}
           >
             {isTrimmed && <Icon name="check" size={15} color="primary" />}
             <Text variant="secondary" weight="medium" color={isTrimmed ? 'text' : 'textSecondary'}>
@@ -59,5 +64,6 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     borderRadius: RADII.field,
   },
+  halfWidthToggle: { flexBasis: '40%' },
   trimmedToggle: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

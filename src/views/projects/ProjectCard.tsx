@@ -13,6 +13,7 @@ import {
   Text,
   Touchable,
   useIsCompactWindow,
+  useIsLargeText,
   useOverlay,
 } from '../components';
 import { LayoutThumbnail } from '../drawing/LayoutThumbnail';
@@ -33,6 +34,21 @@ function StatusTag({ overview: { result, isOutOfDate } }: { overview: ProjectOve
   }
 }
 
+function Thumbnail({ overview }: { overview: ProjectOverview }) {
+  const styles = useStyles();
+  const frameWidth = useIsCompactWindow() ? 72 : 104;
+  const thumbnail = overview.result?.thumbnail;
+  return (
+    <View style={[styles.thumbnailFrame, { width: frameWidth }]}>
+      {thumbnail ? (
+        <LayoutThumbnail thumbnail={thumbnail} width={frameWidth - 14} height={62} />
+      ) : (
+        <Icon name="ruler-square" size={28} color="hatch" />
+      )}
+    </View>
+  );
+}
+
 interface ProjectCardProps {
   project: Project;
   overview: ProjectOverview;
@@ -47,8 +63,7 @@ export const ProjectCard = memo(function ProjectCardContent({
   const services = useServices();
   const { showActionMenu } = useOverlay();
   const listProjectActions = useProjectActions();
-  const frameWidth = useIsCompactWindow() ? 72 : 104;
-  const thumbnail = overview.result?.thumbnail;
+  const hasThumbnail = !useIsLargeText();
   const updatedDate = formatRecentDate(
     project.updatedAt,
     services.getCurrentDate(),
@@ -66,13 +81,7 @@ export const ProjectCard = memo(function ProjectCardContent({
         onLongPress={openMenu}
         style={styles.content}
       >
-        <View style={[styles.thumbnailFrame, { width: frameWidth }]}>
-          {thumbnail ? (
-            <LayoutThumbnail thumbnail={thumbnail} width={frameWidth - 14} height={62} />
-          ) : (
-            <Icon name="ruler-square" size={28} color="hatch" />
-          )}
-        </View>
+        {hasThumbnail && <Thumbnail overview={overview} />}
         <View style={styles.texts}>
           <Text weight="semiBold">{project.name}</Text>
           <Text variant="secondary" color="textSecondary" style={styles.detail}>

@@ -4,10 +4,10 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { flushChanges } from '../../store/persistence/autosave';
 import { selectHasSaveFailed } from '../../store/persistence/autosaveSlice';
-import { Button, Icon, PinnedContent, Text, useAnnouncement } from '../components';
+import { Button, Icon, PinnedContent, Text, useAnnouncement, useIsLargeText } from '../components';
 import { COLUMN_STYLE, createThemedStyles, SCREEN_MARGIN } from '../theme';
 
-const MESSAGE = 'Your changes are not saved yet. Keep Ripwise open and free up some storage.';
+const MESSAGE = 'Changes not saved yet. Keep Ripwise open and free up storage.';
 
 /** Sits above `children` for as long as edits exist only in memory. */
 export function SaveFailureBanner({ children }: { children: ReactNode }) {
@@ -15,6 +15,7 @@ export function SaveFailureBanner({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const hasSaveFailed = useAppSelector(selectHasSaveFailed);
+  const hasIcon = !useIsLargeText();
   const padding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   useAnnouncement(hasSaveFailed ? MESSAGE : null);
   return (
@@ -23,7 +24,7 @@ export function SaveFailureBanner({ children }: { children: ReactNode }) {
         <View role="alert" style={[styles.banner, padding]}>
           <View style={styles.content}>
             <PinnedContent>
-              <Icon name="content-save-alert-outline" color="error" />
+              {hasIcon && <Icon name="content-save-alert-outline" color="error" />}
               <Text variant="secondary" style={styles.message}>
                 {MESSAGE}
               </Text>

@@ -6,19 +6,6 @@ import { Button, EmptyState, LoadingState, Screen } from '../components';
 import { useServices } from '../ServicesContext';
 import { ErrorDetail } from './ErrorDetail';
 
-const FAILURE_TEXTS = {
-  'newer-version': {
-    title: 'Update Ripwise to continue',
-    message:
-      'Your projects were saved by a newer version of Ripwise. They are untouched, and will open again once you update the app.',
-  },
-  unreadable: {
-    title: 'Your projects could not be opened',
-    message:
-      'Nothing has been changed or deleted. Check that the phone has free storage, then try again. Do not reinstall the app: that would erase your projects.',
-  },
-};
-
 /** Opens the database, and shows `children` once the stored data is in the store. */
 export function StartupGate({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
@@ -32,13 +19,21 @@ export function StartupGate({ children }: { children: ReactNode }) {
   if (startup.status === 'ready') return children;
   return (
     <Screen hasBottomBar={false}>
-      {startup.status === 'loading' ? (
-        <LoadingState label="Opening your projects" />
-      ) : (
+      {startup.status === 'loading' && <LoadingState label="Opening your projects" />}
+      {startup.status === 'failed' && startup.cause === 'newer-version' && (
+        <EmptyState
+          illustration="cellphone-arrow-down"
+          tone="warning"
+          title="Update Ripwise to continue"
+          message="Your projects were saved by a newer version of Ripwise. They are untouched, and will open again once you update the app."
+        />
+      )}
+      {startup.status === 'failed' && startup.cause === 'unreadable' && (
         <EmptyState
           illustration="database-alert-outline"
           tone="error"
-          {...FAILURE_TEXTS[startup.cause]}
+          title="Your projects could not be opened"
+          message="Nothing has been changed or deleted. Check that the phone has free storage, then try again. Do not reinstall the app: that would erase your projects."
         >
           <Button label="Try again" icon="refresh" onPress={() => dispatch(startApp())} />
           <ErrorDetail detail={startup.detail} />

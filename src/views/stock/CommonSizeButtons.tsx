@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { LengthFormat, MaterialKind } from '../../types';
 import { formatSizeValue } from '../../utils/length';
 import { listCommonStockSizes, type StockSize } from '../../utils/stockSizes';
@@ -9,6 +9,7 @@ interface CommonSizeButtonsProps {
   format: LengthFormat;
   maxCount?: number;
   icon?: IconName;
+  buttonStyle?: StyleProp<ViewStyle>;
   onSelect: (size: StockSize) => void;
 }
 
@@ -17,6 +18,7 @@ export function CommonSizeButtons({
   format,
   maxCount,
   icon,
+  buttonStyle,
   onSelect,
 }: CommonSizeButtonsProps) {
   return listCommonStockSizes(kind, format.units)
@@ -31,11 +33,13 @@ export function CommonSizeButtons({
           variant="outlined"
           size="small"
           shouldIgnoreDoubleTap
-          style={styles.button}
+          style={[styles.button, buttonStyle]}
           onPress={() => onSelect(size)}
         />
       );
     });
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 8 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 8 },
+});

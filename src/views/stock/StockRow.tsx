@@ -4,7 +4,15 @@ import { formatSize } from '../../utils/length';
 import { STOCK_GRAIN_LABELS } from '../../utils/materials';
 import { formatMoney } from '../../utils/money';
 import { formatInteger } from '../../utils/text';
-import { IconButton, ListRow, StockSwatch, Tag, Text, useIsCompactWindow } from '../components';
+import {
+  IconButton,
+  ListRow,
+  StockSwatch,
+  Tag,
+  Text,
+  useIsCompactWindow,
+  useIsLargeText,
+} from '../components';
 import { useStockActions } from './useStockActions';
 
 export function StockRow({ item, format }: { item: StockItem; format: DisplayFormat }) {
@@ -13,7 +21,7 @@ export function StockRow({ item, format }: { item: StockItem; format: DisplayFor
   // A compact window has no room beside the size.
   const hasTrailing = !useIsCompactWindow();
   const title = formatSize(item.lengthMm, item.widthMm, format);
-  const swatch = (
+  const swatch = !useIsLargeText() && (
     <StockSwatch
       lengthMm={item.lengthMm}
       widthMm={item.widthMm}

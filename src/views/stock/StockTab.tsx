@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materials/materialsSlice';
 import { selectFreeOffcuts } from '../../store/offcuts/offcutsSlice';
@@ -14,6 +15,7 @@ import {
   Notice,
   RowCard,
   SectionHeader,
+  useIsLargeText,
   VirtualList,
 } from '../components';
 import { OptimizeButton } from '../project/OptimizeButton';
@@ -32,6 +34,7 @@ function StockSection({ projectId, group }: { projectId: string; group: StockGro
   const format = useAppSelector(state => selectDisplayFormat(state, projectId));
   const freeOffcuts = useAppSelector(selectFreeOffcuts);
   const matchingOffcuts = freeOffcuts.filter(offcut => offcut.materialId === material.id);
+  const sizeButtonStyle = useIsLargeText() ? styles.fullWidthButton : styles.halfWidthButton;
 
   return (
     <>
@@ -50,12 +53,14 @@ function StockSection({ projectId, group }: { projectId: string; group: StockGro
               format={format}
               maxCount={3}
               icon="plus"
+              buttonStyle={sizeButtonStyle}
               onSelect={size => addCommonSize(material, size)}
             />
             <Button
               label="Another size"
               variant="outlined"
               size="small"
+              style={sizeButtonStyle}
               onPress={() =>
                 navigation.navigate('StockForm', { projectId, materialId: material.id })
               }
@@ -116,3 +121,8 @@ export function StockTab({ projectId, onShowTab }: ProjectTabProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  halfWidthButton: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 8 },
+  fullWidthButton: { flexBasis: '100%' },
+});

@@ -14,7 +14,8 @@ interface FormActionsProps extends FormActionHandlers {
 
 export function FormActions({ placement, onSave, onSaveAndAddNext }: FormActionsProps) {
   const isFocused = useIsFocused();
-  const size = placement === 'header' ? 'small' : 'medium';
+  const isInHeader = placement === 'header';
+  const size = isInHeader ? 'small' : 'medium';
   return (
     <View style={[styles.row, styles[placement]]}>
       {onSaveAndAddNext && (
@@ -23,11 +24,16 @@ export function FormActions({ placement, onSave, onSaveAndAddNext }: FormActions
           variant="secondary"
           size={size}
           shouldIgnoreDoubleTap
-          style={styles.addNextButton}
+          style={[styles.addNextButton, isInHeader && styles.headerButton]}
           onPress={onSaveAndAddNext}
         />
       )}
-      <Button label="Save" size={size} style={styles.saveButton} onPress={onSave} />
+      <Button
+        label="Save"
+        size={size}
+        style={[styles.saveButton, isInHeader && styles.headerButton]}
+        onPress={onSave}
+      />
       {/* A double tap on the Save of a form opened from this one must not save this one too. */}
       {isFocused && <DoubleTapBlocker />}
     </View>
@@ -39,5 +45,6 @@ const styles = StyleSheet.create({
   bar: { flex: 1 },
   header: { marginRight: 8 },
   addNextButton: { flexGrow: 0.5, flexShrink: 1 },
-  saveButton: { flexGrow: 1, minWidth: 88 },
+  saveButton: { flexGrow: 1 },
+  headerButton: { paddingHorizontal: 20 },
 });

@@ -1,7 +1,6 @@
 import type { LengthFormat } from '../../../types';
-import { FieldRow } from './FieldRow';
 import { FormLengthField } from './FormFields';
-import { LengthFieldGroup } from './LengthField';
+import { LengthFieldRow } from './LengthFieldRow';
 
 interface FormSizeFieldsProps {
   format: LengthFormat;
@@ -13,18 +12,16 @@ interface FormSizeFieldsProps {
 /** The fields of a `SizeDraft`, with their fraction keys. */
 export function FormSizeFields({ format, isLinear, nextName }: FormSizeFieldsProps) {
   return (
-    <LengthFieldGroup>
-      <FieldRow>
-        <FormLengthField
-          name="lengthMm"
-          nextName={isLinear ? nextName : 'widthMm'}
-          label="Length"
-          format={format}
-        />
-        {!isLinear && (
-          <FormLengthField name="widthMm" nextName={nextName} label="Width" format={format} />
-        )}
-      </FieldRow>
-    </LengthFieldGroup>
+    <LengthFieldRow>
+      <FormLengthField
+        name="lengthMm"
+        nextName={isLinear ? nextName : 'widthMm'}
+        label="Length"
+        format={format}
+      />
+      {!isLinear && (
+        <FormLengthField name="widthMm" nextName={nextName} label="Width" format={format} />
+      )}
+    </LengthFieldRow>
   );
 }

@@ -35,6 +35,12 @@ function isUnitKey(key: Key): key is UnitKey {
   return key === 'mm' || key === 'in';
 }
 
+/** A longer label is set smaller, so that it fits a key on the narrowest phone. */
+function getKeyVariant(key: Key) {
+  if (isUnitKey(key)) return 'secondary';
+  return key.length > 1 ? 'body' : 'header';
+}
+
 function applyKey(text: string, key: Key): string {
   if (!isUnitKey(key)) return applyFractionKey(text, key);
   const amount = text.replace(/\s*[a-z"]*\s*$/i, '');
@@ -61,7 +67,7 @@ export function FractionKeys({ onEditText }: FractionKeysProps) {
             >
               <View style={[styles.key, isUnitKey(key) && styles.unitKey]}>
                 <Text
-                  variant={isUnitKey(key) ? 'secondary' : 'header'}
+                  variant={getKeyVariant(key)}
                   weight="medium"
                   maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                 >

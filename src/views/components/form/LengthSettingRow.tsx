@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LengthFormat } from '../../../types';
 import { formatLength, formatLengthInput } from '../../../utils/length';
 import { Text } from '../Text';
+import { useIsLargeText } from '../windowSize';
 import { parseLengthDraft, type ParseLength } from './draftFields';
 import { FieldProblem } from './FieldFrame';
 import { LengthField, LengthFieldGroup } from './LengthField';
@@ -34,11 +35,13 @@ export function LengthSettingRow({
   children,
 }: LengthSettingRowProps) {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState(() => formatLengthInput(valueMm, format));
   const [valueBeforeEditMm, setValueBeforeEditMm] = useState(valueMm);
   const [isFocused, setIsFocused] = useState(false);
   const length = parseLengthDraft(text, valueBeforeEditMm, format, parseText);
   const isIncomplete = isFocused && /(^|[-/.,])$/.test(text);
+  const isInvalid = !length.isValid && !isIncomplete;
 
   function changeText(newText: string) {
     setText(newText);
@@ -59,6 +62,7 @@ export function LengthSettingRow({
           <LengthField
             label={label}
             isLabelHidden
+            isInvalid={isInvalid}
             format={format}
             value={text}
             onChangeText={changeText}
@@ -69,10 +73,12 @@ export function LengthSettingRow({
             }}
             returnKeyType="done"
             selectTextOnFocus
-            style={{ width: FIELD_WIDTH * Math.max(1, fontScale) }}
+            style={
+              isLargeText ? styles.fullWidthField : { width: FIELD_WIDTH * Math.max(1, fontScale) }
+            }
           />
         </View>
-        {!length.isValid && !isIncomplete && (
+        {isInvalid && (
           <View style={styles.problem}>
             <FieldProblem
               problem={`${length.problem}. It stays at ${formatLength(valueMm, format)}.`}
@@ -88,6 +94,7 @@ export function LengthSettingRow({
 const styles = StyleSheet.create({
   container: { gap: 10, paddingHorizontal: 14, paddingVertical: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  fullWidthField: { width: '100%' },
   problem: { marginTop: 6 },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

@@ -3,6 +3,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, getFieldBoxStyle } from './FieldFrame';
+import { FieldRing } from './FieldRing';
 
 interface SelectFieldProps {
   label: string;
@@ -15,17 +16,19 @@ interface SelectFieldProps {
 
 export function SelectField({ label, value, placeholder, problem, onPress }: SelectFieldProps) {
   const styles = useStyles();
+  const isInvalid = problem !== undefined;
   return (
-    <FieldFrame label={label} problem={problem}>
+    <FieldFrame label={label} labelColor={isInvalid ? 'error' : undefined} problem={problem}>
       <Touchable
         aria-label={`${label}: ${value ?? placeholder}`}
         onPress={onPress}
-        style={[styles.box, problem !== undefined && styles.invalidBox]}
+        style={styles.box}
       >
         <Text color={value === null ? 'textSecondary' : 'text'} style={styles.value}>
           {value ?? placeholder}
         </Text>
         <Icon name="chevron-down" color="textSecondary" />
+        {isInvalid && <FieldRing color="error" />}
       </Touchable>
     </FieldFrame>
   );
@@ -33,6 +36,5 @@ export function SelectField({ label, value, placeholder, problem, onPress }: Sel
 
 const useStyles = createThemedStyles(colors => ({
   box: { ...getFieldBoxStyle(colors), gap: 8, paddingHorizontal: 14, paddingVertical: 8 },
-  invalidBox: { borderColor: colors.error },
   value: { flex: 1 },
 }));

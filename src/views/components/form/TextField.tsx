@@ -1,8 +1,10 @@
 import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { createThemedStyles, FONTS, MAX_FONT_SCALE, TYPOGRAPHY, useTheme } from '../../theme';
+import { createThemedStyles, FONTS, TYPOGRAPHY, useTheme } from '../../theme';
+import { MaxFontScaleContext } from '../PinnedContent';
 import { Text } from '../Text';
 import { FieldFrame, getFieldBoxStyle } from './FieldFrame';
+import { FieldRing } from './FieldRing';
 import { FractionKeyTargetContext } from './fractionKeyTarget';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -10,6 +12,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   isLabelHidden?: boolean;
   hint?: string;
   problem?: string;
+  /** For a field whose problem is shown elsewhere. */
+  isInvalid?: boolean;
   /** A unit after the text. */
   suffix?: string;
   /** Sets a figure larger and bolder than a name. */
@@ -27,6 +31,7 @@ export function TextField({
   isLabelHidden = false,
   hint,
   problem,
+  isInvalid = problem !== undefined,
   suffix,
   isFigure = false,
   leading,
@@ -39,9 +44,10 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { setTarget } = useContext(FractionKeyTargetContext);
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? 'primary' : undefined;
-  const accentColor = problem === undefined ? focusColor : 'error';
+  const accentColor = isInvalid ? 'error' : focusColor;
 
   return (
     <FieldFrame
@@ -55,7 +61,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           selectionHandleColor={colors.primary}
@@ -86,38 +92,28 @@ export function TextField({
           </Text>
         )}
         {trailing}
-        {accentColor && <View style={[styles.ring, { borderColor: colors[accentColor] }]} />}
+        {accentColor && <FieldRing color={accentColor} />}
       </View>
     </FieldFrame>
   );
 }
 
-const useStyles = createThemedStyles(colors => {
-  const box = getFieldBoxStyle(colors);
-  return {
-    box,
-    ring: {
-      position: 'absolute',
-      inset: -1,
-      borderWidth: 2,
-      borderRadius: box.borderRadius,
-      pointerEvents: 'none',
-    },
-    input: {
-      flex: 1,
-      alignSelf: 'stretch',
-      minWidth: 0,
-      paddingHorizontal: 14,
-      paddingVertical: 8,
-      color: colors.text,
-      fontFamily: FONTS.regular,
-      fontSize: TYPOGRAPHY.body.fontSize,
-      outlineWidth: 0,
-      outlineStyle: 'solid',
-    },
-    figure: { fontFamily: FONTS.semiBold, fontSize: TYPOGRAPHY.header.fontSize },
-    inputBeforeSuffix: { paddingRight: 4 },
-    inputBetweenControls: { paddingHorizontal: 0, textAlign: 'center' },
-    suffix: { paddingRight: 12 },
-  };
-});
+const useStyles = createThemedStyles(colors => ({
+  box: getFieldBoxStyle(colors),
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    color: colors.text,
+    fontFamily: FONTS.regular,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  figure: { fontFamily: FONTS.semiBold, fontSize: TYPOGRAPHY.header.fontSize },
+  inputBeforeSuffix: { paddingRight: 4 },
+  inputBetweenControls: { paddingHorizontal: 0, textAlign: 'center' },
+  suffix: { paddingRight: 12 },
+}));

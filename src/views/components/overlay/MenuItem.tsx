@@ -16,6 +16,7 @@ export interface MenuItemContent {
 interface MenuItemProps extends MenuItemContent {
   /** Undefined in a menu of actions, where nothing is selected. */
   isSelected?: boolean;
+  leading?: ReactNode;
   /** A control of its own at the end of the item. */
   action?: ReactNode;
   onPress: () => void;
@@ -28,6 +29,7 @@ export function MenuItem({
   isDestructive = false,
   isDisabled,
   isSelected,
+  leading,
   action,
   onPress,
 }: MenuItemProps) {
@@ -43,6 +45,7 @@ export function MenuItem({
         onPress={onPress}
         style={styles.content}
       >
+        {leading}
         {icon && <Icon name={icon} color={isDestructive ? 'error' : 'textSecondary'} />}
         <View style={styles.texts}>
           <Text
