@@ -22,3 +22,7 @@ it('changes when the text is truncated', async () => {
 it('gives the value of database version 1 for a text of several blocks', async () => {
   expect(await getChecksum(TEXT.repeat(10_000))).toBe('1ogpm5t');
 });
+
+it('gives the value of database version 1 for a surrogate pair across two blocks', async () => {
+  expect(await getChecksum(`a${'🪚'.repeat(100_000)}`)).toBe('8z2u8k');
+});

@@ -1,8 +1,24 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { sumBy } from '../../utils/collections';
 import type { TimeSlicer } from '../TimeSlicer';
 
 const MULTIPLIER = 0x9e3779b1;
 const BLOCK_WORD_COUNT = 16_384;
+const BLOCK_CHARACTER_COUNT = 65_536;
+const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
+
+async function encodeInBlocks(text: string, slicer: TimeSlicer): Promise<Uint8Array[]> {
+  const blocks: Uint8Array[] = [];
+  for (let start = 0; start < text.length;) {
+    await slicer.yieldIfDue();
+    let end = start + BLOCK_CHARACTER_COUNT;
+    // A surrogate pair must stay in one block.
+    if ((text.codePointAt(end - 1) ?? 0) > MAX_SINGLE_UNIT_CODE_POINT) end++;
+    blocks.push(utf8fromStringLoose(text.slice(start, end)));
+    start = end;
+  }
+  return blocks;
+}
 
 function addWords(initialChecksum: number, words: Int32Array): number {
   const { imul } = Math;
@@ -18,12 +34,17 @@ function addWords(initialChecksum: number, words: Int32Array): number {
  * the text is encoded natively and then read four bytes at a time.
  */
 export async function computeChecksum(text: string, slicer: TimeSlicer): Promise<string> {
-  await slicer.yieldIfDue();
-  const bytes = utf8fromStringLoose(text);
-  const words = new Int32Array(Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT));
-  new Uint8Array(words.buffer).set(bytes);
+  const blocks = await encodeInBlocks(text, slicer);
+  const byteCount = sumBy(blocks, block => block.length);
+  const words = new Int32Array(Math.ceil(byteCount / Int32Array.BYTES_PER_ELEMENT));
+  let byteOffset = 0;
+  for (const block of blocks) {
+    await slicer.yieldIfDue();
+    new Uint8Array(words.buffer, byteOffset).set(block);
+    byteOffset += block.length;
+  }
 
-  let checksum = bytes.length;
+  let checksum = byteCount;
   for (let start = 0; start < words.length; start += BLOCK_WORD_COUNT) {
     await slicer.yieldIfDue();
     checksum = addWords(checksum, words.subarray(start, start + BLOCK_WORD_COUNT));
