@@ -13,7 +13,7 @@ import type { CutProgressControl } from './useCutProgress';
 const CURRENT_ROW_POSITION = 0.3;
 
 interface StepListProps extends OpenLayout {
-  /** Scrolls with the rows. The list then stays at its top and does not follow the current step. */
+  /** Scrolls with the rows. A change of the current step then scrolls to it, and not to the row. */
   header?: ReactElement;
   progress: CutProgressControl;
   spoiledPlacementIndexes: number[];
@@ -38,18 +38,18 @@ export function StepList({
   const toggleStep = useStableCallback(progress.toggleStep);
   const showPieceMenu = useStableCallback(onShowPieceMenu);
   const hasHeader = header !== undefined;
-  const selectStep = useStableCallback((stepNumber: number) => {
-    progress.selectStep(stepNumber);
-    if (hasHeader) listRef.current?.scrollToTop({ animated: true });
-  });
 
   useEffect(() => {
-    if (hasHeader || !isLoaded || currentStepNumber === null) return;
-    listRef.current?.scrollToIndex({
-      index: currentStepNumber - 1,
-      viewPosition: CURRENT_ROW_POSITION,
-      animated: true,
-    });
+    if (!isLoaded) return;
+    if (hasHeader) {
+      listRef.current?.scrollToTop({ animated: true });
+    } else if (currentStepNumber !== null) {
+      listRef.current?.scrollToIndex({
+        index: currentStepNumber - 1,
+        viewPosition: CURRENT_ROW_POSITION,
+        animated: true,
+      });
+    }
   }, [hasHeader, isLoaded, currentStepNumber]);
 
   function renderStep({ item: step }: { item: CutStep }) {
@@ -66,7 +66,7 @@ export function StepList({
             spoiledPlacementIndexes.includes(part.placementIndex),
           )}
           onToggle={toggleStep}
-          onSelect={selectStep}
+          onSelect={progress.selectStep}
           onShowMenu={showPieceMenu}
         />
       </CardSegment>

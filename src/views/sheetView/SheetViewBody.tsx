@@ -112,8 +112,9 @@ const useStyles = createThemedStyles(colors => ({
   scroll: { flexGrow: 0 },
   details: { ...COLUMN_STYLE, paddingTop: 11 },
   sidePanel: {
-    width: '42%',
+    width: '43%',
     justifyContent: 'center',
+    paddingLeft: 8,
     paddingRight: SCREEN_MARGIN,
     paddingBottom: 8,
   },

@@ -29,7 +29,7 @@ const ONE_COLUMN_STYLES = [
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: 12,
   },
 ] as const;
@@ -126,7 +126,7 @@ export function SummaryFigures({ materialReport, format }: SummaryFiguresProps) 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  label: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 5, marginRight: 'auto' },
   value: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: 4 },
 });
