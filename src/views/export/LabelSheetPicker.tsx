@@ -8,7 +8,7 @@ import {
 import { getPaperName } from '../../services/export/paperSizes';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocale } from '../../store/settings/settingsSlice';
-import { formatCount } from '../../utils/text';
+import { formatCount, preventLineBreaks } from '../../utils/text';
 import { BottomSheet, Icon, ListRow, SegmentedControl } from '../components';
 import { LabelSheetPreview } from './LabelSheetPreview';
 
@@ -47,7 +47,7 @@ export function LabelSheetPicker({ labelCount, onClose }: LabelSheetPickerProps)
             <ListRow
               key={sheet.productName}
               title={sheet.productName}
-              subtitle={`${sheet.sizeText}\n${labelsPerPage} per page · ${pages}`}
+              subtitle={`${sheet.sizeText}\n${labelsPerPage} per page · ${preventLineBreaks(pages)}`}
               leading={<LabelSheetPreview sheet={sheet} />}
               trailing={<Icon name="tray-arrow-up" color="primary" />}
               onPress={() => onClose(sheet)}
