@@ -74,7 +74,7 @@ function findLargestFit(
     const fittingSizes = fontSizes.filter(size => size <= limit);
     const paddedHeight = height + (lines.length > 1 ? 2 * STACK_PADDING_EM : 0);
     const paddedSize = fittingSizes.find(size => size * paddedHeight <= space.height);
-    const fontSize = paddedSize ?? fittingSizes.at(-1) ?? 0;
+    const fontSize = paddedSize ?? fittingSizes[fittingSizes.length - 1] ?? 0;
     if (fontSize > (best?.fontSize ?? 0)) best = { lines, fontSize };
   }
   return best;
