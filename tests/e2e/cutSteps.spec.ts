@@ -65,8 +65,11 @@ test.describe('one strip of four parts', () => {
 
   test('in landscape a tap on a step scrolls back to its measurement', async ({ page }) => {
     await page.setViewportSize({ width: 844, height: 390 });
-    await getStepCheckbox(page, 5).scrollIntoViewIfNeeded();
-    await expect(page.getByTestId('measurement')).not.toBeInViewport();
+    // The list is remounted after the rotation, and a scroll before that is lost.
+    await expect(async () => {
+      await getStepCheckbox(page, 5).scrollIntoViewIfNeeded();
+      await expect(page.getByTestId('measurement')).not.toBeInViewport({ timeout: 500 });
+    }).toPass();
 
     await tapButton(page, /^5\. Crosscut/);
 
