@@ -3,6 +3,7 @@ import {
   formatCount,
   formatList,
   formatPartLabel,
+  joinInchFractions,
   preventLineBreaks,
 } from './text';
 
@@ -41,4 +42,8 @@ it.each([
   ['95-15/16"', '95-\u206015/\u206016"'],
 ])('leaves no line break opportunity in %s', (text, expectedText) => {
   expect(preventLineBreaks(text)).toBe(expectedText);
+});
+
+it('lets an inch size wrap only between its dimensions', () => {
+  expect(joinInchFractions('23-1/4" × 11-1/2"')).toBe('23-\u20601/\u20604" × 11-\u20601/\u20602"');
 });

@@ -43,6 +43,11 @@ export function preventLineBreaks(text: string): string {
   return text.replace(/ /g, '\u00A0').replace(/[-/]/g, '$&\u2060');
 }
 
+/** Keeps each `11-13/16"` in `text` whole: broken at its hyphen, it reads as another size. */
+export function joinInchFractions(text: string): string {
+  return text.replace(/\d+-\d+\/\d+"/g, preventLineBreaks);
+}
+
 /** `A`, `A and B`, `A, B and C`. Hermes has no `Intl.ListFormat`. */
 export function formatList(names: string[]): string {
   return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');

@@ -28,7 +28,7 @@ test.describe('in the United States', () => {
   test('23 and ¼ shows as 23-1/4" and is stored as 590.55 mm', async ({ page }) => {
     await tapButton(page, 'One quarter');
     await tapButton(page, 'Save');
-    await expect(getPartRows(page)).toHaveText([/23-1\/4" × 10"/]);
+    await expect(getPartRows(page)).toHaveText([/23-\u20601\/\u20604" × 10"/]);
     await showTab(page, 'Settings');
     await chooseOption(page, 'Millimetres');
     await showTab(page, 'Parts');

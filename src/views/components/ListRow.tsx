@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinInchFractions } from '../../utils/text';
 import { BUTTON_HEIGHT } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -20,7 +21,7 @@ export function ListRow({ title, subtitle, leading, trailing, action, onPress }:
     <>
       {leading}
       <View style={styles.texts}>
-        <Text weight="semiBold">{title}</Text>
+        <Text weight="semiBold">{joinInchFractions(title)}</Text>
         {subtitle !== undefined && (
           <Text variant="secondary" color="textSecondary">
             {subtitle}

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT,
     paddingHorizontal: 8,
   },
-  title: { flex: 1, paddingVertical: 6, paddingRight: 4 },
+  title: { flex: 1, marginVertical: 6, marginRight: 4 },
   // On a phone, the line height of a nested text applies to the whole line.
   detail: { lineHeight: TYPOGRAPHY.header.lineHeight },
 });

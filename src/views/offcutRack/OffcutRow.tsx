@@ -28,7 +28,6 @@ function describeAddition(createdAt: string, now: Date, format: DisplayFormat): 
 export function OffcutRow({ offcut, format, onDelete }: OffcutRowProps) {
   const services = useServices();
   const projectText = useAppSelector(state => selectProjectText(state, offcut));
-  // An inch size needs the room: wrapped at its hyphen, it reads as a different size.
   const hasSwatch = !useIsCompactWindow();
   const { lengthMm, widthMm, grain, createdAt } = offcut;
   const size = formatSize(lengthMm, widthMm, format);

@@ -4,6 +4,7 @@ import type { BandEdge, DisplayFormat, EdgeBand } from '../../types';
 import { sortBands } from '../../utils/edges';
 import { hasDistinctSawSize, hasSawSize } from '../../utils/jobs';
 import { formatBandTypeName, formatSize } from '../../utils/length';
+import { joinInchFractions } from '../../utils/text';
 import { ActionRow, FieldFrame, RowCard, Text, ValueRow } from '../components';
 import { NO_BAND_TYPE_LABEL, useBandTypePicker } from '../materials/useBandTypePicker';
 import { EdgeSelector } from './EdgeSelector';
@@ -14,10 +15,10 @@ function SawSizeNote({ context }: { context: PartDraftContext }) {
   useWatch({ control: form.control, name: ['lengthMm', 'widthMm', 'bands'] });
   const sizes = getDraftSizes(form.getValues(), context);
   if (sizes === null || !hasSawSize(sizes) || !hasDistinctSawSize(sizes)) return null;
+  const sawSize = formatSize(sizes.sawLengthMm, sizes.sawWidthMm, context.format);
   return (
     <Text variant="secondary" color="textSecondary">
-      Sawn at {formatSize(sizes.sawLengthMm, sizes.sawWidthMm, context.format)}, to finish at{' '}
-      {formatSize(sizes.lengthMm, sizes.widthMm, context.format)}.
+      Sawn at {joinInchFractions(sawSize)}, to allow for the banding.
     </Text>
   );
 }

@@ -7,7 +7,12 @@ import { selectProject } from '../../store/projects/projectsSlice';
 import type { LengthFormat, Part } from '../../types';
 import { getSawSize, hasDistinctSawSize, hasSawSize, type PartProblem } from '../../utils/jobs';
 import { formatSize } from '../../utils/length';
-import { formatInteger, formatPartLabel, formatPartName } from '../../utils/text';
+import {
+  formatInteger,
+  formatPartLabel,
+  formatPartName,
+  joinInchFractions,
+} from '../../utils/text';
 import {
   CardSegment,
   Icon,
@@ -95,12 +100,12 @@ export const PartRow = memo(function PartRowContent({
             {isCompactWindow && quantity}
           </View>
           <Text variant="secondary" color="textSecondary">
-            {`${sizeText}\u00A0`}
+            {`${joinInchFractions(sizeText)}\u00A0`}
             {isGrainFixed && <Icon name="lock-outline" size={14} color="textSecondary" />}
           </Text>
           {sawSizeText !== null && (
             <Text variant="caption" color="textSecondary">
-              {sawSizeText}
+              {joinInchFractions(sawSizeText)}
             </Text>
           )}
           {problemLabel && <Tag label={problemLabel} tone="warning" icon="alert-outline" />}
@@ -122,7 +127,14 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
   content: { ...ROW_STYLE, flex: 1, minHeight: 64, paddingRight: 6 },
   compactContent: { gap: 10, paddingLeft: 12, paddingRight: 0 },
-  nameRow: { alignSelf: 'stretch', flexDirection: 'row', gap: 8 },
-  name: { flex: 1 },
+  // A name that needs the whole width moves the quantity beneath it.
+  nameRow: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  name: { flexShrink: 1 },
   texts: { flex: 1, alignItems: 'flex-start' },
 });

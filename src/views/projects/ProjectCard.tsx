@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ProjectOverview } from '../../services/database/types';
 import type { Project } from '../../types';
 import { formatRecentDate } from '../../utils/date';
-import { formatCount } from '../../utils/text';
+import { formatCount, preventLineBreaks } from '../../utils/text';
 import {
   Card,
   Icon,
@@ -85,7 +85,7 @@ export const ProjectCard = memo(function ProjectCardContent({
         <View style={styles.texts}>
           <Text weight="semiBold">{project.name}</Text>
           <Text variant="secondary" color="textSecondary" style={styles.detail}>
-            {formatCount(overview.partCount, 'part')} · {updatedDate}
+            {formatCount(overview.partCount, 'part')} · {preventLineBreaks(updatedDate)}
           </Text>
           <StatusTag overview={overview} />
         </View>

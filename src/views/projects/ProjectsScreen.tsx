@@ -77,7 +77,7 @@ export function ProjectsScreen() {
     const name = await requestName({
       title: 'New project',
       label: 'Project name',
-      placeholder: 'For example, Hall bookcase',
+      placeholder: 'e.g. Hall bookcase',
       confirmLabel: 'Create',
     });
     if (name !== null) openProject(dispatch(createProject(name)));
