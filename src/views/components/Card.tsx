@@ -61,12 +61,16 @@ const useStyles = createThemedStyles(colors => {
     card: { ...surface, borderRadius: RADII.card },
     padded: { padding: 14 },
     divider: { height: 1, backgroundColor: colors.border },
-    segment: { ...surface, borderTopWidth: 0 },
+    // The divider is a top border, because rounding lets a row overlap the previous one.
+    segment: { ...surface, borderBottomWidth: 0 },
     firstSegment: {
-      borderTopWidth: 1,
       borderTopLeftRadius: RADII.card,
       borderTopRightRadius: RADII.card,
     },
-    lastSegment: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+    lastSegment: {
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: RADII.card,
+      borderBottomRightRadius: RADII.card,
+    },
   };
 });
