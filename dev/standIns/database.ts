@@ -1,5 +1,6 @@
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { yieldToEventLoop } from '../../src/services/TimeSlicer';
 import type { SqlConnection } from '../../src/services/types';
 import { createSqlJsConnection, runTransaction } from '../sqlJsConnection';
 import {
@@ -51,7 +52,14 @@ async function restoreDatabase(): Promise<SqlConnection> {
   // Any later entry depends on a snapshot that the page closed too early to write.
   removeJournalEntries(entryNumber => entryNumber > lastSequenceNumber);
   if (getJournalLength() > MAX_KEPT_JOURNAL_LENGTH) await replaceJournal();
-  return restoredConnection;
+  return {
+    ...restoredConnection,
+    // A phone reads on another thread, so the rows never arrive within the task that asked for them.
+    async queryRows(statement) {
+      await yieldToEventLoop();
+      return restoredConnection.queryRows(statement);
+    },
+  };
 }
 
 /** Holds a lock until the page closes, because two tabs would overwrite each other's journal. */

@@ -3,6 +3,7 @@ export { BottomBar } from './BottomBar';
 export { Button } from './Button';
 export { Card, CardSegment, RowCard } from './Card';
 export { ChoiceSection, type Choice } from './ChoiceSection';
+export { DeferredContent } from './DeferredContent';
 export { useDoubleTapDetector, useIsPastDoubleTap } from './doubleTap';
 export { EmptyState } from './EmptyState';
 export {

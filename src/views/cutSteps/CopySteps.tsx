@@ -3,7 +3,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectCutProgress } from '../../store/results/cutProgressSlice';
 import type { LayoutCopy } from '../../types';
 import { buildCutSteps, describeCutStep, findNextOpenCopy } from '../../utils/cutSteps';
-import { useAnnouncement } from '../components';
+import { DeferredContent, useAnnouncement } from '../components';
 import { useMeasuredSize } from '../drawing/useMeasuredSize';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { useSpoiledPieceMenu } from '../layout/useSpoiledPieceMenu';
@@ -67,17 +67,19 @@ export function CopySteps({ copyIndex, onShowCopy, ...openLayout }: CopyStepsPro
           </ScrollView>
         )}
         <View style={styles.list}>
-          {/* Remounted when the window turns, so that it opens at the current step again. */}
-          <StepList
-            key={window.width}
-            {...openLayout}
-            header={cardPosition === 'header' ? card : undefined}
-            progress={progress}
-            spoiledPlacementIndexes={spoiledPlacementIndexes}
-            onShowPieceMenu={indexes =>
-              showPieceMenu(indexes.map(placementIndex => ({ ...copy, placementIndex })))
-            }
-          />
+          <DeferredContent>
+            {/* Remounted when the window turns, so that it opens at the current step again. */}
+            <StepList
+              key={window.width}
+              {...openLayout}
+              header={cardPosition === 'header' ? card : undefined}
+              progress={progress}
+              spoiledPlacementIndexes={spoiledPlacementIndexes}
+              onShowPieceMenu={indexes =>
+                showPieceMenu(indexes.map(placementIndex => ({ ...copy, placementIndex })))
+              }
+            />
+          </DeferredContent>
         </View>
       </View>
       <CutStepsBar

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { buildCutSteps, listFreedParts, type CutStep } from '../../utils/cutSteps';
-import { CardSegment, useStableCallback } from '../components';
+import { useStableCallback } from '../components';
 import type { OpenLayout } from '../layout/LayoutGate';
 import { createThemedStyles, RADII } from '../theme';
 import { StepRow } from './StepRow';
@@ -55,21 +55,20 @@ export function StepList({
   function renderStep({ item: step }: { item: CutStep }) {
     const { stepNumber } = step;
     return (
-      <CardSegment isFirst={stepNumber === 1} isLast={stepNumber === steps.length}>
-        <StepRow
-          step={step}
-          partsById={report.partsById}
-          format={format}
-          isChecked={progress.checkedStepNumbers.has(stepNumber)}
-          isCurrent={stepNumber === currentStepNumber}
-          hasSpoiledPart={listFreedParts(step).some(part =>
-            spoiledPlacementIndexes.includes(part.placementIndex),
-          )}
-          onToggle={toggleStep}
-          onSelect={progress.selectStep}
-          onShowMenu={showPieceMenu}
-        />
-      </CardSegment>
+      <StepRow
+        step={step}
+        partsById={report.partsById}
+        format={format}
+        isLast={stepNumber === steps.length}
+        isChecked={progress.checkedStepNumbers.has(stepNumber)}
+        isCurrent={stepNumber === currentStepNumber}
+        hasSpoiledPart={listFreedParts(step).some(part =>
+          spoiledPlacementIndexes.includes(part.placementIndex),
+        )}
+        onToggle={toggleStep}
+        onSelect={progress.selectStep}
+        onShowMenu={showPieceMenu}
+      />
     );
   }
 

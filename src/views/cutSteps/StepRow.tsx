@@ -4,7 +4,7 @@ import type { LengthFormat } from '../../types';
 import { describeCutStep, listFreedParts, type CutStep } from '../../utils/cutSteps';
 import type { Report } from '../../utils/report';
 import { preventLineBreaks } from '../../utils/text';
-import { Icon, IconButton, Text, Touchable } from '../components';
+import { CardSegment, Icon, IconButton, Text, Touchable } from '../components';
 import { createThemedStyles } from '../theme';
 
 const CHECK_SIZE = 30;
@@ -13,6 +13,7 @@ interface StepRowProps {
   step: CutStep;
   partsById: Report['partsById'];
   format: LengthFormat;
+  isLast: boolean;
   isChecked: boolean;
   isCurrent: boolean;
   hasSpoiledPart: boolean;
@@ -25,6 +26,7 @@ export const StepRow = memo(function StepRowContent({
   step,
   partsById,
   format,
+  isLast,
   isChecked,
   isCurrent,
   hasSpoiledPart,
@@ -40,7 +42,11 @@ export const StepRow = memo(function StepRowContent({
   const color = isChecked ? 'textSecondary' : 'text';
   const spoiledPrefix = hasSpoiledPart ? 'Spoiled · ' : '';
   return (
-    <View style={[styles.row, isCurrent && styles.currentRow]}>
+    <CardSegment
+      isFirst={stepNumber === 1}
+      isLast={isLast}
+      style={[styles.row, isCurrent && styles.currentRow]}
+    >
       <Touchable
         role="checkbox"
         aria-label={`Step ${stepNumber} done`}
@@ -82,7 +88,7 @@ export const StepRow = memo(function StepRowContent({
           onPress={() => onShowMenu(placementIndexes)}
         />
       )}
-    </View>
+    </CardSegment>
   );
 });
 

@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectParts } from '../../store/parts/partsSlice';
@@ -59,8 +59,6 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
   const projectName = useAppSelector(state => selectProject(state, projectId)?.name);
   const isShortWindow = useIsShortWindow();
   const [tab, setTab] = useState<ProjectTab>('parts');
-  // The tapped segment is selected at once, and its content follows when it has rendered.
-  const contentTab = useDeferredValue(tab);
 
   // Saving also updates the project's card, which the user is about to see.
   useEffect(
@@ -96,7 +94,7 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
         <ProjectMenuButton projectId={projectId} />
       </ScreenHeader>
       {!isShortWindow && tabs}
-      <ProjectTabContent tab={contentTab} projectId={projectId} onShowTab={showTab} />
+      <ProjectTabContent tab={tab} projectId={projectId} onShowTab={showTab} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProjectLoadStatus } from '../../store/projects/projectLoadsSlice';
 import { loadProject } from '../../store/projects/projectThunks';
@@ -16,18 +16,23 @@ const TAB_COMPONENTS = {
   results: ResultsTab,
 };
 
-/** Loads the project, and then shows `tab`. */
-export const ProjectTabContent = memo(function LoadedTab({
-  tab,
-  projectId,
-  onShowTab,
-}: ProjectTabProps & { tab: ProjectTab }) {
+type TabContentProps = ProjectTabProps & { tab: ProjectTab };
+
+/** Loads the project and shows `tab`. The screen opens, and a segment is selected, before that. */
+export function ProjectTabContent({ tab, projectId, onShowTab }: TabContentProps) {
   const dispatch = useAppDispatch();
-  const loadStatus = useAppSelector(state => selectProjectLoadStatus(state, projectId));
+  const deferredTab = useDeferredValue<ProjectTab | null>(tab, null);
 
   useEffect(() => {
     dispatch(loadProject(projectId));
   }, [dispatch, projectId]);
+
+  return deferredTab && <LoadedTab tab={deferredTab} projectId={projectId} onShowTab={onShowTab} />;
+}
+
+const LoadedTab = memo(function LoadedTabContent({ tab, projectId, onShowTab }: TabContentProps) {
+  const dispatch = useAppDispatch();
+  const loadStatus = useAppSelector(state => selectProjectLoadStatus(state, projectId));
 
   if (loadStatus === 'loading') return <LoadingState label="Opening the project" />;
   if (loadStatus === 'failed') {

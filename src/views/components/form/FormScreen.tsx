@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { DeferredContent } from '../DeferredContent';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { useIsShortWindow } from '../windowSize';
@@ -36,9 +37,14 @@ export function FormScreen<Draft extends FieldValues, Values>({
       </ScreenHeader>
       <FormProvider {...form}>
         <DiscardGuard exit={exit} />
-        <FormBody buttons={placement === 'bar' ? actions : undefined} contentStyle={styles.fields}>
-          {children}
-        </FormBody>
+        <DeferredContent>
+          <FormBody
+            buttons={placement === 'bar' ? actions : undefined}
+            contentStyle={styles.fields}
+          >
+            {children}
+          </FormBody>
+        </DeferredContent>
       </FormProvider>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DisplayFormat } from '../../../types';
 import { STOCK_NOUNS } from '../../../utils/jobs';
@@ -19,7 +20,12 @@ interface SummaryCardProps {
   onShowTab: (tab: ProjectTab) => void;
 }
 
-export function SummaryCard({ report, materialReport, format, onShowTab }: SummaryCardProps) {
+export const SummaryCard = memo(function SummaryCardContent({
+  report,
+  materialReport,
+  format,
+  onShowTab,
+}: SummaryCardProps) {
   const { material, job, plan, newStockCount, badge, offcuts, rackOffcutsUsed } = materialReport;
   const { startOptimization } = useOptimize(report.project.id);
   const materialName = formatMaterialName(material, format);
@@ -74,7 +80,7 @@ export function SummaryCard({ report, materialReport, format, onShowTab }: Summa
       )}
     </RowCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: { gap: 12, padding: 14 },
