@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Part } from '../../types';
 import { groupBy, sumBy } from '../../utils/collections';
 
@@ -18,6 +19,15 @@ interface PartItem {
 
 export type PartListItem = HeaderItem | PartItem;
 
+/** An unchanged row keeps its item, so that the list does not render it again. */
+const getPartItem = weakMapMemoize((part: Part, isFirst: boolean, isLast: boolean): PartItem => ({
+  type: 'part',
+  key: part.id,
+  part,
+  isFirst,
+  isLast,
+}));
+
 function getLowestPartNumber(parts: Part[]): number {
   return parts.reduce((lowest, part) => Math.min(lowest, part.partNumber), Infinity);
 }
@@ -34,13 +44,7 @@ export function buildPartListItems(parts: Part[]): PartListItem[] {
         materialId,
         partCount: sumBy(group, part => part.quantity),
       },
-      ...group.map((part, index): PartItem => ({
-        type: 'part',
-        key: part.id,
-        part,
-        isFirst: index === 0,
-        isLast: index === group.length - 1,
-      })),
+      ...group.map((part, index) => getPartItem(part, index === 0, index === group.length - 1)),
     ]);
 }
 

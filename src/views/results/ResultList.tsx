@@ -1,7 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
+import { selectSuggestions } from '../../store/suggestions/suggestionsSelectors';
 import { OUT_OF_DATE_TEXT, type Report } from '../../utils/report';
 import { formatInteger } from '../../utils/text';
 import {
@@ -17,11 +18,12 @@ import {
 } from '../components';
 import type { ProjectTab } from '../project/projectTab';
 import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
+import { useFocusedSelector } from '../useFocusedSelector';
 import { CuttingProgressCard } from './layouts/CuttingProgressCard';
 import { LayoutCard } from './layouts/LayoutCard';
 import { SuggestionsCard } from './notices/SuggestionsCard';
+import { SuggestionSearch } from './notices/SuggestionSearch';
 import { UnplacedHeading, UnplacedRow } from './notices/UnplacedRow';
-import { useSuggestions } from './notices/useSuggestions';
 import { buildResultRows, type ResultRow } from './resultRows';
 import { ResultTools } from './ResultTools';
 import { SummaryCard } from './summary/SummaryCard';
@@ -54,11 +56,14 @@ function OutOfDateNotice() {
 }
 
 export function ResultList({ report, onShowTab }: ResultListProps) {
-  const projectFormat = useAppSelector(state => selectDisplayFormat(state, report.project.id));
+  const projectId = report.project.id;
+  const projectFormat = useAppSelector(state => selectDisplayFormat(state, projectId));
   // The prices of an out-of-date result are in the currency that the project had then.
   const { currency } = report.project;
   const format = useMemo(() => ({ ...projectFormat, currency }), [projectFormat, currency]);
-  const suggestions = useSuggestions(report);
+  const suggestions = useFocusedSelector(
+    useCallback(state => selectSuggestions(state, projectId), [projectId]),
+  );
   const [isUnplacedListExpanded, setIsUnplacedListExpanded] = useState(false);
   const rows = useMemo(
     () => buildResultRows(report, suggestions, format, isUnplacedListExpanded),
@@ -124,6 +129,7 @@ export function ResultList({ report, onShowTab }: ResultListProps) {
 
   return (
     <View style={styles.container}>
+      <SuggestionSearch report={report} />
       {!report.isCurrent && <OutOfDateNotice />}
       <VirtualList
         data={rows}

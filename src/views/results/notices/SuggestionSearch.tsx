@@ -1,16 +1,15 @@
 import { useEffect } from 'react';
-import type { Suggestion } from '../../../services/suggestions';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import {
-  selectCanSuggest,
-  selectSuggestions,
-} from '../../../store/suggestions/suggestionsSelectors';
+import { selectCanSuggest } from '../../../store/suggestions/suggestionsSelectors';
 import { stopSuggestionSearch } from '../../../store/suggestions/suggestionsSlice';
 import { searchSuggestions } from '../../../store/suggestions/suggestionsThunks';
 import type { Report } from '../../../utils/report';
 
-/** Searches in the background for as long as the caller shows `report`. */
-export function useSuggestions({ project, resultId }: Report): Suggestion[] {
+/**
+ * Searches in the background for as long as it is mounted. It is a component so that the first
+ * checked step, which ends the search, renders it and not the whole list.
+ */
+export function SuggestionSearch({ report: { project, resultId } }: { report: Report }) {
   const dispatch = useAppDispatch();
   const canSuggest = useAppSelector(state => selectCanSuggest(state, project.id));
 
@@ -24,5 +23,5 @@ export function useSuggestions({ project, resultId }: Report): Suggestion[] {
     };
   }, [dispatch, project.id, resultId, canSuggest]);
 
-  return useAppSelector(state => selectSuggestions(state, project.id));
+  return null;
 }
