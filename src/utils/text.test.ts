@@ -3,7 +3,7 @@ import {
   formatCount,
   formatList,
   formatPartLabel,
-  joinInchFractions,
+  joinLengths,
   preventLineBreaks,
 } from './text';
 
@@ -44,6 +44,10 @@ it.each([
   expect(preventLineBreaks(text)).toBe(expectedText);
 });
 
+it('keeps a figure with its unit', () => {
+  expect(joinLengths('720 × 560 mm in 2 materials')).toBe('720 × 560\u00A0mm in 2 materials');
+});
+
 it('lets an inch size wrap only between its dimensions', () => {
-  expect(joinInchFractions('23-1/4" × 11-1/2"')).toBe('23-\u20601/\u20604" × 11-\u20601/\u20602"');
+  expect(joinLengths('23-1/4" × 11-1/2"')).toBe('23-\u20601/\u20604" × 11-\u20601/\u20602"');
 });

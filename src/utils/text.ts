@@ -43,9 +43,9 @@ export function preventLineBreaks(text: string): string {
   return text.replace(/ /g, '\u00A0').replace(/[-/]/g, '$&\u2060');
 }
 
-/** Keeps each `11-13/16"` in `text` whole: broken at its hyphen, it reads as another size. */
-export function joinInchFractions(text: string): string {
-  return text.replace(/\d+-\d+\/\d+"/g, preventLineBreaks);
+/** Keeps each `18 mm` and `11-13/16"` on one line. Broken at its hyphen, a size reads as another. */
+export function joinLengths(text: string): string {
+  return text.replace(/\d (mm|m|ft)\b|\d-\d+\/\d+"/g, preventLineBreaks);
 }
 
 /** `A`, `A and B`, `A, B and C`. Hermes has no `Intl.ListFormat`. */

@@ -68,7 +68,7 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], isStretched && styles.stretched, style]}
       {...pressProps}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {isBusy && hasRoomForIcon && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isBusy && icon && hasRoomForIcon && (
         <Icon name={icon} color={color} size={size === 'small' ? 18 : 22} />
       )}
@@ -92,7 +92,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: 12,
-    paddingVertical: 4,
+    paddingVertical: 8,
     borderRadius: RADII.button,
   },
   label: { flexShrink: 1, textAlign: 'center' },

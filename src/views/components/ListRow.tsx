@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinInchFractions } from '../../utils/text';
 import { BUTTON_HEIGHT } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -21,7 +20,7 @@ export function ListRow({ title, subtitle, leading, trailing, action, onPress }:
     <>
       {leading}
       <View style={styles.texts}>
-        <Text weight="semiBold">{joinInchFractions(title)}</Text>
+        <Text weight="semiBold">{title}</Text>
         {subtitle !== undefined && (
           <Text variant="secondary" color="textSecondary">
             {subtitle}

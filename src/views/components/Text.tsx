@@ -1,6 +1,7 @@
 import { Children, useContext, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { mapValues } from '../../utils/collections';
+import { joinLengths } from '../../utils/text';
 import { createThemedStyles, FONTS, MAX_FONT_SCALES, TYPOGRAPHY, type ColorName } from '../theme';
 import { MaxFontScaleContext } from './PinnedContent';
 
@@ -10,9 +11,8 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-/** Keeps a figure and its unit on one line. */
-function joinUnits(child: ReactNode): ReactNode {
-  return typeof child === 'string' ? child.replace(/(\d) (?=(mm|m|ft)\b)/g, '$1\u00A0') : child;
+function formatChild(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? joinLengths(child) : child;
 }
 
 export function Text({
@@ -31,7 +31,7 @@ export function Text({
       style={[variantStyles[variant], weight && weightStyles[weight], colorStyles[color], style]}
       {...props}
     >
-      {Array.isArray(children) ? Children.map(children, joinUnits) : joinUnits(children)}
+      {Array.isArray(children) ? Children.map(children, formatChild) : formatChild(children)}
     </NativeText>
   );
 }

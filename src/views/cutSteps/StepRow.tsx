@@ -67,7 +67,7 @@ export const StepRow = memo(function StepRowContent({
         <Text color={color}>
           {stepNumber}. {text.action}{' '}
           <Text weight="semiBold" color={color}>
-            {preventLineBreaks(text.size)}
+            {text.size}
           </Text>{' '}
           {text.object.replace(step.source.name, preventLineBreaks)}
         </Text>

@@ -4,7 +4,6 @@ import type { BandEdge, DisplayFormat, EdgeBand } from '../../types';
 import { sortBands } from '../../utils/edges';
 import { hasDistinctSawSize, hasSawSize } from '../../utils/jobs';
 import { formatBandTypeName, formatSize } from '../../utils/length';
-import { joinInchFractions } from '../../utils/text';
 import { ActionRow, FieldFrame, RowCard, Text, ValueRow } from '../components';
 import { NO_BAND_TYPE_LABEL, useBandTypePicker } from '../materials/useBandTypePicker';
 import { EdgeSelector } from './EdgeSelector';
@@ -18,7 +17,7 @@ function SawSizeNote({ context }: { context: PartDraftContext }) {
   const sawSize = formatSize(sizes.sawLengthMm, sizes.sawWidthMm, context.format);
   return (
     <Text variant="secondary" color="textSecondary">
-      Sawn at {joinInchFractions(sawSize)}, to allow for the banding.
+      Sawn at {sawSize}, to allow for the banding.
     </Text>
   );
 }

@@ -7,12 +7,7 @@ import { selectProject } from '../../store/projects/projectsSlice';
 import type { LengthFormat, Part } from '../../types';
 import { getSawSize, hasDistinctSawSize, hasSawSize, type PartProblem } from '../../utils/jobs';
 import { formatSize } from '../../utils/length';
-import {
-  formatInteger,
-  formatPartLabel,
-  formatPartName,
-  joinInchFractions,
-} from '../../utils/text';
+import { formatInteger, formatPartLabel, formatPartName } from '../../utils/text';
 import {
   CardSegment,
   Icon,
@@ -100,12 +95,12 @@ export const PartRow = memo(function PartRowContent({
             {isCompactWindow && quantity}
           </View>
           <Text variant="secondary" color="textSecondary">
-            {`${joinInchFractions(sizeText)}\u00A0`}
+            {`${sizeText}\u00A0`}
             {isGrainFixed && <Icon name="lock-outline" size={14} color="textSecondary" />}
           </Text>
           {sawSizeText !== null && (
             <Text variant="caption" color="textSecondary">
-              {joinInchFractions(sawSizeText)}
+              {sawSizeText}
             </Text>
           )}
           {problemLabel && <Tag label={problemLabel} tone="warning" icon="alert-outline" />}

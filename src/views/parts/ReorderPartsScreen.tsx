@@ -8,7 +8,7 @@ import { selectParts } from '../../store/parts/partsSlice';
 import { selectDisplayFormat } from '../../store/projects/projectSelectors';
 import type { LengthFormat, Part } from '../../types';
 import { formatSize } from '../../utils/length';
-import { formatPartLabel, formatPartName, joinInchFractions } from '../../utils/text';
+import { formatPartLabel, formatPartName } from '../../utils/text';
 import {
   BottomBar,
   Button,
@@ -63,7 +63,7 @@ const ReorderRow = memo(function ReorderRowContent({
           <View style={styles.texts}>
             <Text weight="semiBold">{hasSwatch ? formatPartName(part) : label}</Text>
             <Text variant="secondary" color="textSecondary">
-              {joinInchFractions(formatSize(part.lengthMm, part.widthMm, format))}
+              {formatSize(part.lengthMm, part.widthMm, format)}
             </Text>
           </View>
         </Touchable>
