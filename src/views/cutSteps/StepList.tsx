@@ -33,7 +33,8 @@ export function StepList({
   const steps = buildCutSteps(reportLayout);
   const { currentStepNumber } = progress;
   const listRef = useRef<FlashListRef<CutStep>>(null);
-  const [initialIndex] = useState((currentStepNumber ?? 1) - 1);
+  // The list opens at the step before the current one.
+  const [initialIndex] = useState(Math.max(0, (currentStepNumber ?? 1) - 2));
   const [isLoaded, setIsLoaded] = useState(false);
   const toggleStep = useStableCallback(progress.toggleStep);
   const showPieceMenu = useStableCallback(onShowPieceMenu);
