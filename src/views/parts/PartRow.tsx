@@ -18,6 +18,7 @@ import {
   Text,
   Touchable,
   useIsCompactWindow,
+  useIsLargeText,
 } from '../components';
 import { usePartActions } from './usePartActions';
 import { usePartMenu } from './usePartMenu';
@@ -61,6 +62,7 @@ export const PartRow = memo(function PartRowContent({
   const sawSizeText = useSawSizeText(part, format);
   // An inch size needs the row's whole width in a compact window, so the quantity joins the name.
   const isCompactWindow = useIsCompactWindow();
+  const isLargeText = useIsLargeText();
   const quantity = <Text variant="header">×{formatInteger(part.quantity)}</Text>;
   const label = formatPartLabel(part);
   const sizeText = formatSize(part.lengthMm, part.widthMm, format);
@@ -89,7 +91,7 @@ export const PartRow = memo(function PartRowContent({
         <PartSwatch part={part} />
         <View style={styles.texts}>
           <View style={styles.nameRow}>
-            <Text weight="semiBold" style={styles.name}>
+            <Text weight="semiBold" style={isLargeText ? styles.largeName : styles.name}>
               {formatPartName(part)}
             </Text>
             {isCompactWindow && quantity}
@@ -122,7 +124,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
   content: { ...ROW_STYLE, flex: 1, minHeight: 64, paddingRight: 6 },
   compactContent: { gap: 10, paddingLeft: 12, paddingRight: 0 },
-  // A name that needs the whole width moves the quantity beneath it.
   nameRow: {
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -130,6 +131,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  name: { flexShrink: 1 },
+  name: { flex: 1 },
+  // A large name that needs the whole width moves the quantity beneath it.
+  largeName: { flexShrink: 1 },
   texts: { flex: 1, alignItems: 'flex-start' },
 });
