@@ -111,9 +111,7 @@ test('every main flow works with the browser offline', async ({ page, context })
     await tapButton(page, /offcuts? on your rack$/);
     await getButton(page.getByRole('dialog'), /×/).first().tap();
     await optimize(page);
-    await expect(getLayoutCard(page, 1)).toContainText(
-      /Offcut from your rack.*23-\u20601\/\u20604"/,
-    );
+    await expect(getLayoutCard(page, 1)).toContainText(/Offcut from your rack.*23-1\/4"/);
     await tapButton(page, 'Back');
   });
 

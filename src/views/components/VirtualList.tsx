@@ -4,7 +4,7 @@ import { COLUMN_STYLE, SCREEN_MARGIN } from '../theme';
 
 /**
  * A screen's scrolling body for a list of any length, in the centred column. A new `renderItem`
- * renders every row again, so the caller keeps its identity.
+ * renders every mounted row again.
  */
 export function VirtualList<Item>(props: FlashListProps<Item>) {
   return (
