@@ -23,7 +23,8 @@ const LINEAR_JOB = buildJob(
 /** The limit is far above the jobs' needs, so that the search ends by itself and is repeatable. */
 const REQUEST: SolverRequest = { jobs: [SHEET_JOB, LINEAR_JOB], timeLimitMs: 300_000 };
 
-const APP_MODULE_PATH = /^(src\/|node_modules\/|index\.js$|(app|package)\.json$|__prelude__$)/;
+const APP_MODULE_PATH =
+  /^(src\/|assets\/|node_modules\/|index\.js$|(app|package)\.json$|__prelude__$)/;
 const PREVIEW_PACKAGE_PATH = /^node_modules\/(react-native-web|react-dom|sql\.js)\//;
 
 describe.each(['android', 'ios'])('the %s release bundle', platform => {
