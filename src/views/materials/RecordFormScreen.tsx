@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Parsed } from '../../types';
-import { FormScreen, IconButton, useFormExit, useOverlay } from '../components';
+import { FormScreen, useFormExit, useOverlay } from '../components';
 
 interface SharedRecord {
   id: string;
@@ -58,16 +58,7 @@ export function RecordFormScreen<Draft extends FieldValues, Values>({
       title={stored ? `Edit ${noun}` : `New ${noun}`}
       form={form}
       exit={exit}
-      headerAction={
-        stored && (
-          <IconButton
-            icon="trash-can-outline"
-            label={`Delete ${noun}`}
-            color="textSecondary"
-            onPress={() => confirmDeletion(stored)}
-          />
-        )
-      }
+      deleteAction={stored && { label: `Delete ${noun}`, onPress: () => confirmDeletion(stored) }}
       onSave={saveRecord}
     >
       {children}

@@ -21,7 +21,6 @@ import {
   FormScreen,
   FormSizeFields,
   FormTextField,
-  IconButton,
   showProblem,
   showToast,
   useDraftForm,
@@ -86,15 +85,11 @@ function PartForm({ project, partId }: { project: Project; partId: string }) {
       title={stored ? 'Edit part' : 'Add part'}
       form={form}
       exit={exit}
-      headerAction={
-        stored && (
-          <IconButton
-            icon="trash-can-outline"
-            label="Delete part"
-            color="textSecondary"
-            onPress={() => exit.commitAndExit(() => deleteRow(stored))}
-          />
-        )
+      deleteAction={
+        stored && {
+          label: 'Delete part',
+          onPress: () => exit.commitAndExit(() => deleteRow(stored)),
+        }
       }
       onSave={saveAndExit}
       onSaveAndAddNext={saveAndAddNext}

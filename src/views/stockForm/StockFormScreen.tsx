@@ -22,7 +22,6 @@ import {
   FormScreen,
   FormSizeFields,
   FormTextField,
-  IconButton,
   useDraftForm,
   useFormExit,
   type ParsedFields,
@@ -93,15 +92,11 @@ export function StockFormScreen({
       title={stored ? 'Edit stock' : 'Add stock'}
       form={form}
       exit={exit}
-      headerAction={
-        stored && (
-          <IconButton
-            icon="trash-can-outline"
-            label="Delete stock"
-            color="textSecondary"
-            onPress={() => exit.commitAndExit(() => deleteItem(stored))}
-          />
-        )
+      deleteAction={
+        stored && {
+          label: 'Delete stock',
+          onPress: () => exit.commitAndExit(() => deleteItem(stored)),
+        }
       }
       onSave={saveStockItem}
     >

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { DeferredContent } from '../DeferredContent';
+import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { useIsShortWindow } from '../windowSize';
@@ -14,7 +15,8 @@ interface FormScreenProps<Draft extends FieldValues, Values> extends FormActionH
   title: string;
   form: UseFormReturn<Draft, unknown, Values>;
   exit: FormExit;
-  headerAction?: ReactNode;
+  /** Adds a delete button to the header. `label` is read by screen readers. */
+  deleteAction?: { label: string; onPress: () => void };
   children: ReactNode;
 }
 
@@ -22,7 +24,7 @@ export function FormScreen<Draft extends FieldValues, Values>({
   title,
   form,
   exit,
-  headerAction,
+  deleteAction,
   children,
   ...handlers
 }: FormScreenProps<Draft, Values>) {
@@ -32,7 +34,9 @@ export function FormScreen<Draft extends FieldValues, Values>({
   return (
     <Screen hasBottomBar={placement === 'bar'}>
       <ScreenHeader title={title} exit="close">
-        {headerAction}
+        {deleteAction && (
+          <IconButton icon="trash-can-outline" color="textSecondary" {...deleteAction} />
+        )}
         {placement === 'header' && actions}
       </ScreenHeader>
       <FormProvider {...form}>
