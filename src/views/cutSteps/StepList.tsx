@@ -81,8 +81,6 @@ export function StepList({
         data={steps}
         renderItem={renderStep}
         keyExtractor={step => String(step.stepNumber)}
-        // The first row is 1 pt taller, a difference from its estimate that FlashList would ignore.
-        getItemType={step => (step.stepNumber === 1 ? 'first' : 'other')}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         initialScrollIndex={hasHeader ? undefined : initialIndex}
