@@ -8,7 +8,7 @@ import { createProject } from './projectThunks';
 /** Four 600 mm (24") base cabinets, each with two doors and a shelf, on a timber plinth. */
 function listSampleEntries(units: UnitSystem): MaterialEntry[] {
   /** Chooses between a metric shop's value and an inch shop's. */
-  function pick<Value>(mm: Value, inches: Value): Value {
+  function pickValue<Value>(mm: Value, inches: Value): Value {
     return units === 'mm' ? mm : inches;
   }
 
@@ -19,28 +19,33 @@ function listSampleEntries(units: UnitSystem): MaterialEntry[] {
         name: 'Birch plywood',
         kind: 'sheet',
         hasGrain: true,
-        thicknessMm: convertToMm(pick(18, 0.75), units),
+        thicknessMm: convertToMm(pickValue(18, 0.75), units),
         ...sawSettings,
       },
       parts: [
-        { name: 'Side', size: pick([720, 560], [30.5, 23]), quantity: 8, edges: ['L1'] },
-        { name: 'Shelf', size: pick([562, 500], [22.375, 20]), quantity: 4, edges: ['L1'] },
-        { name: 'Rail', size: pick([564, 100], [22.5, 4]), quantity: 8, grain: 'free' },
-        { name: 'Bottom', size: pick([564, 560], [22.5, 23]), quantity: 4, edges: ['L1'] },
-        { name: 'Door', size: pick([716, 296], [30.25, 11.875]), quantity: 8, edges: BAND_EDGES },
+        { name: 'Side', size: pickValue([720, 560], [30.5, 23]), quantity: 8, edges: ['L1'] },
+        { name: 'Shelf', size: pickValue([562, 500], [22.375, 20]), quantity: 4, edges: ['L1'] },
+        { name: 'Rail', size: pickValue([564, 100], [22.5, 4]), quantity: 8, grain: 'free' },
+        { name: 'Bottom', size: pickValue([564, 560], [22.5, 23]), quantity: 4, edges: ['L1'] },
+        {
+          name: 'Door',
+          size: pickValue([716, 296], [30.25, 11.875]),
+          quantity: 8,
+          edges: BAND_EDGES,
+        },
       ],
-      stock: [{ size: pick([2440, 1220], [96, 48]), priceMinor: 6800 }],
+      stock: [{ size: pickValue([2440, 1220], [96, 48]), priceMinor: 6800 }],
     },
     {
       material: {
         name: 'MDF',
         kind: 'sheet',
         hasGrain: false,
-        thicknessMm: convertToMm(pick(6, 0.25), units),
+        thicknessMm: convertToMm(pickValue(6, 0.25), units),
         ...sawSettings,
       },
-      parts: [{ name: 'Back', size: pick([720, 582], [30.5, 23.25]), quantity: 4 }],
-      stock: [{ size: pick([2440, 1220], [96, 48]), priceMinor: 1900 }],
+      parts: [{ name: 'Back', size: pickValue([720, 582], [30.5, 23.25]), quantity: 4 }],
+      stock: [{ size: pickValue([2440, 1220], [96, 48]), priceMinor: 1900 }],
     },
     {
       material: {
@@ -51,10 +56,10 @@ function listSampleEntries(units: UnitSystem): MaterialEntry[] {
         ...sawSettings,
       },
       parts: [
-        { name: 'Plinth rail', size: pick([2360], [94.5]), quantity: 2 },
-        { name: 'Plinth spacer', size: pick([420], [17]), quantity: 5 },
+        { name: 'Plinth rail', size: pickValue([2360], [94.5]), quantity: 2 },
+        { name: 'Plinth spacer', size: pickValue([420], [17]), quantity: 5 },
       ],
-      stock: [{ size: pick([2400], [96]), priceMinor: 650 }],
+      stock: [{ size: pickValue([2400], [96]), priceMinor: 650 }],
     },
   ];
 }
