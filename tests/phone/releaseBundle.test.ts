@@ -24,7 +24,7 @@ const LINEAR_JOB = buildJob(
 const REQUEST: SolverRequest = { jobs: [SHEET_JOB, LINEAR_JOB], timeLimitMs: 300_000 };
 
 const APP_MODULE_PATH =
-  /^(src\/|assets\/|node_modules\/|index\.js$|(app|package)\.json$|__prelude__$)/;
+  /^(src\/|assets\/pdf-template\.json$|node_modules\/|index\.js$|(app|package)\.json$|__prelude__$)/;
 const PREVIEW_PACKAGE_PATH = /^node_modules\/(react-native-web|react-dom|sql\.js)\//;
 
 describe.each(['android', 'ios'])('the %s release bundle', platform => {

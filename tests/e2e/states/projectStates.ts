@@ -41,7 +41,7 @@ export const PROJECT_STATES: ScreenStates = {
   },
   'parts-empty': { isDatabaseEmpty: true, steps: [createProject], text: 'No parts yet' },
   parts: { project: KITCHEN, text: 'Side' },
-  'parts-inches': { project: INCH_PROJECT, text: 'Upright' },
+  'parts-inches': { project: INCH_PROJECT, text: '95-\u206015/\u206016"' },
   'parts-linear': { project: LINEAR_PROJECT, text: 'Long rail' },
   'parts-long-names': { project: LONG_NAMED_PROJECT, text: 'Full-height' },
   'parts-undo': { project: KITCHEN, steps: [FIRST_PART, 'Delete part'], text: 'Deleted #1' },
